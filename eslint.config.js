@@ -1,0 +1,87 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/__tests__/**", "e2e/**"];
+
+/** One rule per layer: what its files may not import, and why. */
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { "no-restricted-imports": ["error", { patterns }] },
+});
+
+const ban = (regex, message) => ({ regex, message });
+const anotherWorkspace = ban(
+  "(\\.\\./)+(apps|packages|server|mobile|labour-law)/",
+  "Import a workspace by its name.",
+);
+const io = ban("^node:", "Shared packages do no I/O.");
+const serverSide = ban(
+  "^@staff-payroll/(server|labour-law/(pay|checks|guide|figures))",
+  "Pay and the law are the server's to work out, so every device shows the same.",
+);
+const adapters = ban("(^|/)infrastructure/(?!wiring$)", "Reach adapters through the wiring.");
+const platform = ban(
+  "^(axios|expo-(location|print|sharing|file-system)|@notifee/|@react-native-async-storage/|@react-native-community/netinfo)",
+  "Platform libraries belong in an adapter.",
+);
+const screens = ban("^@/(components|hooks)/", "Inner layers know nothing of screens.");
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "**/.expo/", "apps/mobile/android/", "apps/mobile/ios/"]),
+  {
+    files: ["apps/mobile/**"],
+    extends: [expo],
+    // The type checker resolves imports, platform twins included.
+    rules: { "import/no-unresolved": "off", "import/namespace": "off" },
+  },
+  { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.strict] },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: [...TESTS, "**/*.config.ts"],
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/switch-exhaustiveness-check": [
+        "error",
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: TESTS, rules: { "@typescript-eslint/no-non-null-assertion": "off" } },
+
+  forbid(
+    ["packages/labour-law/**"],
+    anotherWorkspace,
+    io,
+    ban("^@staff-payroll/", "The law imports nothing of ours."),
+  ),
+  {
+    files: ["packages/labour-law/src/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "Take the time as input." },
+      ],
+    },
+  },
+  forbid(["packages/api/**"], anotherWorkspace, io, serverSide),
+  forbid(
+    ["apps/server/**"],
+    anotherWorkspace,
+    ban("^@staff-payroll/mobile", "The server does not know the app."),
+  ),
+  forbid(["apps/mobile/{app,src}/**"], anotherWorkspace, serverSide, adapters, platform),
+  forbid(
+    ["apps/mobile/src/{domain,application}/**"],
+    anotherWorkspace,
+    serverSide,
+    platform,
+    screens,
+    ban("(^|/)infrastructure/", "Depend on a port."),
+  ),
+  forbid(["apps/mobile/src/infrastructure/**"], anotherWorkspace, serverSide, screens),
+);
