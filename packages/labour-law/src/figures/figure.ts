@@ -1,0 +1,57 @@
+import type { IsoDate } from "../calendar";
+import type { Localized } from "../language";
+
+/** The Korean name is the one that law.go.kr knows an act by. */
+export const ACTS = {
+  labourStandards: { ko: "근로기준법", en: "Labour Standards Act" },
+  labourStandardsDecree: { ko: "근로기준법 시행령", en: "Labour Standards Act Decree" },
+  minimumWage: { ko: "최저임금법", en: "Minimum Wage Act" },
+  minimumWageDecree: { ko: "최저임금법 시행령", en: "Minimum Wage Act Decree" },
+  partTime: {
+    ko: "기간제 및 단시간근로자 보호 등에 관한 법률",
+    en: "Fixed-term and Part-time Employees Act",
+  },
+  labourDay: { ko: "노동절 제정에 관한 법률", en: "Labour Day Act" },
+  publicHolidays: { ko: "관공서의 공휴일에 관한 규정", en: "Public Holidays Decree" },
+  retirementBenefit: { ko: "근로자퇴직급여 보장법", en: "Retirement Benefit Act" },
+  location: { ko: "위치정보의 보호 및 이용 등에 관한 법률", en: "Location Information Act" },
+} satisfies Record<string, Localized>;
+
+export interface Article {
+  act: keyof typeof ACTS;
+  /** "55", or "27-2" for 제27조의2. Empty for an act that is a single sentence. */
+  article: string;
+}
+
+/**
+ * How well a figure is confirmed: read in the law itself, read in a source that quotes it, worked
+ * out from confirmed rules, or not yet confirmed.
+ */
+export type Confirmation = "primary" | "secondHand" | "derived" | "provisional";
+
+export interface Figure<Value = number> {
+  value: Value;
+  source: Article;
+  confirmation: Confirmation;
+  checkedOn: IsoDate;
+  /** The first day in force, for a figure that changed within the years on file. */
+  since?: IsoDate;
+}
+
+/** When the figures that ship with this release were last checked against their sources. */
+export const CHECKED_ON: IsoDate = "2027-01-06";
+
+export function figure<Value = number>(
+  value: Value,
+  act: Article["act"],
+  article: string,
+  details: Partial<Pick<Figure, "confirmation" | "checkedOn" | "since">> = {},
+): Figure<Value> {
+  return {
+    value,
+    source: { act, article },
+    confirmation: "primary",
+    checkedOn: CHECKED_ON,
+    ...details,
+  };
+}

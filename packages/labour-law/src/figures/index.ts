@@ -1,0 +1,4 @@
+export * from "./figure";
+export * from "./holidays";
+export * from "./limits";
+export * from "./yearly-figures";

@@ -1,0 +1,75 @@
+import { format } from "date-fns/format";
+import { enGB } from "date-fns/locale/en-GB";
+import { ko } from "date-fns/locale/ko";
+import { parseISO } from "date-fns/parseISO";
+
+import type { IsoDate, Month } from "./calendar";
+import type { Band, Weekday } from "./vocabulary";
+
+export const LANGUAGES = ["ko", "en"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Text in both languages, so that a missing translation is a type error. */
+export type Localized<Value = string> = Readonly<Record<Language, Value>>;
+
+export function inBothLanguages<Value>(write: (language: Language) => Value): Localized<Value> {
+  return { ko: write("ko"), en: write("en") };
+}
+
+export const WEEKDAY_NAMES: Record<Weekday, Localized> = {
+  mon: { ko: "월", en: "Mon" },
+  tue: { ko: "화", en: "Tue" },
+  wed: { ko: "수", en: "Wed" },
+  thu: { ko: "목", en: "Thu" },
+  fri: { ko: "금", en: "Fri" },
+  sat: { ko: "토", en: "Sat" },
+  sun: { ko: "일", en: "Sun" },
+};
+
+export const BAND_NAMES: Record<Band, Localized> = {
+  under5: { ko: "5인 미만", en: "Under 5" },
+  fivePlus: { ko: "5인 이상", en: "5 or more" },
+};
+
+const THOUSANDS = new Intl.NumberFormat("en-US");
+
+/** 10700 is "10,700". */
+export function numberText(value: number): string {
+  return THOUSANDS.format(value).replace("-", "−");
+}
+
+/** "10,700원" or "₩10,700". */
+export function wonText(amount: number, language: Language): string {
+  if (language === "ko") return `${numberText(amount)}원`;
+  return `${amount < 0 ? "−" : ""}₩${numberText(Math.abs(amount))}`;
+}
+
+/** "2시간 30분" or "2 h 30 min": exact, unlike decimal hours. */
+export function durationText(minutes: number, language: Language): string {
+  const [hourUnit, minuteUnit] = language === "ko" ? ["시간", "분"] : [" h", " min"];
+  const hours = `${Math.floor(minutes / 60)}${hourUnit}`;
+  const rest = `${minutes % 60}${minuteUnit}`;
+  if (minutes % 60 === 0) return hours;
+  return minutes < 60 ? rest : `${hours} ${rest}`;
+}
+
+const DATE_PATTERNS = {
+  short: { ko: "M월 d일", en: "d MMM" },
+  weekday: { ko: "M월 d일(EEE)", en: "EEE d MMM" },
+  full: { ko: "yyyy년 M월 d일", en: "d MMM yyyy" },
+  month: { ko: "yyyy년 M월", en: "MMMM yyyy" },
+  shortMonth: { ko: "M월", en: "MMM" },
+} satisfies Record<string, Localized>;
+
+export function dateText(
+  date: IsoDate,
+  language: Language,
+  style: keyof typeof DATE_PATTERNS = "weekday",
+): string {
+  const locale = language === "ko" ? ko : enGB;
+  return format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+}
+
+export function monthText(month: Month, language: Language): string {
+  return dateText(month, language, "month");
+}

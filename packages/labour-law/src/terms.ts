@@ -1,0 +1,89 @@
+import {
+  type ClockTime,
+  type Instant,
+  type IsoDate,
+  MINUTE_MS,
+  MINUTES_A_DAY,
+  minuteOfDay,
+  seoulInstant,
+  weekdayOf,
+} from "./calendar";
+import type { PayType, Weekday } from "./vocabulary";
+
+/** The planned hours of a contract day or a shift. An end at or before the start is on the next day. */
+export interface Hours {
+  start: ClockTime;
+  end: ClockTime;
+  breakMin: number;
+  breakStart?: ClockTime | null;
+}
+
+export interface ContractDay extends Hours {
+  weekday: Weekday;
+}
+
+export interface ContractTerms {
+  startDate: IsoDate;
+  /** The last day, included. */
+  endDate?: IsoDate | null;
+  payType: PayType;
+  /** Won an hour, or won a month. */
+  wage: number;
+  weeklyHoliday: Weekday;
+  days: readonly ContractDay[];
+}
+
+/** Planned hours placed on a date. */
+export interface PlannedSpan {
+  date: IsoDate;
+  startAt: Instant;
+  endAt: Instant;
+  breakMin: number;
+  breakAt: Instant | null;
+}
+
+/** Minutes from one clock time on to the next occurrence of another, 0 if they are the same. */
+export function minutesUntil(from: ClockTime, to: ClockTime): number {
+  return (minuteOfDay(to) - minuteOfDay(from) + MINUTES_A_DAY) % MINUTES_A_DAY;
+}
+
+/** From start to end, break included. */
+export function spanMinutes({ start, end }: Pick<Hours, "start" | "end">): number {
+  return minutesUntil(start, end) || MINUTES_A_DAY;
+}
+
+export function workMinutes(hours: Hours): number {
+  return spanMinutes(hours) - hours.breakMin;
+}
+
+export function weeklyMinutes(days: readonly Hours[]): number {
+  return days.reduce((sum, day) => sum + workMinutes(day), 0);
+}
+
+export function spanOn(date: IsoDate, hours: Hours): PlannedSpan {
+  const startAt = seoulInstant(date, hours.start);
+  const { breakMin, breakStart } = hours;
+  return {
+    date,
+    startAt,
+    endAt: startAt + spanMinutes(hours) * MINUTE_MS,
+    breakMin,
+    breakAt: breakStart ? startAt + minutesUntil(hours.start, breakStart) * MINUTE_MS : null,
+  };
+}
+
+/** The contract whose dates include the day. Periods given here never overlap. */
+export function termsOn<Terms extends ContractTerms>(
+  contracts: readonly Terms[],
+  date: IsoDate,
+): Terms | undefined {
+  return contracts.find(({ startDate, endDate }) => startDate <= date && date <= (endDate ?? date));
+}
+
+export function contractDayOn(
+  contracts: readonly ContractTerms[],
+  date: IsoDate,
+): ContractDay | undefined {
+  const weekday = weekdayOf(date);
+  return termsOn(contracts, date)?.days.find((day) => day.weekday === weekday);
+}

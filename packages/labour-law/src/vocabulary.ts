@@ -1,0 +1,104 @@
+export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** Much of the Labour Standards Act starts at five regular employees (상시 근로자 5인). */
+export const BANDS = ["under5", "fivePlus"] as const;
+export type Band = (typeof BANDS)[number];
+
+export const PAY_TYPES = ["hourly", "monthly"] as const;
+export type PayType = (typeof PAY_TYPES)[number];
+
+/** In the order that a payslip prints them. */
+export const LINE_KINDS = [
+  "salary",
+  "base",
+  "unpaidTime",
+  "minimumTopUp",
+  "weeklyHoliday",
+  "overtime",
+  "partTimeExtra",
+  "night",
+  "holidayWork",
+  "holidayOvertime",
+  "publicHoliday",
+  "paidLeave",
+  "closure",
+] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export const PAY_COLUMNS = [
+  "basePay",
+  "holidayPay",
+  "overtimePay",
+  "nightPay",
+  "holidayAndLeavePay",
+] as const;
+export type PayColumn = (typeof PAY_COLUMNS)[number];
+
+/** What the owner can say of a contract day that was not worked, or not in full. */
+export const MARK_KINDS = ["absent", "excused", "paidLeave", "closed"] as const;
+export type MarkKind = (typeof MARK_KINDS)[number];
+
+/** What must be settled before a month can close. */
+export const ISSUE_KINDS = ["missingClockOut", "noContract", "unexplainedDay"] as const;
+export type IssueKind = (typeof ISSUE_KINDS)[number];
+
+/** Why a week did or did not earn its paid holiday. */
+export const WEEK_VERDICTS = [
+  "earned",
+  "inSalary",
+  "inProgress",
+  "under15Hours",
+  "notWhole",
+  "absent",
+  "unexplained",
+  "noWork",
+] as const;
+export type WeekVerdict = (typeof WEEK_VERDICTS)[number];
+
+/** Legal warnings on a contract, a schedule or a shop. */
+export const FINDING_KINDS = [
+  "belowMinimumWage",
+  "minimumWageOvertakes",
+  "shortBreak",
+  "overWeeklyCap",
+  "tooYoung",
+  "minorHours",
+  "minorNightWork",
+  "minorHolidayWork",
+  "holidayWork",
+  "beyondContract",
+  "noSignedContract",
+  "runsOver15Hours",
+  "bandContradicted",
+  "payslipUnsent",
+  "finalPayDue",
+  "severanceMayBeDue",
+  "noticePayMayBeDue",
+  "deductionFromPay",
+  "regularAllowance",
+] as const;
+export type FindingKind = (typeof FINDING_KINDS)[number];
+
+export const TOPIC_IDS = [
+  "first-hire",
+  "headcount",
+  "written-contract",
+  "minors",
+  "minimum-wage",
+  "weekly-holiday-pay",
+  "overtime-and-night",
+  "part-time-extra",
+  "holidays",
+  "monthly-salary",
+  "payslips",
+  "deductions",
+  "insurance-and-tax",
+  "breaks",
+  "annual-leave",
+  "shop-closure",
+  "location-privacy",
+  "leaving-and-dismissal",
+  "severance",
+] as const;
+export type TopicId = (typeof TOPIC_IDS)[number];
