@@ -1,0 +1,3 @@
+import type { Wording } from "../wording";
+
+export const clock = {} as const satisfies Wording;

@@ -1,0 +1,3 @@
+import type { Wording } from "../wording";
+
+export const contracts = {} as const satisfies Wording;

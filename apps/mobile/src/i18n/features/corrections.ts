@@ -1,0 +1,3 @@
+import type { Wording } from "../wording";
+
+export const corrections = {} as const satisfies Wording;
