@@ -57,6 +57,9 @@ export type ParsedRequestOf<E extends Endpoint> = {
 
 export type ReplyOf<E extends Endpoint> = z.output<E["reply"]>;
 
-export function pathOf({ path }: Endpoint, params: Readonly<Record<string, unknown>> = {}): string {
+export function pathOf(
+  { path }: Pick<Endpoint, "path">,
+  params: Readonly<Record<string, unknown>> = {},
+): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
 }

@@ -1,0 +1,61 @@
+import type { Membership } from "@staff-payroll/api/accounts";
+import type { Endpoint, ReplyOf } from "@staff-payroll/api/endpoint";
+import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
+import type { Language } from "@staff-payroll/labour-law/language";
+
+import { localError, type RequestError } from "@/domain/request-error";
+import type { RequestParts } from "@/domain/server";
+
+import type { Session } from "./session";
+
+/** Everything besides the request that shapes a reply. With the role in it, a demotion hides what was cached. */
+export interface Reader {
+  accountId?: string;
+  storeId?: string;
+  role?: Membership["role"];
+  language: Language;
+}
+
+export class ReadFailure extends Error {
+  constructor(readonly reason: RequestError) {
+    super(reason.message);
+  }
+}
+
+export interface ReadNeeds {
+  session: Session;
+  isOnline(): boolean;
+}
+
+export interface ReadQuery<Reply> {
+  queryKey: readonly [Reader, string, RequestParts];
+  queryFn(context: { signal: AbortSignal }): Promise<Reply>;
+  gcTime: number;
+  meta: { isKept: boolean };
+}
+
+export function readQuery<E extends Endpoint>(
+  needs: ReadNeeds,
+  reader: Reader,
+  endpoint: E,
+  request: RequestParts = {},
+): ReadQuery<ReplyOf<E>> {
+  // A calculator asks anew at each keystroke, and none of those answers is worth keeping.
+  const isKept = endpoint.method === "GET";
+  return {
+    queryKey: [reader, `${endpoint.method} ${endpoint.path}`, request],
+    gcTime: isKept ? Infinity : MINUTE_MS,
+    meta: { isKept },
+    async queryFn({ signal }) {
+      if (!needs.isOnline()) throw new ReadFailure(localError("offline", reader.language));
+      const answer = await needs.session.call({
+        endpoint,
+        request,
+        storeId: reader.storeId,
+        signal,
+      });
+      if (answer.status === "refused") throw new ReadFailure(answer.error);
+      return answer.reply as ReplyOf<E>;
+    },
+  };
+}

@@ -1,0 +1,166 @@
+import {
+  type Account,
+  account as accountShape,
+  getAccount,
+  type Membership,
+  signOut,
+} from "@staff-payroll/api/accounts";
+import type { Language } from "@staff-payroll/labour-law/language";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+
+import type { Answer, Call, ServerPort } from "@/domain/server";
+import type { ReadCachePort, StoragePort } from "@/domain/storage";
+
+import { parseStored } from "./stored-json";
+import { WriteQueue } from "./write-queue";
+
+const STORAGE_KEY = "session";
+
+const storedSession = z.object({
+  token: z.string(),
+  account: accountShape,
+  chosenStoreId: z.string().optional(),
+});
+type StoredSession = z.infer<typeof storedSession>;
+
+export interface SignedIn extends StoredSession {
+  queue: WriteQueue;
+}
+
+export interface SessionState {
+  isRestored: boolean;
+  signedIn: SignedIn | null;
+}
+
+export interface SessionNeeds {
+  server: ServerPort;
+  storage: StoragePort;
+  cache: ReadCachePort;
+  language(): Language;
+  isOnline(): boolean;
+}
+
+/** The chosen store while the account still has it; otherwise one that they have not left. */
+export function membershipOf(signedIn: SignedIn | null): Membership | null {
+  const all = signedIn?.account.memberships ?? [];
+  return (
+    all.find(({ storeId }) => storeId === signedIn?.chosenStoreId) ??
+    all.find(({ role }) => role !== "leaver") ??
+    all[0] ??
+    null
+  );
+}
+
+/** Who is signed in, with the cache and the queue that belong to them. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({ isRestored: false, signedIn: null }));
+  private accountReads = 0;
+  private newestAccountRead = 0;
+
+  constructor(private readonly needs: SessionNeeds) {}
+
+  get signedIn(): SignedIn | null {
+    return this.state.getState().signedIn;
+  }
+
+  async restore(): Promise<void> {
+    try {
+      const stored = parseStored(storedSession, await this.needs.storage.read(STORAGE_KEY));
+      if (stored) await this.open(stored);
+    } finally {
+      this.state.setState({ isRestored: true });
+    }
+  }
+
+  signIn = async (token: string, account: Account): Promise<void> => {
+    await this.open({ token, account });
+    await this.update({});
+  };
+
+  /** Deliberate: nothing of the account stays on the phone, unsent writes included. */
+  signOut = async (): Promise<void> => {
+    const leaving = this.signedIn;
+    if (!leaving) return;
+    void this.call({ endpoint: signOut });
+    await Promise.all([leaving.queue.erase(), this.close()]);
+  };
+
+  /** The server no longer knows the token. The queue stays, for when the same person returns. */
+  async expire(token: string): Promise<void> {
+    if (this.signedIn?.token === token) await this.close();
+  }
+
+  chooseStore = async (storeId: string): Promise<void> => {
+    await this.update({ chosenStoreId: storeId });
+    if (membershipOf(this.signedIn)?.storeId !== storeId) await this.refreshAccount();
+  };
+
+  /** Calls the server as whoever is signed in. */
+  async call(call: Omit<Call, "language">, token = this.signedIn?.token): Promise<Answer> {
+    const answer = await this.needs.server.call({
+      ...call,
+      token,
+      language: this.needs.language(),
+    });
+    if (token && answer.status === "refused" && answer.error.status === 401)
+      await this.expire(token);
+    return answer;
+  }
+
+  async refreshAccount(): Promise<void> {
+    const token = this.signedIn?.token;
+    if (!token) return;
+    const turn = ++this.accountReads;
+    const answer = await this.call({ endpoint: getAccount });
+    const current = this.signedIn;
+    if (answer.status !== "done" || current?.token !== token || turn < this.newestAccountRead)
+      return;
+    this.newestAccountRead = turn;
+    const account = replaceEqualDeep(current.account, answer.reply as Account);
+    if (account !== current.account) await this.update({ account });
+  }
+
+  /** Something has changed on the server, or may have. */
+  async refresh(): Promise<void> {
+    await Promise.all([this.refreshAccount(), this.needs.cache.refresh()]);
+  }
+
+  private async open(stored: StoredSession): Promise<void> {
+    const { storage, cache } = this.needs;
+    const queue = new WriteQueue({
+      accountId: stored.account.id,
+      storage,
+      isOnline: () => this.needs.isOnline(),
+      refresh: () => this.refresh(),
+      // Bound to this token, so no write can ever go out as the next person to sign in.
+      transmit: ({ endpoint, request, storeId, key, basedOn }) =>
+        this.call(
+          { endpoint, request, storeId, idempotencyKey: key, version: basedOn?.version },
+          stored.token,
+        ),
+    });
+    this.signedIn?.queue.close();
+    await Promise.all([queue.load(), cache.open(stored.account.id)]);
+    this.state.setState({ signedIn: { ...stored, queue } });
+    void queue.flush();
+  }
+
+  private async close(): Promise<void> {
+    this.signedIn?.queue.close();
+    this.state.setState({ signedIn: null });
+    await Promise.all([this.needs.storage.remove(STORAGE_KEY), this.needs.cache.erase()]);
+  }
+
+  private async update(change: Partial<StoredSession>): Promise<void> {
+    if (!this.signedIn) return;
+    const signedIn = { ...this.signedIn, ...change };
+    this.state.setState({ signedIn });
+    const { token, account, chosenStoreId } = signedIn;
+    await this.needs.storage
+      .write(STORAGE_KEY, JSON.stringify({ token, account, chosenStoreId }))
+      // With no room on the phone, the session still lasts until the app is closed.
+      .catch(() => undefined);
+  }
+}

@@ -1,0 +1,173 @@
+import { createStore } from "zustand/vanilla";
+
+import { backoffMs } from "@/domain/backoff";
+import { followersOf, isWaiting, type QueuedWrite, queuedWrite } from "@/domain/queued-write";
+import { isTemporary, type RequestError } from "@/domain/request-error";
+import type { Answer } from "@/domain/server";
+import type { StoragePort } from "@/domain/storage";
+
+import { parseStored } from "./stored-json";
+
+export type WriteOutcome<Reply = unknown> = Answer<Reply> | { status: "queued" };
+
+export interface QueueState {
+  /** Waiting and refused, oldest first. */
+  writes: QueuedWrite[];
+  /** Saved by the server, but not yet in what screens have read. */
+  settling: QueuedWrite[];
+  /** Why the first waiting write last failed, until one gets through. */
+  pausedBy: RequestError | null;
+}
+
+export interface QueueNeeds {
+  accountId: string;
+  storage: StoragePort;
+  transmit(write: QueuedWrite): Promise<Answer>;
+  isOnline(): boolean;
+  /** Reads again after the server has answered a write. */
+  refresh(): Promise<void>;
+}
+
+export const EMPTY_QUEUE: QueueState = { writes: [], settling: [], pausedBy: null };
+
+/**
+ * One account's writes, sent one at a time and in order. Each has a storage row of its own, so a
+ * long queue meets no row limit and two browser tabs cannot overwrite each other's.
+ */
+export class WriteQueue {
+  readonly state = createStore<QueueState>(() => EMPTY_QUEUE);
+  /** The forms still waiting for an answer, by their write's key. */
+  private readonly senders = new Map<string, (outcome: WriteOutcome) => void>();
+  private readonly prefix: string;
+  private saving: Promise<unknown> = Promise.resolve();
+  private sending = Promise.resolve();
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private failures = 0;
+  private closed = false;
+
+  constructor(private readonly needs: QueueNeeds) {
+    this.prefix = `queue/${needs.accountId}/`;
+  }
+
+  async load(): Promise<void> {
+    const rows = await this.needs.storage.readAll(this.prefix);
+    const writes = rows.flatMap((row) => parseStored(queuedWrite, row) ?? []);
+    this.state.setState({ writes: writes.sort((a, b) => a.position - b.position) });
+  }
+
+  /** Resolves with the server's answer, or `queued` once it must wait. Rejects if it can't be saved. */
+  async add(draft: Omit<QueuedWrite, "format" | "position">): Promise<WriteOutcome> {
+    const outcome = new Promise<WriteOutcome>((resolve) => this.senders.set(draft.key, resolve));
+    await this.inTurn(async () => {
+      const position = (this.writes.at(-1)?.position ?? 0) + 1;
+      const write: QueuedWrite = { ...draft, format: 1, position };
+      await this.save(write);
+      this.state.setState({ writes: [...this.writes, write] });
+    });
+    void this.flush();
+    return outcome;
+  }
+
+  /** Sends what is waiting; resolves when the queue is empty or has paused. */
+  flush(): Promise<void> {
+    this.sending = this.sending.then(() => this.sendWaiting());
+    return this.sending;
+  }
+
+  dismiss(key: string): Promise<void> {
+    return this.inTurn(() => this.remove(key));
+  }
+
+  /** Stops sending. What is stored stays for the account's next sign-in. */
+  close(): void {
+    this.closed = true;
+    clearTimeout(this.retryTimer);
+    this.releaseSenders();
+  }
+
+  erase(): Promise<void> {
+    this.close();
+    return this.inTurn(() => this.needs.storage.removeAll(this.prefix));
+  }
+
+  private get writes(): QueuedWrite[] {
+    return this.state.getState().writes;
+  }
+
+  private async sendWaiting(): Promise<void> {
+    clearTimeout(this.retryTimer);
+    while (!this.closed && this.needs.isOnline()) {
+      const write = this.writes.find(isWaiting);
+      if (!write) break;
+      const answer = await this.needs.transmit(write);
+      if (this.closed) break;
+      if (answer.status === "refused" && isTemporary(answer.error)) return this.pause(answer.error);
+      try {
+        await this.inTurn(() => this.settle(write, answer));
+      } catch {
+        // Storage failed, so the write is still there; sending it again gets the same answer.
+        return this.pause(null);
+      }
+    }
+    this.releaseSenders();
+  }
+
+  private pause(reason: RequestError | null): void {
+    this.state.setState({ pausedBy: reason });
+    this.releaseSenders();
+    this.retryTimer = setTimeout(() => void this.flush(), backoffMs(this.failures++));
+  }
+
+  private async settle(write: QueuedWrite, answer: Answer): Promise<void> {
+    const sender = this.senders.get(write.key);
+    if (answer.status === "done") {
+      // Followers first: after a crash between the two steps, the write is replayed harmlessly.
+      for (const follower of followersOf(write, answer.reply, this.writes))
+        if (follower.key !== write.key) await this.replace(follower);
+      await this.remove(write.key, [write]);
+    } else if (sender) await this.remove(write.key);
+    else await this.replace({ ...write, refusal: answer.error });
+
+    this.failures = 0;
+    this.senders.delete(write.key);
+    sender?.(answer);
+    void this.needs.refresh().then(() => {
+      this.state.setState(({ settling }) => ({ settling: settling.filter((s) => s !== write) }));
+    });
+  }
+
+  private releaseSenders(): void {
+    for (const [key, resolve] of this.senders) {
+      // One that is still being saved has yet to have its try.
+      if (!this.writes.some((write) => write.key === key)) continue;
+      this.senders.delete(key);
+      resolve({ status: "queued" });
+    }
+  }
+
+  private save(write: QueuedWrite): Promise<void> {
+    return this.needs.storage.write(this.prefix + write.key, JSON.stringify(write));
+  }
+
+  private async replace(changed: QueuedWrite): Promise<void> {
+    await this.save(changed);
+    const writes = this.writes.map((write) => (write.key === changed.key ? changed : write));
+    this.state.setState({ writes, pausedBy: null });
+  }
+
+  private async remove(key: string, saved: QueuedWrite[] = []): Promise<void> {
+    await this.needs.storage.remove(this.prefix + key);
+    this.state.setState(({ writes, settling }) => ({
+      writes: writes.filter((write) => write.key !== key),
+      settling: [...settling, ...saved],
+      pausedBy: null,
+    }));
+  }
+
+  /** Storage is asynchronous; taking turns keeps it and the list in one order. */
+  private inTurn(change: () => Promise<void>): Promise<void> {
+    const turn = this.saving.then(change);
+    this.saving = turn.catch(() => undefined);
+    return turn;
+  }
+}

@@ -1,0 +1,94 @@
+import type { Endpoint } from "@staff-payroll/api/endpoint";
+import type { Language } from "@staff-payroll/labour-law/language";
+
+import type { BasedOn } from "@/domain/queued-write";
+import { isTemporary, localError } from "@/domain/request-error";
+import type { RequestParts } from "@/domain/server";
+
+import { membershipOf, type Session } from "./session";
+import type { WriteOutcome } from "./write-queue";
+
+export interface WriteOptions {
+  /** The record as it was read. The server refuses the write if it has changed since. */
+  basedOn?: BasedOn;
+  /** What the list of waiting changes calls this one, in the person's language. */
+  label?: string;
+}
+
+export interface WriterNeeds {
+  session: Session;
+  language(): Language;
+  newKey(): string;
+}
+
+/** Sends one form's writes, each as its endpoint's `mode` says. */
+export class Writer {
+  private readonly underWay = new Map<string, Promise<WriteOutcome>>();
+  /** An online write that the server may have carried out without our hearing of it. */
+  private unanswered?: { identity: string; key: string };
+
+  constructor(
+    private readonly endpoint: Endpoint,
+    private readonly needs: WriterNeeds,
+  ) {}
+
+  send(request: RequestParts = {}, { basedOn, label }: WriteOptions = {}): Promise<WriteOutcome> {
+    const storeId = membershipOf(this.needs.session.signedIn)?.storeId;
+    // Callers may pass a whole record as `basedOn`.
+    const base = basedOn && { id: basedOn.id, version: basedOn.version };
+    const write = { request, storeId, basedOn: base, label };
+    const identity = JSON.stringify([request, storeId, base]);
+    // A double tap joins the first tap's write.
+    const outcome =
+      this.underWay.get(identity) ??
+      (this.endpoint.mode === "queued"
+        ? this.enqueue(write)
+        : this.sendNow(write, identity)
+      ).finally(() => this.underWay.delete(identity));
+    this.underWay.set(identity, outcome);
+    return outcome;
+  }
+
+  private async enqueue(write: Write): Promise<WriteOutcome> {
+    const { session } = this.needs;
+    const { method, path, access } = this.endpoint;
+    const queue = session.signedIn?.queue;
+    if (!queue) return { status: "refused", error: localError("signedOut", this.needs.language()) };
+    try {
+      const key = this.needs.newKey();
+      const outcome = await queue.add({ ...write, key, endpoint: { method, path } });
+      if (outcome.status === "done" && access === "account") await session.refreshAccount();
+      return outcome;
+    } catch {
+      return { status: "refused", error: localError("storageFull", this.needs.language()) };
+    }
+  }
+
+  private async sendNow(write: Write, identity: string): Promise<WriteOutcome> {
+    const { session } = this.needs;
+    const { endpoint } = this;
+    const token = session.signedIn?.token;
+    const key = this.unanswered?.identity === identity ? this.unanswered.key : this.needs.newKey();
+    // It may rest on an earlier write, as clocking in does on consent.
+    await session.signedIn?.queue.flush();
+    if (session.signedIn?.token !== token)
+      return { status: "refused", error: localError("signedOut", this.needs.language()) };
+
+    const { request, storeId, basedOn } = write;
+    const version = basedOn?.version;
+    const answer = await session.call({ endpoint, request, storeId, idempotencyKey: key, version });
+    const isUnanswered = answer.status === "refused" && isTemporary(answer.error);
+    this.unanswered = isUnanswered ? { identity, key } : undefined;
+    if (isUnanswered || endpoint.access === "public") return answer;
+
+    // A new store must be in the account before the form moves on to it.
+    const refreshed = session.refresh();
+    if (answer.status === "done" && endpoint.access === "account") await refreshed;
+    return answer;
+  }
+}
+
+interface Write extends WriteOptions {
+  request: RequestParts;
+  storeId?: string;
+}

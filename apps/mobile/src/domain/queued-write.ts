@@ -1,0 +1,54 @@
+import { errorReply } from "@staff-payroll/api/problems";
+import { z } from "zod";
+
+const versioned = z.object({ id: z.string(), version: z.union([z.number(), z.string()]) });
+
+/** The record, as it was read, that a write changes. */
+export type BasedOn = z.infer<typeof versioned>;
+
+const requestError = errorReply.extend({ status: z.number() });
+
+/** A write as it is stored. Phones hold these across updates: a new shape needs a new `format`. */
+export const queuedWrite = z.object({
+  format: z.literal(1),
+  /** The idempotency key, the same on every try. */
+  key: z.string(),
+  position: z.number(),
+  endpoint: z.object({ method: z.enum(["GET", "POST", "PUT", "DELETE"]), path: z.string() }),
+  request: z.object({
+    params: z.record(z.string(), z.unknown()).optional(),
+    query: z.unknown().optional(),
+    body: z.unknown().optional(),
+  }),
+  storeId: z.string().optional(),
+  basedOn: versioned.optional(),
+  label: z.string().optional(),
+  /** Once set, the write is never sent again, and is kept only to be read and dismissed. */
+  refusal: requestError.optional(),
+});
+export type QueuedWrite = z.infer<typeof queuedWrite>;
+
+export function isWaiting(write: QueuedWrite): boolean {
+  return !write.refusal;
+}
+
+/**
+ * The waiting writes that started from the same version as `saved`, moved to the version in its
+ * reply. Otherwise a second offline edit of a record would conflict with its author's first.
+ */
+export function followersOf(
+  saved: Pick<QueuedWrite, "basedOn">,
+  reply: unknown,
+  writes: readonly QueuedWrite[],
+): QueuedWrite[] {
+  const before = saved.basedOn;
+  const after = [reply]
+    .flat()
+    .map((record) => versioned.safeParse(record).data)
+    .find((record) => record && record.id === before?.id);
+  if (!before || !after) return [];
+  return writes
+    .filter(isWaiting)
+    .filter(({ basedOn }) => basedOn?.id === before.id && basedOn.version === before.version)
+    .map((write) => ({ ...write, basedOn: after }));
+}

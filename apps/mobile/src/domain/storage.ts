@@ -1,0 +1,17 @@
+export interface StoragePort {
+  read(key: string): Promise<string | null>;
+  /** The values of every key that starts with `prefix`. */
+  readAll(prefix: string): Promise<string[]>;
+  write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+  removeAll(prefix: string): Promise<void>;
+}
+
+/** The replies that screens have read, kept for one account at a time. */
+export interface ReadCachePort {
+  open(accountId: string): Promise<void>;
+  /** Forgets them all, in memory and in storage. */
+  erase(): Promise<void>;
+  /** Reads again what is on screen now, and the rest when it is next shown. */
+  refresh(): Promise<void>;
+}

@@ -1,0 +1,69 @@
+import { updateAccount } from "@staff-payroll/api/accounts";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { AppState } from "react-native";
+import { useStore } from "zustand";
+
+import { followChanges } from "@/application/live-updates";
+import { services } from "@/infrastructure/wiring";
+
+import { useOnline } from "./useOnline";
+import { useLanguage } from "./usePreferences";
+
+const { connectivity, preferences, push, session, status } = services;
+
+/** Screens open on "today", so the first waits this long at most to hear the server's. */
+const CLOCK_WAIT_MS = 1000;
+
+async function start(): Promise<void> {
+  await Promise.allSettled([preferences.persist.rehydrate(), status.restore()]);
+  await Promise.race([status.check(), new Promise((done) => setTimeout(done, CLOCK_WAIT_MS))]);
+  await session.restore();
+  await session.refreshAccount();
+}
+
+function catchUp(): void {
+  void status.check();
+  void session.signedIn?.queue.flush();
+  void session.refresh();
+}
+
+async function registerForPush(): Promise<void> {
+  const pushToken = await push.register();
+  if (!pushToken || !session.signedIn) return;
+  const request = { body: { pushToken } };
+  await session.call({ endpoint: updateAccount, request, idempotencyKey: services.newKey() });
+}
+
+/** Restores the session, then keeps the cache and the queue in step with the server. */
+export function DataProvider({ children }: { children: ReactNode }): ReactElement {
+  const token = useStore(session.state, ({ signedIn }) => signedIn?.token);
+  const isOnline = useOnline();
+  const language = useLanguage();
+
+  useEffect(() => {
+    void start();
+    const unwatch = connectivity.watch((online) => {
+      if (online === status.isOnline()) return;
+      status.state.setState({ online });
+      if (online) catchUp();
+    });
+    const foreground = AppState.addEventListener("change", (state) => {
+      if (state === "active") catchUp();
+    });
+    return () => {
+      unwatch();
+      foreground.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (token) void registerForPush();
+  }, [token]);
+
+  useEffect(() => {
+    if (token && isOnline) return followChanges(services, token, language);
+  }, [token, isOnline, language]);
+
+  return <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,67 @@
+import type { Endpoint, RequestOf } from "@staff-payroll/api/endpoint";
+import { useMemo } from "react";
+import { createStore, useStore } from "zustand";
+
+import { EMPTY_QUEUE, type QueueState } from "@/application/write-queue";
+import { isWaiting, type QueuedWrite } from "@/domain/queued-write";
+import type { RequestError } from "@/domain/request-error";
+import { services } from "@/infrastructure/wiring";
+
+import { useSession } from "./useSession";
+
+const NOBODYS_QUEUE = createStore(() => EMPTY_QUEUE);
+
+function useQueueState(): QueueState {
+  const queue = useStore(services.session.state, ({ signedIn }) => signedIn?.queue);
+  return useStore(queue?.state ?? NOBODYS_QUEUE);
+}
+
+export interface Queue {
+  waiting: QueuedWrite[];
+  refused: QueuedWrite[];
+  /** Why the first waiting write last failed. */
+  pausedBy: RequestError | null;
+  retry: () => void;
+  dismiss: (key: string) => void;
+}
+
+/** The account's unsent writes, in all of its stores. */
+export function useQueue(): Queue {
+  const { writes, pausedBy } = useQueueState();
+  return {
+    waiting: writes.filter(isWaiting),
+    refused: writes.filter((write) => !isWaiting(write)),
+    pausedBy,
+    retry() {
+      services.connectivity.recheck();
+      void services.session.signedIn?.queue.flush();
+    },
+    dismiss: (key) => void services.session.signedIn?.queue.dismiss(key),
+  };
+}
+
+export interface WaitingWrite<E extends Endpoint> {
+  key: string;
+  request: RequestOf<E>;
+}
+
+/**
+ * This store's writes to an endpoint that reads do not show yet, oldest first. One stays listed
+ * until the reads after it are in, so a change laid over `data` never flickers back.
+ */
+export function useWaitingWrites<E extends Endpoint & { mode: "queued" }>({
+  method,
+  path,
+  access,
+}: E): WaitingWrite<E>[] {
+  const { writes, settling } = useQueueState();
+  const storeId = useSession().membership?.storeId;
+  return useMemo(
+    () =>
+      [...settling, ...writes.filter(isWaiting)]
+        .filter(({ endpoint }) => endpoint.method === method && endpoint.path === path)
+        .filter((write) => access === "account" || write.storeId === storeId)
+        .map(({ key, request }) => ({ key, request: request as RequestOf<E> })),
+    [settling, writes, method, path, access, storeId],
+  );
+}

@@ -1,0 +1,152 @@
+import type { Endpoint, ReplyOf, RequestOf } from "@staff-payroll/api/endpoint";
+import { hashKey, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+
+import { type Reader, type ReadFailure, readQuery } from "@/application/reads";
+import type { RequestError } from "@/domain/request-error";
+import { type Answer, PATIENCE_MS } from "@/domain/server";
+import { services } from "@/infrastructure/wiring";
+
+import { useOnline } from "./useOnline";
+import { useLanguage } from "./usePreferences";
+import { useSession } from "./useSession";
+
+type ReadEndpoint = Endpoint & { mode: "read" };
+
+/** The request can be left out where the endpoint takes none. */
+export type RequestThen<E extends Endpoint, Rest extends unknown[] = []> = [
+  keyof RequestOf<E>,
+] extends [never]
+  ? [request?: RequestOf<E>, ...Rest]
+  : [request: RequestOf<E>, ...Rest];
+
+export interface ReadOptions {
+  enabled?: boolean;
+  /** Go on showing the last request's reply until the new one's arrives. */
+  keepPrevious?: boolean;
+}
+
+export interface Read<Data> {
+  /** Stays through a refresh and while offline, but not once the server refuses the read. */
+  data: Data | undefined;
+  /** Comes with `data` only when the server failed to refresh it. */
+  error: RequestError | null;
+  /** There is nothing to show yet. */
+  isPending: boolean;
+  /** `data` answers the previous request (see `keepPrevious`). */
+  isPrevious: boolean;
+  /** The reply has taken over 15 s: offer `refresh`. */
+  isSlow: boolean;
+  /** A call to `refresh` is under way. Refreshes in the background do not count. */
+  isRefreshing: boolean;
+  refresh: () => void;
+}
+
+function useReader(): Reader {
+  const { account, membership } = useSession();
+  const language = useLanguage();
+  return { accountId: account?.id, storeId: membership?.storeId, role: membership?.role, language };
+}
+
+/** Whether one `attempt` has lasted longer than a person should wait. */
+function useIsOverdue(attempt: string | null): boolean {
+  const [overdue, setOverdue] = useState<string | null>(null);
+  useEffect(() => {
+    if (attempt === null) return;
+    const timer = setTimeout(() => setOverdue(attempt), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(null);
+    };
+  }, [attempt]);
+  return attempt !== null && overdue === attempt;
+}
+
+/** Reads an endpoint through the account's cache, and keeps it current while the screen has focus. */
+export function useRead<E extends ReadEndpoint>(
+  endpoint: E,
+  ...rest: RequestThen<E, [options?: ReadOptions]>
+): Read<ReplyOf<E>> {
+  const [request, { enabled = true, keepPrevious = false } = {}] = rest;
+  const reader = useReader();
+  const isFocused = useIsFocused();
+  const [refreshes, setRefreshes] = useState({ started: 0, ended: 0 });
+  const read = readQuery(services, reader, endpoint, request);
+  const isEnabled = enabled && (endpoint.access === "public" || reader.accountId !== undefined);
+
+  const query = useQuery<ReplyOf<E>, ReadFailure>({
+    ...read,
+    enabled: isEnabled,
+    subscribed: isFocused,
+    placeholderData: (previous, from) =>
+      keepPrevious && hashKey([from?.queryKey[0]]) === hashKey([reader])
+        ? (previous as never)
+        : undefined,
+  });
+  const { data, isPending, isPlaceholderData, isFetching } = query;
+  const isRefreshing = refreshes.started > refreshes.ended;
+  const isAwaited = isFetching && (isPending || isPlaceholderData || isRefreshing);
+  const isSlow = useIsOverdue(isAwaited ? hashKey([read.queryKey, refreshes.started]) : null);
+
+  async function refresh(): Promise<void> {
+    if (!isEnabled) return;
+    setRefreshes((count) => ({ ...count, started: count.started + 1 }));
+    if (!services.isOnline()) services.connectivity.recheck();
+    await services.queryClient.cancelQueries({ queryKey: read.queryKey, exact: true });
+    await query.refetch();
+    setRefreshes((count) => ({ ...count, ended: count.ended + 1 }));
+  }
+
+  const error = query.error?.reason ?? null;
+  return {
+    data,
+    // The offline bar already says why what is shown may be old.
+    error: data !== undefined && error?.status === 0 ? null : error,
+    isPending,
+    isPrevious: isPlaceholderData,
+    isSlow,
+    isRefreshing,
+    refresh: () => void refresh(),
+  };
+}
+
+/** Keeps a reply cached for offline use, though no screen has asked for it yet. */
+export function usePrefetch<E extends ReadEndpoint>(endpoint: E, ...rest: RequestThen<E>): void {
+  const reader = useReader();
+  const isOnline = useOnline();
+  useQuery({
+    ...readQuery(services, reader, endpoint, rest[0]),
+    // Each start of the app fetches it anew; a change in the store does not.
+    enabled: ({ state }) =>
+      isOnline &&
+      reader.accountId !== undefined &&
+      (endpoint.access === "account" || reader.storeId !== undefined) &&
+      state.dataUpdatedAt < STARTED_AT,
+    notifyOnChangeProps: [],
+  });
+}
+
+const STARTED_AT = Date.now();
+
+export interface ReadOnDemand<E extends Endpoint> {
+  /** Never rejects. */
+  read: (...rest: RequestThen<E>) => Promise<Answer<ReplyOf<E>>>;
+  isReading: boolean;
+}
+
+/** A read made on a tap and not cached, such as a document to share. */
+export function useReadOnDemand<E extends ReadEndpoint>(endpoint: E): ReadOnDemand<E> {
+  const { storeId } = useReader();
+  const [isReading, setIsReading] = useState(false);
+  return {
+    isReading,
+    async read(...rest) {
+      setIsReading(true);
+      const request = rest[0];
+      const answer = await services.session.call({ endpoint, request, storeId });
+      setIsReading(false);
+      return answer as Answer<ReplyOf<E>>;
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { localPush as devicePush } from "./local-push";

@@ -1,0 +1,39 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+
+import { type DocumentsPort, fileNameOf, withByteOrderMark } from "@/domain/sharing";
+
+const A4_POINTS = { width: 595, height: 842 };
+
+/** Only the file last shared is kept, so payslips do not pile up on the phone. */
+function outgoingFile(name: string): File {
+  const folder = new Directory(Paths.cache, "outgoing");
+  if (folder.exists) folder.delete();
+  folder.create();
+  return new File(folder, name);
+}
+
+export const documents: DocumentsPort = {
+  async sharePdf(html, name) {
+    const printed = await printToFileAsync({ html, ...A4_POINTS });
+    const file = outgoingFile(fileNameOf(name, "pdf"));
+    await new File(printed.uri).move(file);
+    await shareAsync(file.uri, {
+      mimeType: "application/pdf",
+      UTI: "com.adobe.pdf",
+      dialogTitle: name,
+    });
+  },
+
+  async shareCsv(csv, name) {
+    const file = outgoingFile(fileNameOf(name, "csv"));
+    file.create();
+    file.write(new TextEncoder().encode(withByteOrderMark(csv)));
+    await shareAsync(file.uri, {
+      mimeType: "text/csv",
+      UTI: "public.comma-separated-values-text",
+      dialogTitle: name,
+    });
+  },
+};

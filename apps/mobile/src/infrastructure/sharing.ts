@@ -1,0 +1,15 @@
+import { openURL } from "expo-linking";
+import { Share } from "react-native";
+
+import type { SharingPort } from "@/domain/sharing";
+
+export const sharing: SharingPort = {
+  async shareText(message) {
+    await Share.share({ message });
+    return "shared";
+  },
+
+  async openUrl(url) {
+    await openURL(url);
+  },
+};

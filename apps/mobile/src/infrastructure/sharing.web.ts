@@ -1,0 +1,13 @@
+import type { SharingPort } from "@/domain/sharing";
+
+export const sharing: SharingPort = {
+  async shareText(text) {
+    await navigator.clipboard.writeText(text);
+    return "copied";
+  },
+
+  openUrl(url) {
+    window.open(url, "_blank", "noopener");
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,51 @@
+import type { Language } from "@staff-payroll/labour-law/language";
+import { randomUUID } from "expo-crypto";
+
+import { createPreferences } from "@/application/preferences";
+import { ServerStatus } from "@/application/server-status";
+import { Session } from "@/application/session";
+import { deviceLanguage } from "@/i18n";
+
+import { API_URL } from "./api-url";
+import { serverConnectivity } from "./connectivity";
+import { deviceLocation } from "./device-location";
+import { devicePush } from "./device-push";
+import { deviceStorage as storage } from "./device-storage";
+import { documents } from "./documents";
+import { httpServer } from "./http-server";
+import { liveSocket } from "./live-socket";
+import { ReadCache } from "./read-cache";
+import { sharing } from "./sharing";
+
+const connectivity = serverConnectivity(API_URL);
+
+/** The device, for screens. */
+export const ports = { location: deviceLocation, documents, sharing, push: devicePush() };
+
+const preferences = createPreferences(storage);
+
+function language(): Language {
+  return preferences.getState().language ?? deviceLanguage();
+}
+
+const server = httpServer(API_URL, (reached) => {
+  if (reached !== status.isOnline()) connectivity.recheck();
+});
+const status: ServerStatus = new ServerStatus(storage, (endpoint) =>
+  server.call({ endpoint, language: language() }),
+);
+const cache = new ReadCache();
+
+/** The server and what is kept of it, for the data hooks. */
+export const services = {
+  session: new Session({ server, storage, cache, language, isOnline: status.isOnline }),
+  live: liveSocket(API_URL, () => connectivity.recheck()),
+  push: ports.push,
+  queryClient: cache.client,
+  isOnline: status.isOnline,
+  newKey: randomUUID,
+  connectivity,
+  language,
+  preferences,
+  status,
+};
