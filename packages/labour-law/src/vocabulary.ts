@@ -48,6 +48,7 @@ export const WEEK_VERDICTS = [
   "earned",
   "inSalary",
   "inProgress",
+  "nextMonth",
   "under15Hours",
   "notWhole",
   "absent",

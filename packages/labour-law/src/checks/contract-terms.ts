@@ -1,0 +1,55 @@
+import { type IsoDate, yearOf } from "../calendar";
+import type { YearlyFigures } from "../figures";
+import { workedTimeOf } from "../pay/worked-time";
+import { type ContractTerms, type Hours, spanOn, weeklyMinutes, workMinutes } from "../terms";
+import type { Band } from "../vocabulary";
+import { checkBreak } from "./breaks";
+import type { Finding } from "./finding";
+import { checkLaterMinimumWage, checkMinimumWage } from "./minimum-wage";
+import { checkMinorHours, checkMinorNightWork, checkWorkingAge, isMinorOn } from "./minors";
+import { checkWeeklyCap } from "./weekly-cap";
+
+export interface TermsContext {
+  figures: YearlyFigures;
+  band: Band;
+  today: IsoDate;
+  birthDate?: IsoDate | null;
+  /** The worker asked to skip the break on days where the law allows it. */
+  breakWaived?: boolean;
+}
+
+export function plannedNightMinutes(date: IsoDate, hours: Hours): number {
+  const { startAt, endAt, breakMin, breakAt } = spanOn(date, hours);
+  return workedTimeOf({ inAt: startAt, outAt: endAt, breakMin, breakAt }).night;
+}
+
+/** Five like days make one warning, not five. */
+export function withoutRepeats(findings: readonly Finding[]): Finding[] {
+  return [...new Map(findings.map((found) => [found.text.en, found])).values()];
+}
+
+/** Every legal warning on a contract's terms. Hours are judged as of today, or the start if later. */
+export function checkContractTerms(terms: ContractTerms, context: TermsContext): Finding[] {
+  const { figures, band, today, birthDate, breakWaived = false } = context;
+  const { startDate, days } = terms;
+  const on = startDate > today ? startDate : today;
+  const week = weeklyMinutes(days);
+  const belowMinimum = checkMinimumWage(terms, figures, yearOf(startDate));
+
+  const findings = [
+    ...(belowMinimum.length > 0 ? belowMinimum : checkLaterMinimumWage(terms, figures)),
+    ...days.flatMap((day) =>
+      checkBreak({ workMinutes: workMinutes(day), breakMin: day.breakMin }, on, breakWaived),
+    ),
+    ...checkWeeklyCap(week, band),
+  ];
+  if (birthDate && isMinorOn(birthDate, on)) {
+    findings.push(
+      ...checkWorkingAge(birthDate, on),
+      ...days.flatMap((day) => checkMinorHours(workMinutes(day), "day")),
+      ...checkMinorHours(week, "week"),
+      ...days.flatMap((day) => checkMinorNightWork(plannedNightMinutes(on, day))),
+    );
+  }
+  return withoutRepeats(findings);
+}

@@ -1,0 +1,41 @@
+import { inBothLanguages, type Language, type Localized } from "../language";
+import type { FindingKind, IssueKind, TopicId } from "../vocabulary";
+
+/** A legal warning. Only `belowMinimumWage` stops anything. */
+export interface Finding {
+  kind: FindingKind;
+  topic: TopicId;
+  text: Localized;
+}
+
+/** The guide topic that explains each warning. */
+export const WARNING_TOPICS: Record<FindingKind | IssueKind, TopicId> = {
+  belowMinimumWage: "minimum-wage",
+  minimumWageOvertakes: "minimum-wage",
+  shortBreak: "breaks",
+  overWeeklyCap: "overtime-and-night",
+  tooYoung: "minors",
+  minorHours: "minors",
+  minorNightWork: "minors",
+  minorHolidayWork: "minors",
+  holidayWork: "holidays",
+  beyondContract: "part-time-extra",
+  noSignedContract: "written-contract",
+  runsOver15Hours: "weekly-holiday-pay",
+  bandContradicted: "headcount",
+  payslipUnsent: "payslips",
+  finalPayDue: "leaving-and-dismissal",
+  severanceMayBeDue: "severance",
+  noticePayMayBeDue: "leaving-and-dismissal",
+  deductionFromPay: "deductions",
+  regularAllowance: "monthly-salary",
+  missingClockOut: "payslips",
+  noContract: "written-contract",
+  unexplainedDay: "weekly-holiday-pay",
+};
+
+/** `write` is given each language in turn, to format its figures in, and answers in both. */
+export function finding(kind: FindingKind, write: (language: Language) => Localized): Finding {
+  const text = inBothLanguages((language) => write(language)[language]);
+  return { kind, topic: WARNING_TOPICS[kind], text };
+}

@@ -1,0 +1,49 @@
+import { yearOf } from "../calendar";
+import { minimumWageIn, type YearlyFigures } from "../figures";
+import { wonText } from "../language";
+import { lowestSalary } from "../pay/paid-hours";
+import { type ContractTerms, weeklyMinutes } from "../terms";
+import { type Finding, finding } from "./finding";
+
+type Wage = Pick<ContractTerms, "payType" | "wage" | "days">;
+
+/** The least that these terms may pay in a year, in the contract's own unit. */
+export function lowestWage({ payType, days }: Wage, figures: YearlyFigures, year: number): number {
+  const hourly = minimumWageIn(figures, year);
+  return payType === "hourly" ? hourly : lowestSalary(hourly, weeklyMinutes(days));
+}
+
+const UNITS = { hourly: { ko: "시급", en: "an hour" }, monthly: { ko: "월급", en: "a month" } };
+
+export function checkMinimumWage(terms: Wage, figures: YearlyFigures, year: number): Finding[] {
+  const least = lowestWage(terms, figures, year);
+  if (terms.wage >= least) return [];
+  const unit = UNITS[terms.payType];
+  return [
+    finding("belowMinimumWage", (language) => ({
+      ko: `${year}년 최저임금보다 낮아요. ${unit.ko} ${wonText(least, language)} 이상이어야 해요.`,
+      en: `This is under the ${year} minimum wage. It must be at least ${wonText(least, language)} ${unit.en}.`,
+    })),
+  ];
+}
+
+/** The latest year on file, within the contract's term, whose minimum is above its wage. */
+export function checkLaterMinimumWage(terms: ContractTerms, figures: YearlyFigures): Finding[] {
+  const lastYear = terms.endDate ? yearOf(terms.endDate) : Infinity;
+  const overtaking = [...figures.minimumWages.keys()].filter(
+    (year) =>
+      yearOf(terms.startDate) < year &&
+      year <= lastYear &&
+      terms.wage < lowestWage(terms, figures, year),
+  );
+  if (overtaking.length === 0) return [];
+  const year = Math.max(...overtaking);
+  const least = lowestWage(terms, figures, year);
+  const unit = UNITS[terms.payType];
+  return [
+    finding("minimumWageOvertakes", (language) => ({
+      ko: `${year}년 최저임금이 이 금액보다 높아요. ${year}년 1월 1일부터는 ${unit.ko} ${wonText(least, language)}으로 계산해요.`,
+      en: `The ${year} minimum wage overtakes this. From 1 January ${year}, pay is ${wonText(least, language)} ${unit.en}.`,
+    })),
+  ];
+}

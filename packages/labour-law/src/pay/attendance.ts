@@ -1,0 +1,34 @@
+import { dateOfDay, dayNumberOf } from "../calendar";
+import { contractOn } from "./contract";
+import type { Period } from "./period";
+import type { MonthPay, PayIssue } from "./result";
+import type { Week } from "./week";
+
+type Attendance = Pick<MonthPay, "workedMinutes" | "unpricedMinutes" | "daysWorked" | "issues">;
+
+/** Issues start with the week that holds the 1st, since its earlier days bear on this month's pay. */
+export function summarizeAttendance(period: Period, weeks: readonly Week[]): Attendance {
+  const issues: PayIssue[] = [];
+  let [workedMinutes, unpricedMinutes, daysWorked] = [0, 0, 0];
+
+  const firstWeekStart = weeks[0] ? dayNumberOf(weeks[0].first.date) : Infinity;
+  for (let day = Math.min(firstWeekStart, period.firstDay); day <= period.countedThrough; day++) {
+    const { attended, missingClockOut, worked } = period.entryOn(day);
+    if (missingClockOut) issues.push({ kind: "missingClockOut", date: dateOfDay(day) });
+    if (!attended || day < period.firstDay) continue;
+    daysWorked++;
+    workedMinutes += worked;
+    if (contractOn(period.contracts, day)) continue;
+    unpricedMinutes += worked;
+    issues.push({ kind: "noContract", date: dateOfDay(day) });
+  }
+
+  const lastDate = dateOfDay(period.lastDay);
+  for (const { days } of weeks) {
+    for (const { off, date } of days) {
+      if (off === "unexplained" && date <= lastDate) issues.push({ kind: "unexplainedDay", date });
+    }
+  }
+  issues.sort((a, b) => dayNumberOf(a.date) - dayNumberOf(b.date));
+  return { workedMinutes, unpricedMinutes, daysWorked, issues };
+}

@@ -1,0 +1,60 @@
+import { LIMITS } from "../figures";
+import { dateText, durationText, type Language, numberText } from "../language";
+import { hoursFactor } from "./explain-line";
+import { priceOf } from "./paid-hours";
+import type { PayWeek } from "./result";
+
+/** "20 ÷ 40 × 8 × 10,030 = 40,120". The month's line is rounded once, so a fraction reads "≈". */
+function holidayPayFormula({ weeklyMinutes, paidDayMinutes, rate }: PayWeek): string {
+  const [fullDay, fullWeek] = [LIMITS.day.value, LIMITS.week.value];
+  const counted = Math.min(weeklyMinutes, fullWeek);
+  const hours =
+    counted * fullDay === paidDayMinutes * fullWeek
+      ? `${hoursFactor(counted)} ÷ ${fullWeek / 60} × ${fullDay / 60}`
+      : hoursFactor(paidDayMinutes);
+  const equals = (rate * paidDayMinutes) % 60 === 0 ? "=" : "≈";
+  return `${hours} × ${numberText(rate)} ${equals} ${numberText(priceOf(rate, paidDayMinutes))}`;
+}
+
+/** Why a week did or did not earn its holiday pay. */
+export function explainWeek(week: PayWeek, language: Language): string {
+  const ko = language === "ko";
+  const hours = durationText(week.weeklyMinutes, language);
+  const days = week.because.map((date) => dateText(date, language)).join(", ");
+  switch (week.verdict) {
+    case "earned":
+      return ko
+        ? `주 ${hours} 계약이고 결근이 없어요: ${holidayPayFormula(week)}`
+        : `A contract of ${hours} a week, and no absence: ${holidayPayFormula(week)}`;
+    case "inSalary":
+      return ko ? "주휴수당이 월급에 들어 있어요." : "The salary includes it.";
+    case "inProgress":
+      return ko
+        ? "남은 근무일에 출근하면 생겨요."
+        : "It is earned once the week's remaining days are worked.";
+    case "nextMonth":
+      return ko
+        ? "주휴일이 다음 달이라 다음 달 급여에서 따져요."
+        : "This week ends next month, and is settled there.";
+    case "under15Hours": {
+      const least = durationText(LIMITS.paidHolidayWeek.value, language);
+      return ko
+        ? `주 ${hours} 계약이라 ${least}에 못 미쳐요.`
+        : `The contract is for ${hours} a week, under ${least}.`;
+    }
+    case "notWhole":
+      return ko
+        ? "주휴일이 오기 전에 계약이 끝났어요."
+        : "The contract ended before the weekly holiday.";
+    case "absent":
+      return ko ? `${days}에 결근했어요.` : `Absent on ${days}.`;
+    case "unexplained":
+      return ko
+        ? `${days}에 기록이 없어요. 결근이 아니라고 확인되면 생겨요.`
+        : `No record on ${days}. It is earned once that is settled as no absence.`;
+    case "noWork":
+      return ko
+        ? "이 주에는 일한 날도, 유급으로 쉰 날도 없어요."
+        : "No day of this week was worked or paid as leave.";
+  }
+}

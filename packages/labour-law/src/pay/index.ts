@@ -1,0 +1,11 @@
+export * from "./band";
+export { calculatePay } from "./calculate-pay";
+export { explainLine, type LineExplanation } from "./explain-line";
+export { explainWeek } from "./explain-week";
+export * from "./input";
+export * from "./line-kinds";
+export * from "./paid-hours";
+export { eighteenthBirthday } from "./period";
+export type * from "./result";
+export { SWAP_NOTICE_HOURS } from "./timesheet";
+export { workedTimeOf } from "./worked-time";

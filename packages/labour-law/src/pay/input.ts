@@ -1,0 +1,55 @@
+import type { Instant, IsoDate, Month } from "../calendar";
+import type { YearlyFigures } from "../figures";
+import type { ContractTerms } from "../terms";
+import type { MarkKind } from "../vocabulary";
+import type { BandHistory } from "./band";
+
+export interface WorkRecord {
+  inAt: Instant;
+  outAt?: Instant | null;
+  breakMin: number;
+  breakAt?: Instant | null;
+  /** The whole record belongs to this date. The date of the clock-in if left out. */
+  workDate?: IsoDate;
+  /** It has no clock-out because the worker is still at work, not because they forgot. */
+  stillAtWork?: boolean;
+}
+
+export interface DayMark {
+  date: IsoDate;
+  kind: MarkKind;
+}
+
+/** Without its times, a shift is taken to have been published in good time. */
+export interface PublishedShift {
+  date: IsoDate;
+  startAt?: Instant;
+  endAt?: Instant;
+  publishedAt?: Instant;
+}
+
+export interface Progress {
+  now: Instant;
+  /** The records run on past `now`, as planned: price the month to its end. */
+  projected?: boolean;
+}
+
+/** Records, marks and shifts are needed from this many days before the month to as many after. */
+export const WEEK_OVERHANG_DAYS = 6;
+
+/** All that one employee's pay for one month depends on. */
+export interface PayInput {
+  month: Month;
+  figures: YearlyFigures;
+  bands: BandHistory;
+  /** Left out, every day is past and the month is finished. */
+  progress?: Progress;
+  birthDate?: IsoDate | null;
+  /** The last day of employment, which cuts any contract short. */
+  endDate?: IsoDate | null;
+  /** No two may cover one day. */
+  contracts: readonly ContractTerms[];
+  records: readonly WorkRecord[];
+  marks?: readonly DayMark[];
+  shifts?: readonly PublishedShift[];
+}

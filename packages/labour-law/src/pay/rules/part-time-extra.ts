@@ -1,0 +1,21 @@
+import type { Day } from "../day";
+import type { Week } from "../week";
+import { minutesCovered } from "./days-off";
+
+/**
+ * The regular minutes that the contract agreed to; a part-timer's others are extra hours
+ * (단시간근로자의 초과근로). So a swapped day earns no premium, and an added day does.
+ */
+export function agreedMinutes(week: Week, day: Day, regular: number, agreedSoFar: number): number {
+  const { contract, limits } = day;
+  let agreedWeek = 0;
+  for (const minutes of contract.dayMinutes) agreedWeek += Math.min(minutes, limits.day);
+  if (agreedWeek >= limits.week) return regular;
+
+  for (const other of week.days) {
+    const timeOff = other.paidHoliday ? other.contractMinutes : minutesCovered(other);
+    agreedWeek -= Math.min(timeOff, limits.day);
+  }
+  const agreedDay = day.contractMinutes || Math.max(...contract.dayMinutes);
+  return Math.max(0, Math.min(regular, agreedDay, agreedWeek - agreedSoFar));
+}

@@ -1,0 +1,63 @@
+import type { WeekVerdict } from "../../vocabulary";
+import type { Day } from "../day";
+import type { PayWeek } from "../result";
+import type { Tally } from "../tally";
+import type { Week } from "../week";
+import { isPaidTimeOff, isUnpaidDay } from "./days-off";
+
+type Judgement = [verdict: WeekVerdict, because?: Day[]];
+
+function judgeSalariedWeek({ days }: Week): Judgement {
+  const contractDays = days.filter((day) => day.contractMinutes > 0);
+  const lost =
+    contractDays.length > 0 &&
+    contractDays.every(isUnpaidDay) &&
+    !days.some((day) => day.entry.attended);
+  return [lost ? "noWork" : "inSalary"];
+}
+
+function judgeHourlyWeek({ days }: Week, toDate: boolean): Judgement {
+  // A day that the owner left off a published schedule cannot have been an absence.
+  const hasSchedule = days.some((day) => day.published);
+  const holdingBack = days.filter(
+    (day) => day.off === "unexplained" && (day.published || !hasSchedule),
+  );
+  if (holdingBack.length > 0) return ["unexplained", holdingBack];
+
+  const toCome = (day: Day): boolean => day.contractMinutes > 0 && !day.past && !day.entry.attended;
+  if (toDate && days.some(toCome)) return ["inProgress"];
+  return [days.some((day) => day.entry.attended || isPaidTimeOff(day)) ? "earned" : "noWork"];
+}
+
+function judge(week: Week, toDate: boolean): Judgement {
+  const { last } = week;
+  if (!last.contract.fifteenHours) return ["under15Hours"];
+  if (!week.whole) return ["notWhole"];
+  if (!last.inMonth) return ["nextMonth"];
+  const absences = week.days.filter((day) => day.off === "absent");
+  if (absences.length > 0) return ["absent", absences];
+  return last.contract.salary === null ? judgeHourlyWeek(week, toDate) : judgeSalariedWeek(week);
+}
+
+/** 주휴수당: dated on the week's last day, and judged by the contract in force then. */
+export function judgeWeeklyHoliday(week: Week, toDate: boolean): PayWeek {
+  const [verdict, because = []] = judge(week, toDate);
+  const { weeklyMinutes, paidDay, rate } = week.last.contract;
+  return {
+    from: week.first.date,
+    to: week.last.date,
+    verdict,
+    because: because.map((day) => day.date),
+    weeklyMinutes,
+    paidDayMinutes: paidDay,
+    rate,
+  };
+}
+
+/** An hourly worker is paid for a week that earned it; a salary is cut for a week that lost it. */
+export function addWeeklyHoliday(tally: Tally, { last }: Week, verdict: WeekVerdict): void {
+  const { paidDay, rate, salary } = last.contract;
+  if (verdict === "earned") tally.add("weeklyHoliday", last.date, paidDay, rate);
+  const lost = verdict === "absent" || verdict === "noWork";
+  if (lost && salary !== null && last.counted) tally.add("unpaidTime", last.date, paidDay, rate);
+}

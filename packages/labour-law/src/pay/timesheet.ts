@@ -1,0 +1,65 @@
+import { type DayNumber, dayNumberOf, HOUR_MS, type Instant, seoulDayOf } from "../calendar";
+import type { MarkKind } from "../vocabulary";
+import type { PayInput } from "./input";
+import { workedTimeOf } from "./worked-time";
+
+/** The notice that the contract promises before work is moved onto the weekly holiday. */
+export const SWAP_NOTICE_HOURS = 24;
+
+/** Everything recorded about one work date. */
+export interface Entry {
+  attended: boolean;
+  missingClockOut: boolean;
+  worked: number;
+  night: number;
+  endMinute: number;
+  mark: MarkKind | null;
+  published: boolean;
+  shortNotice: boolean;
+  shiftEndAt: Instant | null;
+}
+
+function blankEntry(): Entry {
+  return {
+    attended: false,
+    missingClockOut: false,
+    worked: 0,
+    night: 0,
+    endMinute: 0,
+    mark: null,
+    published: false,
+    shortNotice: false,
+    shiftEndAt: null,
+  };
+}
+
+const NOTHING_RECORDED: Readonly<Entry> = blankEntry();
+
+export type Timesheet = (day: DayNumber) => Readonly<Entry>;
+
+export function readTimesheet({ records, marks = [], shifts = [] }: PayInput): Timesheet {
+  const entries = new Map<DayNumber, Entry>();
+  const entryOn = (day: DayNumber): Entry => {
+    let entry = entries.get(day);
+    if (!entry) entries.set(day, (entry = blankEntry()));
+    return entry;
+  };
+
+  for (const record of records) {
+    const entry = entryOn(record.workDate ? dayNumberOf(record.workDate) : seoulDayOf(record.inAt));
+    const { worked, night, endMinute } = workedTimeOf(record);
+    entry.attended = true;
+    entry.missingClockOut ||= typeof record.outAt !== "number" && !record.stillAtWork;
+    entry.worked += worked;
+    entry.night += night;
+    if (worked > 0) entry.endMinute = Math.max(entry.endMinute, endMinute);
+  }
+  for (const { date, kind } of marks) entryOn(dayNumberOf(date)).mark = kind;
+  for (const { date, startAt = Infinity, endAt, publishedAt = 0 } of shifts) {
+    const entry = entryOn(dayNumberOf(date));
+    entry.published = true;
+    entry.shortNotice ||= startAt - publishedAt < SWAP_NOTICE_HOURS * HOUR_MS;
+    if (endAt !== undefined) entry.shiftEndAt = Math.max(entry.shiftEndAt ?? endAt, endAt);
+  }
+  return (day) => entries.get(day) ?? NOTHING_RECORDED;
+}
