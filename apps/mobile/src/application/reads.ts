@@ -8,7 +8,7 @@ import type { RequestParts } from "@/domain/server";
 
 import type { Session } from "./session";
 
-/** Everything besides the request that shapes a reply. With the role in it, a demotion hides what was cached. */
+/** All that shapes a reply besides its request. The role is here so a demotion hides the cache. */
 export interface Reader {
   accountId?: string;
   storeId?: string;

@@ -28,6 +28,12 @@ export interface QueueNeeds {
   refresh(): Promise<void>;
 }
 
+interface Sender {
+  resolve(outcome: WriteOutcome): void;
+  /** False once the form has been closed, and so could no longer show a refusal. */
+  isPresent(): boolean;
+}
+
 export const EMPTY_QUEUE: QueueState = { writes: [], settling: [], pausedBy: null };
 
 /**
@@ -37,7 +43,7 @@ export const EMPTY_QUEUE: QueueState = { writes: [], settling: [], pausedBy: nul
 export class WriteQueue {
   readonly state = createStore<QueueState>(() => EMPTY_QUEUE);
   /** The forms still waiting for an answer, by their write's key. */
-  private readonly senders = new Map<string, (outcome: WriteOutcome) => void>();
+  private readonly senders = new Map<string, Sender>();
   private readonly prefix: string;
   private saving: Promise<unknown> = Promise.resolve();
   private sending = Promise.resolve();
@@ -55,9 +61,14 @@ export class WriteQueue {
     this.state.setState({ writes: writes.sort((a, b) => a.position - b.position) });
   }
 
-  /** Resolves with the server's answer, or `queued` once it must wait. Rejects if it can't be saved. */
-  async add(draft: Omit<QueuedWrite, "format" | "position">): Promise<WriteOutcome> {
-    const outcome = new Promise<WriteOutcome>((resolve) => this.senders.set(draft.key, resolve));
+  /** Gives the server's answer, or `queued` once it must wait. Rejects if it can't be stored. */
+  async add(
+    draft: Omit<QueuedWrite, "format" | "position">,
+    isPresent: () => boolean,
+  ): Promise<WriteOutcome> {
+    const outcome = new Promise<WriteOutcome>((resolve) =>
+      this.senders.set(draft.key, { resolve, isPresent }),
+    );
     await this.inTurn(async () => {
       const position = (this.writes.at(-1)?.position ?? 0) + 1;
       const write: QueuedWrite = { ...draft, format: 1, position };
@@ -125,23 +136,23 @@ export class WriteQueue {
       for (const follower of followersOf(write, answer.reply, this.writes))
         if (follower.key !== write.key) await this.replace(follower);
       await this.remove(write.key, [write]);
-    } else if (sender) await this.remove(write.key);
+    } else if (sender?.isPresent()) await this.remove(write.key);
     else await this.replace({ ...write, refusal: answer.error });
 
     this.failures = 0;
     this.senders.delete(write.key);
-    sender?.(answer);
+    sender?.resolve(answer);
     void this.needs.refresh().then(() => {
       this.state.setState(({ settling }) => ({ settling: settling.filter((s) => s !== write) }));
     });
   }
 
   private releaseSenders(): void {
-    for (const [key, resolve] of this.senders) {
+    for (const [key, sender] of this.senders) {
       // One that is still being saved has yet to have its try.
       if (!this.writes.some((write) => write.key === key)) continue;
       this.senders.delete(key);
-      resolve({ status: "queued" });
+      sender.resolve({ status: "queued" });
     }
   }
 

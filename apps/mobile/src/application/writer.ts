@@ -3,7 +3,7 @@ import type { Language } from "@staff-payroll/labour-law/language";
 
 import type { BasedOn } from "@/domain/queued-write";
 import { isTemporary, localError } from "@/domain/request-error";
-import type { RequestParts } from "@/domain/server";
+import type { RequestParts, Unsubscribe } from "@/domain/server";
 
 import { membershipOf, type Session } from "./session";
 import type { WriteOutcome } from "./write-queue";
@@ -13,6 +13,11 @@ export interface WriteOptions {
   basedOn?: BasedOn;
   /** What the list of waiting changes calls this one, in the person's language. */
   label?: string;
+}
+
+interface Write extends WriteOptions {
+  request: RequestParts;
+  storeId?: string;
 }
 
 export interface WriterNeeds {
@@ -26,11 +31,20 @@ export class Writer {
   private readonly underWay = new Map<string, Promise<WriteOutcome>>();
   /** An online write that the server may have carried out without our hearing of it. */
   private unanswered?: { identity: string; key: string };
+  private isFormOpen = true;
 
   constructor(
     private readonly endpoint: Endpoint,
     private readonly needs: WriterNeeds,
   ) {}
+
+  /** Until the returned function is called, refusals are the form's to show. */
+  attend(): Unsubscribe {
+    this.isFormOpen = true;
+    return () => {
+      this.isFormOpen = false;
+    };
+  }
 
   send(request: RequestParts = {}, { basedOn, label }: WriteOptions = {}): Promise<WriteOutcome> {
     const storeId = membershipOf(this.needs.session.signedIn)?.storeId;
@@ -56,7 +70,8 @@ export class Writer {
     if (!queue) return { status: "refused", error: localError("signedOut", this.needs.language()) };
     try {
       const key = this.needs.newKey();
-      const outcome = await queue.add({ ...write, key, endpoint: { method, path } });
+      const draft = { ...write, key, endpoint: { method, path } };
+      const outcome = await queue.add(draft, () => this.isFormOpen);
       if (outcome.status === "done" && access === "account") await session.refreshAccount();
       return outcome;
     } catch {
@@ -86,9 +101,4 @@ export class Writer {
     if (answer.status === "done" && endpoint.access === "account") await refreshed;
     return answer;
   }
-}
-
-interface Write extends WriteOptions {
-  request: RequestParts;
-  storeId?: string;
 }

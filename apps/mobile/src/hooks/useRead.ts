@@ -12,6 +12,8 @@ import { useOnline } from "./useOnline";
 import { useLanguage } from "./usePreferences";
 import { useSession } from "./useSession";
 
+const STARTED_AT = Date.now();
+
 type ReadEndpoint = Endpoint & { mode: "read" };
 
 /** The request can be left out where the endpoint takes none. */
@@ -126,8 +128,6 @@ export function usePrefetch<E extends ReadEndpoint>(endpoint: E, ...rest: Reques
     notifyOnChangeProps: [],
   });
 }
-
-const STARTED_AT = Date.now();
 
 export interface ReadOnDemand<E extends Endpoint> {
   /** Never rejects. */

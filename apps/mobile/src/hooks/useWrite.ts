@@ -1,5 +1,5 @@
 import type { Endpoint, ReplyOf } from "@staff-payroll/api/endpoint";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 
 import type { WriteOutcome } from "@/application/write-queue";
 import { type WriteOptions, Writer } from "@/application/writer";
@@ -18,6 +18,7 @@ export function useWrite<E extends Endpoint & { mode: "queued" | "online" }>(
 ): Write<E> {
   const writer = useMemo(() => new Writer(endpoint, services), [endpoint]);
   const [underWay, setUnderWay] = useState(0);
+  useEffect(() => writer.attend(), [writer]);
 
   const send = useCallback<Write<E>["send"]>(
     async (...[request, options]) => {

@@ -1,0 +1,65 @@
+import type { Notice } from "@staff-payroll/api/notices";
+
+import { sampleAccount } from "@/__tests__/sample-accounts";
+import type { LiveListener } from "@/domain/server";
+import { deviceStorage } from "@/infrastructure/device-storage";
+import { localPush } from "@/infrastructure/local-push";
+
+import { followChanges } from "../live-updates";
+import { Session } from "../session";
+
+const notice: Notice = {
+  id: "n1",
+  storeId: "cafe",
+  group: "schedule",
+  subject: "schedule",
+  subjectId: "2027-01-04",
+  title: "Your shifts changed",
+  body: "See the week of 4 Jan.",
+  createdAt: "2027-01-02T00:00:00Z",
+  seenAt: null,
+};
+
+async function follow() {
+  const cache = { open: jest.fn(), erase: jest.fn(), refresh: jest.fn() };
+  const session = new Session({
+    server: { call: () => new Promise(() => undefined) },
+    storage: deviceStorage,
+    cache,
+    language: () => "en",
+    isOnline: () => true,
+  });
+  await session.signIn("token", { ...sampleAccount("ana"), mutedNotices: ["pay"] });
+  const push = localPush();
+  const shown = jest.fn();
+  push.onReceive(shown);
+  const connect = jest.fn((_hello: unknown, _listener: LiveListener) => jest.fn());
+  followChanges({ live: { connect }, push, session }, "token", "en");
+  return { cache, session, shown, socket: connect.mock.calls[0]![1] };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test("a burst of changes is read once at its start and once at its end", async () => {
+  const { cache, socket } = await follow();
+  for (let count = 0; count < 20; count++) socket.onEvent({ type: "changed", storeId: "cafe" });
+  expect(cache.refresh).toHaveBeenCalledTimes(1);
+
+  jest.runAllTimers();
+  expect(cache.refresh).toHaveBeenCalledTimes(2);
+});
+
+test("a notice is shown unless its group is muted", async () => {
+  const { shown, socket } = await follow();
+  socket.onEvent({ type: "notice", notice: { ...notice, group: "pay" } });
+  socket.onEvent({ type: "notice", notice });
+
+  expect(shown.mock.calls).toMatchObject([[{ title: notice.title, target: { id: "n1" } }]]);
+});
+
+test("a revoked token returns to sign-in", async () => {
+  const { session, socket } = await follow();
+  socket.onSignedOut();
+
+  expect(session.signedIn).toBeNull();
+});

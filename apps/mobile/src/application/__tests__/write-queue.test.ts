@@ -1,0 +1,258 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Endpoint } from "@staff-payroll/api/endpoint";
+import { addEmployee, joinStore, updateEmployee } from "@staff-payroll/api/staff";
+import { randomUUID } from "expo-crypto";
+
+import { sampleAccount } from "@/__tests__/sample-accounts";
+import type { Answer, Call } from "@/domain/server";
+import { deviceStorage } from "@/infrastructure/device-storage";
+import { ReadCache } from "@/infrastructure/read-cache";
+
+import { Session } from "../session";
+import { Writer } from "../writer";
+import storedQueue from "./stored-queue-format-1.json";
+
+const refusal = (status: number): Answer => ({
+  status: "refused",
+  error: { status, code: `code${status}`, message: `Reason ${status}` },
+});
+
+/** Keeps the API's two promises, idempotency keys and versions, and fails when told to. */
+class StandInServer {
+  readonly applied: Call[] = [];
+  readonly faults: (number | "loseReply")[] = [];
+  version = 1;
+  mostAtOnce = 0;
+  private atOnce = 0;
+  private readonly answers = new Map<string, Answer>();
+
+  get names(): unknown[] {
+    return this.applied.map(({ request }) => (request?.body as { name?: string }).name);
+  }
+
+  async call(call: Call): Promise<Answer> {
+    if (!call.idempotencyKey) return refusal(0);
+    this.mostAtOnce = Math.max(this.mostAtOnce, ++this.atOnce);
+    await Promise.resolve();
+    this.atOnce--;
+    const fault = this.faults.shift();
+    if (typeof fault === "number") return refusal(fault);
+    const answer = this.answers.get(call.idempotencyKey) ?? this.apply(call);
+    this.answers.set(call.idempotencyKey, answer);
+    return fault ? refusal(0) : answer;
+  }
+
+  private apply(call: Call): Answer {
+    if (call.version !== undefined && call.version !== this.version) return refusal(409);
+    if (call.version !== undefined) this.version++;
+    this.applied.push(call);
+    return { status: "done", reply: [{ id: "e1", version: this.version }] };
+  }
+}
+
+let server: StandInServer;
+let session: Session;
+let online: boolean;
+const language = () => "en" as const;
+
+async function startApp(): Promise<void> {
+  session?.signedIn?.queue.close();
+  const cache = new ReadCache();
+  session = new Session({
+    server,
+    storage: deviceStorage,
+    cache,
+    language,
+    isOnline: () => online,
+  });
+  await session.restore();
+}
+
+const formFor = (endpoint: Endpoint) =>
+  new Writer(endpoint, { session, language, newKey: randomUUID });
+const add = (name: string) => formFor(addEmployee).send({ body: { name } });
+const rename = (name: string, version: number) =>
+  formFor(updateEmployee).send(
+    { params: { id: "e1" }, body: { name } },
+    { basedOn: { id: "e1", version } },
+  );
+const queue = () => session.signedIn!.queue;
+const listed = () => queue().state.getState().writes;
+
+async function reconnect(): Promise<void> {
+  online = true;
+  await queue().flush();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+  server = new StandInServer();
+  online = false;
+  await startApp();
+  await session.signIn("ana-token", sampleAccount("ana"));
+});
+
+afterEach(() => jest.clearAllTimers());
+
+test("writes survive a restart, then go one at a time, in order, each to its own store", async () => {
+  const names = Array.from({ length: 12 }, (_, index) => `name ${index}`);
+  const outcomes = await Promise.all(names.map(add));
+  await session.chooseStore("bakery");
+  await add("last");
+  expect(outcomes).toEqual(names.map(() => ({ status: "queued" })));
+
+  await startApp();
+  await Promise.all([reconnect(), reconnect()]);
+
+  expect(server.names).toEqual([...names, "last"]);
+  expect(server.applied.slice(-2).map(({ storeId }) => storeId)).toEqual(["cafe", "bakery"]);
+  expect(server.mostAtOnce).toBe(1);
+  expect(await deviceStorage.readAll("queue/")).toEqual([]);
+});
+
+test("a lost reply followed by a restart does nothing twice", async () => {
+  online = true;
+  server.faults.push("loseReply");
+  expect(await add("once")).toEqual({ status: "queued" });
+
+  await startApp();
+  await reconnect();
+
+  expect(server.names).toEqual(["once"]);
+  expect(listed()).toEqual([]);
+});
+
+test.each([0, 429, 500, 503])(
+  "status %i pauses the queue, which retries by itself",
+  async (status) => {
+    await add("first");
+    await add("second");
+    server.faults.push(status);
+    await reconnect();
+    expect(server.names).toEqual([]);
+    expect(queue().state.getState().pausedBy?.status).toBe(status);
+
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(server.names).toEqual(["first", "second"]);
+  },
+);
+
+test("a refusal stays until it is dismissed, and later writes go on", async () => {
+  await add("refused");
+  await add("accepted");
+  server.faults.push(403);
+  await reconnect();
+  await startApp();
+  await reconnect();
+
+  expect(server.names).toEqual(["accepted"]);
+  expect(listed()).toMatchObject([{ refusal: { message: "Reason 403" } }]);
+
+  await queue().dismiss(listed()[0]!.key);
+  await startApp();
+  expect(listed()).toEqual([]);
+});
+
+test("a refusal goes to its form while that is open, and to the list once it has closed", async () => {
+  online = true;
+  server.faults.push(409, 409);
+  const form = formFor(addEmployee);
+  const closeForm = form.attend();
+  expect(await form.send({ body: { name: "shown" } })).toEqual(refusal(409));
+  expect(listed()).toEqual([]);
+
+  const sending = form.send({ body: { name: "left behind" } });
+  closeForm();
+  await sending;
+  expect(listed()).toMatchObject([{ refusal: { status: 409 } }]);
+});
+
+test("offline edits of one record all save, also across a lost reply", async () => {
+  for (const name of ["a", "b", "c"]) await rename(name, 1);
+  server.faults.push("loseReply");
+  await reconnect();
+  await startApp();
+  await reconnect();
+
+  expect(server.names).toEqual(["a", "b", "c"]);
+});
+
+test("offline edits never overwrite someone else's change", async () => {
+  for (const name of ["a", "b"]) await rename(name, 1);
+  server.version = 2;
+  await reconnect();
+
+  expect(server.names).toEqual([]);
+  expect(listed().map(({ refusal }) => refusal?.status)).toEqual([409, 409]);
+});
+
+test("after a 401 the queue waits for its own account, and sends nothing as another", async () => {
+  await add("Ana's");
+  server.faults.push(401);
+  await reconnect();
+  expect(session.signedIn).toBeNull();
+
+  await session.signIn("ben-token", sampleAccount("ben"));
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(listed()).toEqual([]);
+  expect(server.applied).toEqual([]);
+
+  await session.signOut();
+  await session.signIn("ana-new-token", sampleAccount("ana"));
+  await reconnect();
+  expect(server.applied).toMatchObject([{ token: "ana-new-token" }]);
+});
+
+test("signing out leaves nothing on the phone", async () => {
+  await add("unsent");
+  await session.signOut();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("a double tap is one write", async () => {
+  online = true;
+  const form = formFor(addEmployee);
+  await Promise.all([1, 2].map(() => form.send({ body: { name: "once" } })));
+
+  expect(server.names).toEqual(["once"]);
+});
+
+test("an online write is never queued, and keeps its key only until it is answered", async () => {
+  const form = formFor(joinStore);
+  const join = () => form.send({ body: { code: "ABC234" } });
+  server.faults.push("loseReply");
+  expect((await join()).status).toBe("refused");
+  expect(listed()).toEqual([]);
+
+  expect((await join()).status).toBe("done");
+  expect(server.applied).toHaveLength(1);
+  await join();
+  expect(server.applied).toHaveLength(2);
+});
+
+test("a full phone gives up its cache for a write, and says so if that is not enough", async () => {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  await AsyncStorage.setItem("cache/large", "reply");
+  setItem.mockRejectedValueOnce(new Error("full"));
+  expect(await add("kept")).toEqual({ status: "queued" });
+  expect(await AsyncStorage.getItem("cache/large")).toBeNull();
+
+  setItem.mockRejectedValueOnce(new Error("full")).mockRejectedValueOnce(new Error("full"));
+  expect(await add("too much")).toMatchObject({ error: { code: "storageFull" } });
+  await reconnect();
+  expect(server.names).toEqual(["kept"]);
+});
+
+test("a queue stored in format 1 opens, past a damaged row", async () => {
+  await AsyncStorage.multiSet([...Object.entries(storedQueue), ["queue/ana/damaged", '{"form']]);
+  await startApp();
+  await reconnect();
+
+  expect(server.applied).toMatchObject([
+    { idempotencyKey: "f93a", storeId: "cafe", request: { body: { name: "첫째" } } },
+    { idempotencyKey: "0b6d", storeId: "bakery", version: 1 },
+  ]);
+  expect(listed()).toMatchObject([{ refusal: { message: "이미 등록된 번호예요." } }]);
+});
