@@ -1,0 +1,28 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { space } from "@/theme";
+
+interface Props {
+  children: ReactNode;
+  count?: 2 | 3;
+}
+
+/** Equal columns for tiles, fields or buttons. They wrap, and large text stacks them. */
+export function Columns({ children, count = 2 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const width = { minWidth: (240 / count) * fontScale, flexBasis: `${80 / count}%` } as const;
+  return (
+    <View style={styles.columns}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, width]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", flexWrap: "wrap", gap: space.gap },
+  column: { flexGrow: 1 },
+});

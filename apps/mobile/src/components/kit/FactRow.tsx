@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { corner, space } from "@/theme";
+
+import { Card } from "./Card";
+import type { Figure } from "./FigureStrip";
+import { ValueLine } from "./ValueLine";
+
+export function FactRow(fact: Figure): ReactNode {
+  return (
+    <Card style={styles.box}>
+      <ValueLine {...fact} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ box: { padding: space.md, borderRadius: corner.input } });

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/theme";
+
+import { Text } from "./Text";
+
+export interface Figure {
+  label: string;
+  value: string;
+}
+
+interface Props {
+  figures: readonly Figure[];
+  onHeadline?: boolean;
+}
+
+/** Up to three centred figures over their captions. They wrap rather than split an amount. */
+export function FigureStrip({ figures, onHeadline }: Props): ReactNode {
+  return (
+    <View style={styles.strip}>
+      {figures.map(({ label, value }) => (
+        <View key={label} style={styles.figure}>
+          <Text variant="amount" align="center" colour={onHeadline ? "onHeadline" : "ink"}>
+            {value}
+          </Text>
+          <Text variant="caption" align="center" colour={onHeadline ? "onHeadlineMuted" : "muted"}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xxs, rowGap: space.sm },
+  figure: { flexGrow: 1, minWidth: "28%", maxWidth: "100%", gap: 2 },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { space, type Tone } from "@/theme";
+
+import { Card } from "./Card";
+import type { Figure } from "./FigureStrip";
+import type { IconName } from "./Icon";
+import { IconSquare } from "./IconSquare";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+interface Props extends Figure {
+  icon: IconName;
+  note?: string;
+  /** Only for a tile that needs attention. */
+  tone?: Tone;
+  onPress?: () => unknown;
+  testID?: string;
+}
+
+/** Goes inside `Columns`, two to a row. */
+export function FigureTile({ icon, label, value, note, tone, ...rest }: Props): ReactNode {
+  const quiet = tone ? "ink" : "muted";
+  return (
+    <Card {...rest} tone={tone} style={styles.tile}>
+      <Row gap="xs">
+        <IconSquare icon={icon} tone={tone} />
+        <Text variant="label" colour={quiet} style={styles.label}>
+          {label}
+        </Text>
+      </Row>
+      <Text variant="figure" colour={tone ?? "ink"}>
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="caption" colour={quiet}>
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: space.xs }, label: { flex: 1 } });

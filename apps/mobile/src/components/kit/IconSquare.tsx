@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { type Tone, usePalette } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconSquare({ icon, tone = "brand", size = 28 }: Props): ReactNode {
+  const backgroundColor = usePalette().wash[tone];
+  return (
+    <View
+      style={[
+        styles.square,
+        { width: size, height: size, borderRadius: size * 0.29, backgroundColor },
+      ]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.56)} colour={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ square: { alignItems: "center", justifyContent: "center" } });

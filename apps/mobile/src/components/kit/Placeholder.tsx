@@ -1,0 +1,45 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, View } from "react-native";
+
+import { corner, NATIVE_DRIVER, space, themedStyles, useReducedMotion } from "@/theme";
+
+import { Card } from "./Card";
+
+/** Pulsing cards in the place of what is loading. */
+export function Placeholder({ cards = 3 }: { cards?: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isStill = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (isStill) return;
+    const fade = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, { toValue, duration: 700, ...NATIVE_DRIVER });
+    const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [isStill, opacity]);
+
+  return (
+    <Animated.View
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={[styles.cards, { opacity }]}
+    >
+      {Array.from({ length: cards }, (_, place) => (
+        <Card key={place}>
+          <View style={[styles.bar, styles.short]} />
+          <View style={styles.bar} />
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  cards: { gap: space.gap },
+  bar: { height: 16, borderRadius: corner.badge, backgroundColor: palette.wash.neutral },
+  short: { width: "45%" },
+}));

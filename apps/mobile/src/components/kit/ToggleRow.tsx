@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { size, space, themedStyles } from "@/theme";
+
+import { Caption } from "./Caption";
+import { Tappable } from "./Tappable";
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so the touch area is far larger than the track. */
+export function ToggleRow({ label, hint, value, onChange, disabled }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Caption title={label} subtitle={hint} />
+      <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
+        <View style={styles.thumb} />
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    minHeight: size.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: palette.inputLine },
+  on: { alignItems: "flex-end", backgroundColor: palette.brand },
+  disabled: { opacity: 0.5 },
+  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: palette.card },
+}));

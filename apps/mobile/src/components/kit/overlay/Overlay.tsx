@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { corner, size, space, themedStyles } from "@/theme";
+
+import { Rise } from "../Rise";
+
+interface Props {
+  label: string;
+  place: "centre" | "bottom";
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel over the dimmed screen. Back, Escape and a tap outside all ask to close it. */
+export function Overlay({ label, place, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { paddingTop: insets.top + space.xl },
+          place === "centre" && styles.centred,
+        ]}
+      >
+        <Rise
+          style={[
+            styles.panel,
+            styles[place],
+            place === "bottom" && { paddingBottom: insets.bottom },
+          ]}
+        >
+          {children}
+        </Rise>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    backgroundColor: palette.scrim,
+  },
+  centred: { justifyContent: "center", paddingHorizontal: space.xl },
+  outside: StyleSheet.absoluteFill,
+  panel: { zIndex: 1, width: "100%", flexShrink: 1, backgroundColor: palette.card },
+  centre: { maxWidth: 400, borderRadius: corner.large },
+  bottom: {
+    maxWidth: size.column,
+    borderTopLeftRadius: corner.large,
+    borderTopRightRadius: corner.large,
+  },
+}));
