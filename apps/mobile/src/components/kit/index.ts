@@ -49,6 +49,7 @@ export { ConfirmHost } from "./overlay/ConfirmHost";
 export { Sheet } from "./overlay/Sheet";
 export { useConfirm } from "./overlay/useConfirm";
 export { ListPage } from "./page/ListPage";
+export { LoadedPage } from "./page/LoadedPage";
 export { Page } from "./page/Page";
 export { goBack } from "./page/go-back";
 export { ShellSlotsContext } from "./page/shell-slots";

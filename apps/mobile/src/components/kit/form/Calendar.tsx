@@ -6,7 +6,6 @@ import {
   lastDayOf,
   monthOf,
   plusMonths,
-  seoulDateOf,
   weekdayIndexOf,
   yearOf,
 } from "@staff-payroll/labour-law/calendar";
@@ -16,6 +15,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "@/hooks/useFormat";
+import { useToday } from "@/hooks/useServerNow";
 import { size, space } from "@/theme";
 
 import { MonthSelector } from "../MonthSelector";
@@ -35,7 +35,7 @@ const YEARS_A_PAGE = 28;
 export function Calendar({ value, yearFirst, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [today] = useState(() => seoulDateOf(Date.now()));
+  const today = useToday();
   const [month, setMonth] = useState(monthOf(value ?? today));
   const [step, setStep] = useState<"year" | "month" | "day">(yearFirst && !value ? "year" : "day");
   const year = yearOf(month);

@@ -1,0 +1,1 @@
+export { RoleTabs as default } from "@/components/shell/RoleTabs";

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+
+import { ConfirmHost } from "@/components/kit";
+import { Appearance } from "@/components/shell/Appearance";
+import { GuardedStack } from "@/components/shell/GuardedStack";
+import { DataProvider } from "@/hooks/DataProvider";
+
+export { CrashNotice as ErrorBoundary } from "@/components/shell/CrashNotice";
+
+export default function AppLayout(): ReactNode {
+  return (
+    <DataProvider>
+      <Appearance>
+        <GuardedStack />
+        <ConfirmHost />
+      </Appearance>
+    </DataProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { Stack, useSitemap } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ShellSlotsContext } from "@/components/kit";
+import { useSession } from "@/hooks/useSession";
+
+import { mayOpen } from "./access";
+
+/** Someone turned away from a screen lands on the first of these that they may open. */
+const STARTS = ["sign-in", "welcome", "(tabs)"];
+
+const SLOTS = {};
+
+/** Every route under `app/`, each behind the guard of its folder. */
+export function GuardedStack(): ReactNode {
+  const { status, membership } = useSession();
+  const files = useSitemap()?.children.filter(({ isInternal }) => !isInternal) ?? [];
+  // Guards must not judge a deep link before it is known who is signed in.
+  if (status === "restoring") return null;
+
+  const standing = status === "signedOut" ? status : (membership?.role ?? "noStore");
+  const routes = files.map(({ contextKey }) => contextKey.replace(/^\.\/|(\/_layout)?\.tsx$/g, ""));
+  return (
+    <ShellSlotsContext value={SLOTS}>
+      <Stack screenOptions={{ headerShown: false }}>
+        {[...new Set([...STARTS, ...routes])].map((route) => (
+          <Stack.Protected key={route} guard={mayOpen(route, standing)}>
+            <Stack.Screen name={route} />
+          </Stack.Protected>
+        ))}
+      </Stack>
+    </ShellSlotsContext>
+  );
+}

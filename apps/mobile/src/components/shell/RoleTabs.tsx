@@ -1,0 +1,55 @@
+import { Redirect, router } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { type ReactNode, use, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton, ShellSlotsContext } from "@/components/kit";
+import { useSession } from "@/hooks/useSession";
+
+import { TABS, TABS_OF, type TabName } from "./access";
+import { FloatingTabBar } from "./FloatingTabBar";
+
+function TabActions(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon="notifications-outline"
+        label={t("common.notices")}
+        onPress={() => router.push("/notices")}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t("common.settings")}
+        onPress={() => router.push("/settings")}
+      />
+    </>
+  );
+}
+
+export function RoleTabs(): ReactNode {
+  const { status, membership } = useSession();
+  const outer = use(ShellSlotsContext);
+  const slots = useMemo(() => ({ ...outer, tabActions: <TabActions /> }), [outer]);
+  if (!membership) return <Redirect href={status === "signedIn" ? "/welcome" : "/sign-in"} />;
+
+  const tabs = TABS_OF[membership.role];
+  const names = new Set([...tabs, ...(Object.keys(TABS) as TabName[])]);
+  return (
+    <ShellSlotsContext value={slots}>
+      <Tabs
+        // A month or a search chosen in one store means nothing in the next.
+        key={membership.storeId}
+        screenOptions={{ headerShown: false }}
+        tabBar={(bar) => <FloatingTabBar {...bar} tabs={tabs} />}
+        screenLayout={({ route, children }) =>
+          tabs.includes(route.name as TabName) ? children : <Redirect href={TABS[tabs[0]].href} />
+        }
+      >
+        {[...names].map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </ShellSlotsContext>
+  );
+}
