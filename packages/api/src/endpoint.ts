@@ -25,7 +25,7 @@ export interface Endpoint {
   summary: string;
   access: Access;
   /**
-   * A `read` stores nothing, whatever its method. A `queued` write waits on the phone until the
+   * A `read` asks for no change, whatever its method. A `queued` write waits on the phone until the
    * server can be reached; an `online` write is refused without it.
    */
   mode: "read" | "queued" | "online";

@@ -1,0 +1,62 @@
+import type { Role } from "@staff-payroll/api/accounts";
+import { eq } from "drizzle-orm";
+
+import { sessions, type User, users } from "../database/tables/accounts";
+import { type EmployeeRow, employees } from "../database/tables/staff";
+import { type StoreRow, stores } from "../database/tables/stores";
+import type { Moment } from "../http/route";
+import { roleOf } from "../staff/employee";
+import { hashOf } from "./secrets";
+
+/** A person's place in one store, as it stood when the request arrived. */
+export interface Seat {
+  store: StoreRow;
+  role: Role;
+  /** Their latest employment there. Null for the owner. */
+  employee: EmployeeRow | null;
+  /** Every employment that they have had there. */
+  employeeIds: string[];
+}
+
+export interface Caller {
+  user: User;
+  tokenHash: string;
+  seats: Seat[];
+}
+
+/** Read afresh for every request, so that a demotion or an end date takes effect at once. */
+export async function findCaller(
+  { db, today }: Moment,
+  token: string,
+): Promise<Caller | undefined> {
+  const tokenHash = hashOf(token);
+  const [owned, employed] = await Promise.all([
+    db
+      .select({ user: users, store: stores })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(stores, eq(stores.ownerId, users.id))
+      .where(eq(sessions.tokenHash, tokenHash))
+      .orderBy(stores.createdAt),
+    db
+      .select({ employee: employees, store: stores })
+      .from(sessions)
+      .innerJoin(employees, eq(employees.userId, sessions.userId))
+      .innerJoin(stores, eq(stores.id, employees.storeId))
+      .where(eq(sessions.tokenHash, tokenHash))
+      // An employment with no end date sorts last, and so is the one that stands.
+      .orderBy(employees.endDate, employees.createdAt),
+  ]);
+  const user = owned[0]?.user;
+  if (!user) return undefined;
+
+  const seats = new Map<string, Seat>();
+  for (const { store } of owned) {
+    if (store) seats.set(store.id, { store, role: "owner", employee: null, employeeIds: [] });
+  }
+  for (const { store, employee } of employed) {
+    const employeeIds = [...(seats.get(store.id)?.employeeIds ?? []), employee.id];
+    seats.set(store.id, { store, role: roleOf(employee, today), employee, employeeIds });
+  }
+  return { user, tokenHash, seats: [...seats.values()] };
+}

@@ -1,0 +1,18 @@
+import type { Account } from "@staff-payroll/api/accounts";
+
+import type { User } from "../database/tables/accounts";
+import { isoOf } from "../http/replies";
+import type { Seat } from "./caller";
+
+export function accountReply(user: User, seats: readonly Seat[]): Account {
+  return {
+    ...user,
+    locationConsentAt: isoOf(user.locationConsentAt),
+    memberships: seats.map(({ store, role, employee }) => ({
+      storeId: store.id,
+      storeName: store.name,
+      role,
+      employeeId: employee?.id ?? null,
+    })),
+  };
+}

@@ -1,0 +1,62 @@
+import rateLimit from "@fastify/rate-limit";
+import websocket from "@fastify/websocket";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
+
+import { accountRoutes } from "./accounts/routes";
+import { signInRoutes } from "./accounts/sign-in";
+import { figureRoutes } from "./figures/routes";
+import { answerError } from "./http/answer-error";
+import { mountRoutes } from "./http/mount";
+import { describeApi } from "./http/openapi";
+import type { Route } from "./http/route";
+import { serveWebApp } from "./http/web-app";
+import { serveLiveEvents } from "./live/socket";
+import { noticeRoutes } from "./notices/routes";
+import { estimateRoutes } from "./pay/routes";
+import { serviceRoutes } from "./service/routes";
+import type { Services } from "./services";
+import { inviteRoutes } from "./staff/invites";
+import { staffRoutes } from "./staff/routes";
+import { storeRoutes } from "./stores/routes";
+
+export const ROUTES: readonly Route[] = [
+  ...serviceRoutes,
+  ...signInRoutes,
+  ...accountRoutes,
+  ...storeRoutes,
+  ...staffRoutes,
+  ...inviteRoutes,
+  ...noticeRoutes,
+  ...figureRoutes,
+  ...estimateRoutes,
+];
+
+/** Generous, because a shop's staff share one address on its Wi-Fi. */
+const REQUESTS_A_MINUTE = 1200;
+const MOST_BODY_BYTES = 1024 * 1024;
+const MOST_SOCKET_MESSAGE_BYTES = 1024;
+
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: services.logLevel ?? "info" },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MOST_BODY_BYTES,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  await app.register(websocket, { options: { maxPayload: MOST_SOCKET_MESSAGE_BYTES } });
+  await serveWebApp(app, services.webRoot);
+  await describeApi(app);
+
+  await app.register(
+    async (api) => {
+      await api.register(rateLimit, {
+        max: Math.ceil(REQUESTS_A_MINUTE * services.rateLimitFactor),
+      });
+      mountRoutes(api, ROUTES, services);
+      await serveLiveEvents(api, services);
+    },
+    { prefix: "/api" },
+  );
+  return app;
+}

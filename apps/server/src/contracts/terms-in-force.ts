@@ -1,0 +1,82 @@
+import { type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
+import type { ContractTerms } from "@staff-payroll/labour-law/terms";
+import { and, desc, eq, isNotNull, or } from "drizzle-orm";
+
+import { type Db, groupByEmployee } from "../database/database";
+import { type ContractRow, contracts } from "../database/tables/contracts";
+import type { StaffScope } from "../staff/employee";
+
+/** A stretch of days that one contract prices. An employee's stretches never overlap. */
+export interface TermsInForce extends ContractTerms {
+  endDate: IsoDate | null;
+  contract: ContractRow;
+  signed: boolean;
+}
+
+function earlier(a: IsoDate | null, b: IsoDate | null): IsoDate | null {
+  return a === null || (b !== null && b < a) ? b : a;
+}
+
+function isEmpty({ startDate, endDate }: TermsInForce): boolean {
+  return endDate !== null && endDate < startDate;
+}
+
+function stretchOf(contract: ContractRow): TermsInForce {
+  const { startDate, replacedFrom, payType, wage, weeklyHoliday, days } = contract;
+  const endDate = earlier(contract.endDate, replacedFrom && plusDays(replacedFrom, -1));
+  return {
+    startDate,
+    endDate,
+    payType,
+    wage,
+    weeklyHoliday,
+    days,
+    contract,
+    signed: contract.signedAt !== null,
+  };
+}
+
+/** What is left of a stretch on either side of another. */
+function without(stretch: TermsInForce, taken: TermsInForce): TermsInForce[] {
+  const before = { ...stretch, endDate: earlier(stretch.endDate, plusDays(taken.startDate, -1)) };
+  if (taken.endDate === null) return [before];
+  const resumes = plusDays(taken.endDate, 1);
+  return [
+    before,
+    { ...stretch, startDate: resumes > stretch.startDate ? resumes : stretch.startDate },
+  ];
+}
+
+/** Signed contracts price their days; the days left over go to sent ones, in the order given. */
+export function termsInForce(sentContracts: readonly ContractRow[]): TermsInForce[] {
+  const bySignature = sentContracts
+    .map(stretchOf)
+    .sort((a, b) => Number(b.signed) - Number(a.signed));
+  const inForce: TermsInForce[] = [];
+  for (const stretch of bySignature) {
+    let pieces = [stretch];
+    for (const taken of inForce) {
+      pieces = pieces.flatMap((piece) => without(piece, taken)).filter((piece) => !isEmpty(piece));
+    }
+    inForce.push(...pieces.filter((piece) => !isEmpty(piece)));
+  }
+  return inForce.sort((a, b) => a.startDate.localeCompare(b.startDate));
+}
+
+/** By employee id. An employee's own end date is not applied here. */
+export async function findTermsInForce(
+  db: Db,
+  { storeId, employeeId }: StaffScope,
+): Promise<Map<string, TermsInForce[]>> {
+  const rows = await db
+    .select()
+    .from(contracts)
+    .where(
+      and(
+        employeeId ? eq(contracts.employeeId, employeeId) : eq(contracts.storeId, storeId),
+        or(eq(contracts.status, "sent"), isNotNull(contracts.signedAt)),
+      ),
+    )
+    .orderBy(desc(contracts.sentAt), desc(contracts.startDate));
+  return new Map([...groupByEmployee(rows)].map(([id, own]) => [id, termsInForce(own)]));
+}

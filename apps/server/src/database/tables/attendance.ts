@@ -1,0 +1,83 @@
+import type { MarkKind } from "@staff-payroll/labour-law/vocabulary";
+import { sql } from "drizzle-orm";
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { generatedId, instant, version } from "../columns";
+import { ofEmployee } from "./staff";
+
+export const attendance = pgTable(
+  "attendance",
+  {
+    id: generatedId(),
+    ...ofEmployee(),
+    shiftId: uuid(),
+    workDate: date().notNull(),
+    inAt: instant().notNull(),
+    outAt: instant(),
+    /** From this moment a record with no `outAt` is a missing clock-out, not someone at work. */
+    overdueAt: instant().notNull(),
+    breakMin: integer().notNull(),
+    breakAt: instant(),
+    source: text({ enum: ["gps", "corrected"] }).notNull(),
+    /** Erased when consent is withdrawn and when the month's payslip is sent. */
+    inLat: doublePrecision(),
+    inLng: doublePrecision(),
+    inAccuracyM: doublePrecision(),
+    inDistanceM: integer(),
+    outAccuracyM: doublePrecision(),
+    outDistanceM: integer(),
+    voidedAt: instant(),
+    version: version(),
+  },
+  (table) => [
+    index().on(table.storeId, table.workDate),
+    index().on(table.employeeId, table.workDate),
+  ],
+);
+export type AttendanceRow = typeof attendance.$inferSelect;
+
+export const corrections = pgTable(
+  "corrections",
+  {
+    id: generatedId(),
+    ...ofEmployee(),
+    /** Null on a request for a missing record. */
+    attendanceId: uuid().references(() => attendance.id),
+    /** The work date of the record, or of the one asked for: it decides which month must wait. */
+    workDate: date().notNull(),
+    reqIn: instant().notNull(),
+    reqOut: instant(),
+    reason: text().notNull(),
+    status: text({ enum: ["pending", "approved", "rejected"] }).notNull(),
+    note: text(),
+    createdAt: instant().notNull(),
+    decidedAt: instant(),
+    version: version(),
+  },
+  (table) => [
+    index().on(table.storeId, table.status),
+    uniqueIndex("one_pending_correction_a_record")
+      .on(table.attendanceId)
+      .where(sql`status = 'pending'`),
+  ],
+);
+export type CorrectionRow = typeof corrections.$inferSelect;
+
+export const dayMarks = pgTable(
+  "day_marks",
+  { ...ofEmployee(), date: date().notNull(), kind: text().$type<MarkKind>().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.employeeId, table.date] }),
+    index().on(table.storeId, table.date),
+  ],
+);

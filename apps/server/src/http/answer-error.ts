@@ -1,0 +1,47 @@
+import { FigureMissingError } from "@staff-payroll/labour-law/figures";
+import { DrizzleQueryError } from "drizzle-orm";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+
+import { languageOf } from "./input";
+import { Refusal, tooManyRequests } from "./refusal";
+
+function refusalFor(error: FastifyError | Error): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error instanceof FigureMissingError) return new Refusal(409, "figureMissing", error.text);
+  const status = ("statusCode" in error && error.statusCode) || 500;
+  if (status === 429) return tooManyRequests();
+  if (status === 413)
+    return new Refusal(413, "tooLarge", {
+      ko: "요청이 너무 커요.",
+      en: "The request is too large.",
+    });
+  if (status >= 500) return undefined;
+  return new Refusal(status, "badRequest", {
+    ko: "요청을 읽을 수 없어요. 주소와 JSON 본문을 확인해 주세요.",
+    en: "The request could not be read. Check its address and its JSON body.",
+  });
+}
+
+/** A failed query's own message lists its values, which may be a phone number or a position. */
+export function safeToLog(error: unknown): object {
+  if (error instanceof DrizzleQueryError) {
+    return { query: error.query, code: (error.cause as NodeJS.ErrnoException | undefined)?.code };
+  }
+  return { stack: error instanceof Error ? error.stack : String(error) };
+}
+
+const FAILED = new Refusal(500, "serverError", {
+  ko: "서버에 문제가 생겼어요. 잠시 뒤에 다시 시도해 주세요.",
+  en: "Something went wrong on the server. Try again shortly.",
+});
+
+export function answerError(
+  error: FastifyError | Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = refusalFor(error) ?? FAILED;
+  if (refusal === FAILED)
+    request.log.error({ route: request.routeOptions.url, ...safeToLog(error) }, "Request failed");
+  reply.status(refusal.status).send(refusal.replyIn(languageOf(request)));
+}

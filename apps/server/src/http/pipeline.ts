@@ -1,0 +1,78 @@
+import { seoulDateOf } from "@staff-payroll/labour-law/calendar";
+import { sql } from "drizzle-orm";
+import type { FastifyRequest } from "fastify";
+
+import { findCaller } from "../accounts/caller";
+import type { Db } from "../database/database";
+import { announce } from "../live/announce";
+import { type NewNotice, saveNotices } from "../notices/inbox";
+import type { Services } from "../services";
+import { authorise } from "./authorise";
+import { answerOnce } from "./idempotency";
+import { headerOf, languageOf, parseInput } from "./input";
+import { Refusal } from "./refusal";
+import type { Context, Route } from "./route";
+import { checkVersion } from "./version";
+
+/** Writes to one store take turns, which rules out every race between them at no cost to a small shop. */
+export async function takeTurn(transaction: Db, storeOrUserId: string): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${storeOrUserId}, 0))`,
+  );
+}
+
+/** What every request goes through: who is asking, whether they may, and for a write, exactly once. */
+export async function runRoute(
+  route: Route,
+  request: FastifyRequest,
+  services: Services,
+): Promise<unknown> {
+  const { endpoint } = route;
+  const { db } = services.database;
+  const now = services.clock();
+  const language = languageOf(request);
+  const notices: NewNotice[] = [];
+  const context: Context = {
+    db,
+    now,
+    today: seoulDateOf(now),
+    language,
+    clientAddress: request.ip,
+    log: request.log,
+    services,
+    expectVersion: (current) => checkVersion(headerOf(request, "if-match"), current),
+    notify: (notice) => notices.push(notice),
+  };
+  if (endpoint.access === "public")
+    return route.handle({ ...context, ...parseInput(endpoint, request, language) });
+
+  const token = /^bearer (.+)/i.exec(headerOf(request, "authorization") ?? "")?.[1];
+  const caller = token && (await findCaller(context, token));
+  if (!caller)
+    throw new Refusal(401, "signedOut", {
+      ko: "다시 로그인해 주세요.",
+      en: "Please sign in again.",
+    });
+  const seat = await authorise(db, caller, endpoint, request, headerOf(request, "x-store-id"));
+  const input = parseInput(endpoint, request, language);
+  const signedIn = { ...context, ...caller, ...seat, ...input };
+
+  await route.before?.(signedIn);
+  if (endpoint.mode === "read") return route.handle(signedIn);
+
+  const storeId = seat?.store.id;
+  const { reply, saved } = await db.transaction(async (transaction) => {
+    await takeTurn(transaction, storeId ?? caller.user.id);
+    const inTransaction = { ...signedIn, db: transaction };
+    const asked = [endpoint.method, endpoint.path, storeId, input];
+    const reply = await answerOnce(
+      inTransaction,
+      headerOf(request, "idempotency-key"),
+      asked,
+      async () => endpoint.reply.parse(await route.handle(inTransaction)),
+    );
+    return { reply, saved: await saveNotices(inTransaction, notices) };
+  });
+  await announce(context, storeId ? { storeId } : { userId: caller.user.id }, saved);
+  return reply;
+}

@@ -1,0 +1,64 @@
+import type { LiveEvent } from "@staff-payroll/api/live";
+import type { Language } from "@staff-payroll/labour-law/language";
+
+import type { Caller } from "../accounts/caller";
+import type { NoticeRow } from "../database/tables/notices";
+import { noticeReply } from "../notices/inbox";
+import type { Announcement } from "./announce";
+
+/** One open app. */
+export interface Listener {
+  language: Language;
+  send: (event: LiveEvent) => void;
+  /** Checks the session again, and joins or leaves the audience by the result. */
+  refresh: () => void;
+}
+
+function isFor({ seats }: Caller, { storeId, employeeId }: NoticeRow): boolean {
+  const seat = seats.find(({ store }) => store.id === storeId);
+  return employeeId === null
+    ? seat?.role === "owner"
+    : Boolean(seat?.employeeIds.includes(employeeId));
+}
+
+function idsOf({ user, seats }: Caller): string[] {
+  return [user.id, ...seats.map(({ store }) => store.id)];
+}
+
+/** The apps open on this process, found by the id of their account or of any of its stores. */
+export class Audience {
+  private readonly callers = new Map<Listener, Caller>();
+  private readonly byId = new Map<string, Map<Listener, Caller>>();
+
+  join(listener: Listener, caller: Caller): void {
+    this.leave(listener);
+    this.callers.set(listener, caller);
+    for (const id of idsOf(caller)) {
+      this.byId.set(id, (this.byId.get(id) ?? new Map<Listener, Caller>()).set(listener, caller));
+    }
+  }
+
+  leave(listener: Listener): void {
+    const caller = this.callers.get(listener);
+    this.callers.delete(listener);
+    for (const id of caller ? idsOf(caller) : []) {
+      const listeners = this.byId.get(id);
+      listeners?.delete(listener);
+      if (listeners?.size === 0) this.byId.delete(id);
+    }
+  }
+
+  hear(announcement: Announcement): void {
+    if ("userId" in announcement) {
+      this.byId.get(announcement.userId)?.forEach((_, listener) => listener.refresh());
+    } else if ("storeId" in announcement) {
+      const { storeId } = announcement;
+      this.byId.get(storeId)?.forEach((_, listener) => listener.send({ type: "changed", storeId }));
+    } else {
+      const { notice } = announcement;
+      this.byId.get(notice.storeId)?.forEach((caller, { send, language }) => {
+        if (isFor(caller, notice)) send({ type: "notice", notice: noticeReply(notice, language) });
+      });
+    }
+  }
+}

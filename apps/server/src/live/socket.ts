@@ -1,0 +1,62 @@
+import { LIVE_PATH, liveHello, SIGNED_OUT_CLOSE_CODE } from "@staff-payroll/api/live";
+import { seoulDateOf } from "@staff-payroll/labour-law/calendar";
+import type { FastifyInstance } from "fastify";
+import type { WebSocket } from "ws";
+
+import { findCaller } from "../accounts/caller";
+import type { Services } from "../services";
+import { type Announcement, LIVE_CHANNEL } from "./announce";
+import { Audience, type Listener } from "./audience";
+
+const HELLO_WITHIN_MS = 10_000;
+/** Shorter than the idle timeout of common proxies. */
+const PING_EVERY_MS = 30_000;
+const CLOSE_CODES = { badHello: 1008, serverError: 1011 };
+
+async function admit(
+  socket: WebSocket,
+  hello: string,
+  audience: Audience,
+  services: Services,
+): Promise<void> {
+  const { token, language } = liveHello.parse(JSON.parse(hello));
+  const listener: Listener = {
+    language,
+    send: (event) => socket.send(JSON.stringify(event)),
+    refresh: () => void refresh().catch(() => socket.close(CLOSE_CODES.serverError)),
+  };
+  async function refresh(): Promise<void> {
+    const now = services.clock();
+    const caller = await findCaller(
+      { db: services.database.db, now, today: seoulDateOf(now) },
+      token,
+    );
+    if (!caller) return socket.close(SIGNED_OUT_CLOSE_CODE);
+    if (socket.readyState !== socket.OPEN) return;
+    audience.join(listener, caller);
+    listener.send({ type: "ready" });
+  }
+  socket.once("close", () => audience.leave(listener));
+  await refresh();
+}
+
+export async function serveLiveEvents(api: FastifyInstance, services: Services): Promise<void> {
+  const audience = new Audience();
+  await services.database.listen(LIVE_CHANNEL, (payload) =>
+    audience.hear(JSON.parse(payload) as Announcement),
+  );
+
+  api.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
+    const refuse = (): void => socket.close(CLOSE_CODES.badHello);
+    const silence = setTimeout(refuse, HELLO_WITHIN_MS);
+    const pings = setInterval(() => socket.ping(), PING_EVERY_MS);
+    socket.once("message", (hello: Buffer) => {
+      clearTimeout(silence);
+      admit(socket, hello.toString(), audience, services).catch(refuse);
+    });
+    socket.once("close", () => {
+      clearTimeout(silence);
+      clearInterval(pings);
+    });
+  });
+}

@@ -1,0 +1,35 @@
+import type { Notice } from "@staff-payroll/api/notices";
+import type { Language } from "@staff-payroll/labour-law/language";
+
+import { type NoticeRow, notices } from "../database/tables/notices";
+import { isoOf } from "../http/replies";
+import type { Moment } from "../http/route";
+
+/** A notice may show on a locked screen, so it never holds an amount. */
+export type NewNotice = Omit<NoticeRow, "id" | "position" | "createdAt" | "seenAt">;
+
+export async function saveNotices(
+  { db, now }: Moment,
+  added: readonly NewNotice[],
+): Promise<NoticeRow[]> {
+  if (added.length === 0) return [];
+  return db
+    .insert(notices)
+    .values(added.map((notice) => ({ ...notice, createdAt: now })))
+    .returning();
+}
+
+export function noticeReply(row: NoticeRow, language: Language): Notice {
+  const { id, storeId, group, subject, subjectId } = row;
+  return {
+    id,
+    storeId,
+    group,
+    subject,
+    subjectId,
+    title: row.title[language],
+    body: row.body[language],
+    createdAt: isoOf(row.createdAt),
+    seenAt: isoOf(row.seenAt),
+  };
+}

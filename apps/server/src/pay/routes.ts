@@ -1,0 +1,17 @@
+import { estimatePay } from "@staff-payroll/api/pay";
+import { calculatePay } from "@staff-payroll/labour-law/pay";
+
+import { loadFigures } from "../figures/figures";
+import { route } from "../http/route";
+import { monthPayReply } from "./reply";
+
+export const estimateRoutes = [
+  route(estimatePay, async ({ db, language, body: { band, scheduled, ...input } }) => {
+    const figures = await loadFigures(db);
+    const shifts = scheduled.map((date) => ({ date }));
+    return monthPayReply(
+      calculatePay({ ...input, figures, bands: { first: band }, shifts }),
+      language,
+    );
+  }),
+];

@@ -1,0 +1,20 @@
+import type { getHealth } from "@staff-payroll/api/service";
+import type { ReplyOf } from "@staff-payroll/api/endpoint";
+import type { Instant } from "@staff-payroll/labour-law/calendar";
+
+import type { Database } from "./database/database";
+import type { CodeSender } from "./gateways/code-sender";
+
+/** All that the server takes from outside. Tests and the demo differ from real use only here. */
+export interface Services {
+  database: Database;
+  clock: () => Instant;
+  sendCode: CodeSender;
+  /** Multiplies the caps on each client address. */
+  rateLimitFactor: number;
+  /** The folder of the built web app. */
+  webRoot?: string;
+  /** Set only by the demo, which also shows its sign-in codes. */
+  demo?: ReplyOf<typeof getHealth>["demo"];
+  logLevel?: "info" | "error" | "silent";
+}

@@ -1,0 +1,61 @@
+import type { Role } from "@staff-payroll/api/accounts";
+import type { Employee } from "@staff-payroll/api/staff";
+import type { IsoDate } from "@staff-payroll/labour-law/calendar";
+import { and, eq } from "drizzle-orm";
+
+import { type Db, only } from "../database/database";
+import { type EmployeeRow, employees } from "../database/tables/staff";
+import { isoOf } from "../http/replies";
+
+/** One store's people, or just one of them. */
+export interface StaffScope {
+  storeId: string;
+  employeeId?: string;
+}
+
+export function hasLeft({ endDate }: Pick<EmployeeRow, "endDate">, today: IsoDate): boolean {
+  return endDate !== null && endDate < today;
+}
+
+export function roleOf(employee: EmployeeRow, today: IsoDate): Role {
+  if (hasLeft(employee, today)) return "leaver";
+  return employee.isManager ? "manager" : "employee";
+}
+
+export async function findEmployee(db: Db, id: string): Promise<EmployeeRow> {
+  return only(await db.select().from(employees).where(eq(employees.id, id)));
+}
+
+/** By name, leavers and the archived included: they are still owed for their work. */
+export function findStaff(db: Db, { storeId, employeeId }: StaffScope): Promise<EmployeeRow[]> {
+  return db
+    .select()
+    .from(employees)
+    .where(
+      and(eq(employees.storeId, storeId), employeeId ? eq(employees.id, employeeId) : undefined),
+    )
+    .orderBy(employees.name, employees.createdAt);
+}
+
+export async function changeEmployee(
+  db: Db,
+  id: string,
+  changes: Partial<EmployeeRow>,
+): Promise<EmployeeRow> {
+  return only(
+    await db
+      .update(employees)
+      .set({ ...changes, id })
+      .where(eq(employees.id, id))
+      .returning(),
+  );
+}
+
+export function employeeReply(employee: EmployeeRow, today: IsoDate): Employee {
+  return {
+    ...employee,
+    status: hasLeft(employee, today) ? "ended" : employee.userId ? "active" : "invited",
+    inviteExpires: isoOf(employee.inviteExpires),
+    archived: employee.archivedAt !== null,
+  };
+}

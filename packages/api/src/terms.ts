@@ -1,0 +1,68 @@
+import { type Hours, minutesUntil, spanMinutes } from "@staff-payroll/labour-law/terms";
+import { PAY_TYPES, WEEKDAYS } from "@staff-payroll/labour-law/vocabulary";
+import { z } from "zod";
+
+import { clockTime, isoDate, wholeNumber, won } from "./fields";
+import { saying } from "./problems";
+
+export const weekday = z.enum(WEEKDAYS);
+export const breakMinutes = wholeNumber(0, 24 * 60);
+
+/** The planned hours of a contract day or a shift. Add to it with `safeExtend`. */
+export const hours = z
+  .object({
+    start: clockTime,
+    end: clockTime,
+    breakMin: breakMinutes,
+    breakStart: clockTime.nullish(),
+  })
+  .refine(
+    (planned: Hours) => planned.breakMin < spanMinutes(planned),
+    saying(
+      {
+        ko: "휴게시간은 근무시간보다 짧아야 해요.",
+        en: "The break must be shorter than the hours.",
+      },
+      "breakMin",
+    ),
+  )
+  .refine(
+    ({ start, end, breakMin, breakStart }: Hours) =>
+      !breakStart || minutesUntil(start, breakStart) + breakMin <= spanMinutes({ start, end }),
+    saying(
+      { ko: "휴게시간은 근무시간 안에 있어야 해요.", en: "The break must lie within the hours." },
+      "breakStart",
+    ),
+  );
+
+/** What pay is calculated from. Add to it with `safeExtend`. */
+export const contractTerms = z
+  .object({
+    startDate: isoDate,
+    endDate: isoDate.nullish(),
+    payType: z.enum(PAY_TYPES),
+    wage: won(1),
+    weeklyHoliday: weekday,
+    days: z.array(hours.safeExtend({ weekday })).min(1).max(WEEKDAYS.length),
+  })
+  .refine(
+    ({ startDate, endDate }) => !endDate || startDate <= endDate,
+    saying(
+      { ko: "종료일이 시작일보다 빨라요.", en: "The end date is before the start date." },
+      "endDate",
+    ),
+  )
+  .refine(
+    ({ days }) => new Set(days.map((day) => day.weekday)).size === days.length,
+    saying({ ko: "같은 요일이 두 번 들어 있어요.", en: "A weekday is listed twice." }, "days"),
+  )
+  .refine(
+    ({ days, weeklyHoliday }) => days.every((day) => day.weekday !== weeklyHoliday),
+    saying(
+      {
+        ko: "주휴일은 근무일이 아닌 요일로 골라 주세요.",
+        en: "The weekly holiday cannot be a workday.",
+      },
+      "weeklyHoliday",
+    ),
+  );
