@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ConfirmHost } from "@/components/kit";
+import { NoticeHost } from "@/components/notices/NoticeHost";
 import { Appearance } from "@/components/shell/Appearance";
 import { GuardedStack } from "@/components/shell/GuardedStack";
 import { DataProvider } from "@/hooks/DataProvider";
@@ -12,6 +13,7 @@ export default function AppLayout(): ReactNode {
     <DataProvider>
       <Appearance>
         <GuardedStack />
+        <NoticeHost />
         <ConfirmHost />
       </Appearance>
     </DataProvider>

@@ -85,8 +85,9 @@ export class WriteQueue {
     return this.sending;
   }
 
-  dismiss(key: string): Promise<void> {
-    return this.inTurn(() => this.remove(key));
+  async dismiss(key: string): Promise<void> {
+    await this.inTurn(() => this.remove(key));
+    void this.flush();
   }
 
   /** Stops sending. What is stored stays for the account's next sign-in. */

@@ -72,6 +72,7 @@ export function useRead<E extends ReadEndpoint>(
 ): Read<ReplyOf<E>> {
   const [request, { enabled = true, keepPrevious = false } = {}] = rest;
   const reader = useReader();
+  const isOnline = useOnline();
   const isFocused = useIsFocused();
   const [refreshes, setRefreshes] = useState({ started: 0, ended: 0 });
   const read = readQuery(services, reader, endpoint, request);
@@ -94,17 +95,17 @@ export function useRead<E extends ReadEndpoint>(
   async function refresh(): Promise<void> {
     if (!isEnabled) return;
     setRefreshes((count) => ({ ...count, started: count.started + 1 }));
-    if (!services.isOnline()) services.connectivity.recheck();
+    if (!isOnline) services.connectivity.recheck();
     await services.queryClient.cancelQueries({ queryKey: read.queryKey, exact: true });
     await query.refetch();
     setRefreshes((count) => ({ ...count, ended: count.ended + 1 }));
   }
 
-  const error = query.error?.reason ?? null;
+  // The offline bar already says why what is shown may be old.
+  const isErrorMoot = data !== undefined && (!isOnline || isFetching);
   return {
     data,
-    // The offline bar already says why what is shown may be old.
-    error: data !== undefined && error?.status === 0 ? null : error,
+    error: isErrorMoot ? null : (query.error?.reason ?? null),
     isPending,
     isPrevious: isPlaceholderData,
     isSlow,

@@ -2,6 +2,7 @@ import { Stack, useSitemap } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ShellSlotsContext } from "@/components/kit";
+import { SyncBar } from "@/components/sync/SyncBar";
 import { useSession } from "@/hooks/useSession";
 
 import { mayOpen } from "./access";
@@ -9,7 +10,7 @@ import { mayOpen } from "./access";
 /** Someone turned away from a screen lands on the first of these that they may open. */
 const STARTS = ["sign-in", "welcome", "(tabs)"];
 
-const SLOTS = {};
+const SLOTS = { status: <SyncBar /> };
 
 /** Every route under `app/`, each behind the guard of its folder. */
 export function GuardedStack(): ReactNode {

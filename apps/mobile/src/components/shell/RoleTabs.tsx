@@ -4,6 +4,7 @@ import { type ReactNode, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton, ShellSlotsContext } from "@/components/kit";
+import { NoticeBell } from "@/components/notices/NoticeBell";
 import { useSession } from "@/hooks/useSession";
 
 import { TABS, TABS_OF, type TabName } from "./access";
@@ -13,11 +14,7 @@ function TabActions(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <IconButton
-        icon="notifications-outline"
-        label={t("common.notices")}
-        onPress={() => router.push("/notices")}
-      />
+      <NoticeBell />
       <IconButton
         icon="settings-outline"
         label={t("common.settings")}

@@ -20,6 +20,10 @@ export const common = {
   readGuide: { ko: "노동법 가이드 보기", en: "Read the guide" },
   loading: { ko: "불러오는 중", en: "Loading" },
   slow: { ko: "평소보다 오래 걸리고 있어요.", en: "This is taking longer than usual." },
+  notRefreshed: {
+    ko: "최신 내용을 불러오지 못해 이전 내용을 보여 드려요.",
+    en: "This could not be refreshed, so it may be out of date.",
+  },
   loadFailed: { ko: "불러오지 못했어요", en: "Could not load this" },
   noMatch: {
     title: { ko: "찾는 결과가 없어요", en: "Nothing matches" },

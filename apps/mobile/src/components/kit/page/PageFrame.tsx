@@ -10,6 +10,7 @@ import type { Readable } from "../Loaded";
 import { Tappable } from "../Tappable";
 import { type HeaderProps, PageHeader } from "./PageHeader";
 import { ShellSlotsContext } from "./shell-slots";
+import { StaleWarning } from "./StaleWarning";
 import { useBottomInset } from "./useBottomInset";
 
 export interface FrameProps extends HeaderProps {
@@ -41,7 +42,10 @@ export function PageFrame({ read, footer, add, children, ...header }: Props): Re
           <PageHeader {...header} />
         </View>
       </View>
-      <View style={styles.column}>{status}</View>
+      <View style={styles.column}>
+        {status}
+        {read && <StaleWarning read={read} />}
+      </View>
       <View style={styles.body}>
         {children({
           tabIndex: 0,

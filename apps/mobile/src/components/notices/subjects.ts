@@ -1,0 +1,23 @@
+import type { NoticeSubject } from "@staff-payroll/api/notices";
+import { router } from "expo-router";
+
+import type { IconName } from "@/components/kit";
+import type { NoticeTarget } from "@/domain/push-gateway";
+
+/** Each `path` is completed by the subject's id. */
+export const SUBJECTS: Record<NoticeSubject, { icon: IconName; path: string }> = {
+  contract: { icon: "document-text-outline", path: "/contracts/" },
+  attendance: { icon: "time-outline", path: "/attendance/" },
+  correction: { icon: "create-outline", path: "/corrections/" },
+  payslip: { icon: "wallet-outline", path: "/payslips/" },
+  schedule: { icon: "calendar-outline", path: "/schedule?date=" },
+  employee: { icon: "person-outline", path: "/employees/" },
+  guide: { icon: "book-outline", path: "/guide/" },
+};
+
+export function openSubject({ subject, subjectId }: NoticeTarget): void {
+  const href = SUBJECTS[subject].path + encodeURIComponent(subjectId);
+  // The schedule is a tab: go back to the tabs rather than stack a second set of them.
+  if (subject === "schedule" && router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}

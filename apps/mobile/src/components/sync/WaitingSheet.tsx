@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, Banner, Button, RecordCard, Sheet, Text, useConfirm } from "@/components/kit";
+import { useQueue } from "@/hooks/useQueue";
+
+import { useWriteName } from "./useWriteName";
+
+export function WaitingSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const nameOf = useWriteName();
+  const { waiting, pausedBy, retry, dismiss } = useQueue();
+  // A write that the server fails on every time would otherwise hold up the rest for ever.
+  const failure = pausedBy && pausedBy.status >= 500 ? pausedBy : null;
+
+  async function discard(key: string): Promise<void> {
+    const agreed = await confirm({
+      title: t("sync.discardTitle"),
+      body: t("sync.discardBody"),
+      action: t("common.form.discard"),
+      destructive: true,
+    });
+    if (agreed) dismiss(key);
+  }
+
+  return (
+    <Sheet
+      title={t("sync.title")}
+      onClose={onClose}
+      footer={<Button variant="outline" label={t("sync.sendNow")} onPress={retry} />}
+    >
+      <Text colour="muted">{t("sync.explanation")}</Text>
+      {waiting.map((write, place) => (
+        <RecordCard
+          key={write.key}
+          title={nameOf(write)}
+          badge={<Badge tone="amber" label={t("sync.badge")} />}
+        >
+          {place === 0 && failure && (
+            <Banner
+              tone="amber"
+              message={failure.message}
+              action={{ label: t("sync.discard"), onPress: () => discard(write.key) }}
+            />
+          )}
+        </RecordCard>
+      ))}
+    </Sheet>
+  );
+}
