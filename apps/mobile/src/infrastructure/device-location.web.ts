@@ -3,7 +3,9 @@ import { PATIENCE_MS } from "@/domain/server";
 
 const POLL_MS = 1000;
 
-function locate(): Promise<GeolocationPosition | GeolocationPositionError> {
+async function locate(): Promise<GeolocationPosition | GeolocationPositionError> {
+  // Asked in the same task as its last answer, Chromium waits for the device to move.
+  await new Promise((resolve) => setTimeout(resolve));
   return new Promise((resolve) =>
     navigator.geolocation.getCurrentPosition(resolve, resolve, {
       enableHighAccuracy: true,
