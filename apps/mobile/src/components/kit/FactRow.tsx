@@ -10,7 +10,7 @@ import { ValueLine } from "./ValueLine";
 export function FactRow(fact: Figure): ReactNode {
   return (
     <Card style={styles.box}>
-      <ValueLine {...fact} />
+      <ValueLine {...fact} quiet />
     </Card>
   );
 }

@@ -15,13 +15,21 @@ interface Props {
   onHeadline?: boolean;
 }
 
+/** How many characters fit across a small phone at full size. */
+const ROOMY_LENGTH = 27;
+
 /** Up to three centred figures over their captions. They wrap rather than split an amount. */
 export function FigureStrip({ figures, onHeadline }: Props): ReactNode {
+  const isCrowded = figures.map(({ value }) => value).join("").length > ROOMY_LENGTH;
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value }) => (
         <View key={label} style={styles.figure}>
-          <Text variant="amount" align="center" colour={onHeadline ? "onHeadline" : "ink"}>
+          <Text
+            variant={isCrowded ? "label" : "amount"}
+            align="center"
+            colour={onHeadline ? "onHeadline" : "ink"}
+          >
             {value}
           </Text>
           <Text variant="caption" align="center" colour={onHeadline ? "onHeadlineMuted" : "muted"}>

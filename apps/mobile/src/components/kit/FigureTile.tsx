@@ -25,7 +25,7 @@ export function FigureTile({ icon, label, value, note, tone, ...rest }: Props): 
   return (
     <Card {...rest} tone={tone} style={styles.tile}>
       <Row gap="xs">
-        <IconSquare icon={icon} tone={tone} />
+        <IconSquare icon={icon} tone={tone} onWash={tone !== undefined} />
         <Text variant="label" colour={quiet} style={styles.label}>
           {label}
         </Text>

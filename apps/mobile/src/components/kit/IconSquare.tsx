@@ -9,10 +9,13 @@ interface Props {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  /** On a wash the tint would vanish, so the square takes the card's colour. */
+  onWash?: boolean;
 }
 
-export function IconSquare({ icon, tone = "brand", size = 28 }: Props): ReactNode {
-  const backgroundColor = usePalette().wash[tone];
+export function IconSquare({ icon, tone = "brand", size = 28, onWash }: Props): ReactNode {
+  const palette = usePalette();
+  const backgroundColor = onWash ? palette.card : palette.wash[tone];
   return (
     <View
       style={[

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { corner, size } from "@/theme";
+import { corner, size, space } from "@/theme";
 
 import type { Action } from "./Button";
 import { Card } from "./Card";
+import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -23,6 +24,7 @@ export function Pager({ title, previous, next, onPressTitle }: Props): ReactNode
       variant="section"
       align="center"
       aria-live="polite"
+      style={styles.text}
       colour={onPressTitle ? "brand" : "ink"}
     >
       {title}
@@ -34,6 +36,7 @@ export function Pager({ title, previous, next, onPressTitle }: Props): ReactNode
       {onPressTitle ? (
         <Tappable onPress={onPressTitle} style={styles.title}>
           {text}
+          <Icon name="caret-down" size={12} />
         </Tappable>
       ) : (
         <View style={styles.title}>{text}</View>
@@ -51,5 +54,13 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: corner.button,
   },
-  title: { flex: 1, minHeight: size.touch, justifyContent: "center" },
+  text: { flexShrink: 1 },
+  title: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xxs,
+  },
 });

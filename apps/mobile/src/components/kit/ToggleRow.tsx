@@ -27,7 +27,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props): Re
     >
       <Caption title={label} subtitle={hint} />
       <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Tappable>
   );
@@ -41,8 +41,16 @@ const useStyles = themedStyles((palette) => ({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: palette.inputLine },
-  on: { alignItems: "flex-end", backgroundColor: palette.brand },
+  track: {
+    width: 48,
+    padding: 3,
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: palette.inputLine,
+    backgroundColor: palette.sunken,
+  },
+  on: { alignItems: "flex-end", borderColor: palette.brand, backgroundColor: palette.brand },
   disabled: { opacity: 0.5 },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: palette.card },
+  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: palette.inputLine },
+  thumbOn: { backgroundColor: palette.onBrand },
 }));

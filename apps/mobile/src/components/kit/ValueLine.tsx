@@ -11,16 +11,18 @@ interface Props extends Figure {
   note?: string;
   /** Sets it under a rule, in the brand colour. */
   total?: boolean;
+  /** Greys the label. */
+  quiet?: boolean;
 }
 
-export function ValueLine({ label, value, note, total }: Props): ReactNode {
+export function ValueLine({ label, value, note, total, quiet }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.line, total && styles.total]}>
       <View style={styles.pair}>
         <Text
           variant={total ? "heading" : "body"}
-          colour={total || note ? "ink" : "muted"}
+          colour={quiet ? "muted" : "ink"}
           style={styles.label}
         >
           {label}

@@ -1,7 +1,8 @@
-import { Redirect, router } from "expo-router";
+import { Redirect, router, useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { type ReactNode, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
 
 import { IconButton, ShellSlotsContext } from "@/components/kit";
 import { NoticeBell } from "@/components/notices/NoticeBell";
@@ -24,6 +25,12 @@ function TabActions(): ReactNode {
   );
 }
 
+/** A browser keeps the other tabs underneath, where the keyboard could still reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const isHidden = !useIsFocused() && Platform.OS === "web";
+  return <View style={{ flex: 1, display: isHidden ? "none" : "flex" }}>{children}</View>;
+}
+
 export function RoleTabs(): ReactNode {
   const { status, membership } = useSession();
   const outer = use(ShellSlotsContext);
@@ -40,7 +47,11 @@ export function RoleTabs(): ReactNode {
         screenOptions={{ headerShown: false }}
         tabBar={(bar) => <FloatingTabBar {...bar} tabs={tabs} />}
         screenLayout={({ route, children }) =>
-          tabs.includes(route.name as TabName) ? children : <Redirect href={TABS[tabs[0]].href} />
+          tabs.includes(route.name as TabName) ? (
+            <TabScene>{children}</TabScene>
+          ) : (
+            <Redirect href={TABS[tabs[0]].href} />
+          )
         }
       >
         {[...names].map((name) => (

@@ -54,6 +54,7 @@ export const common = {
     minutes: { ko: "분", en: "min" },
   },
   chooser: {
+    datePattern: { ko: "연도-월-일", en: "yyyy-mm-dd" },
     openCalendar: { ko: "달력 열기", en: "Open calendar" },
     openClock: { ko: "시계 열기", en: "Open clock" },
     previousMonth: { ko: "이전 달", en: "Previous month" },

@@ -35,7 +35,7 @@ export function DateEntry<Values extends FieldValues, Parsed>({
     <>
       <NumberEntry
         {...entry}
-        placeholder="YYYY-MM-DD"
+        placeholder={t("common.chooser.datePattern")}
         mask={dashTypedDate}
         read={readTypedDate}
         trailing={
