@@ -103,3 +103,25 @@ export const TOPIC_IDS = [
   "severance",
 ] as const;
 export type TopicId = (typeof TOPIC_IDS)[number];
+
+export const TOPIC_GROUPS = ["hiring", "pay", "time", "leaving"] as const;
+export type TopicGroup = (typeof TOPIC_GROUPS)[number];
+
+/** Flags a statement that is not settled law: how we read an open point, or a figure not yet confirmed. */
+export const GUIDE_MARKERS = ["ourReading", "provisional"] as const;
+export type GuideMarker = (typeof GUIDE_MARKERS)[number];
+
+/** Where a topic's button leads. */
+export const GUIDE_SCREENS = ["staff", "schedule", "payroll", "storeSettings", "settings"] as const;
+export type GuideScreen = (typeof GUIDE_SCREENS)[number];
+
+export const CALCULATORS = ["monthlyCost", "minimumWage", "headcount"] as const;
+export type Calculator = (typeof CALCULATORS)[number];
+
+/** How much of a topic binds a shop of one band. */
+export const REACHES = ["applies", "partly", "exempt"] as const;
+export type Reach = (typeof REACHES)[number];
+
+/** A day in the guide's picture of a week. */
+export const PICTURED_DAYS = ["worked", "late", ...MARK_KINDS, "dayOff", "weeklyHoliday"] as const;
+export type PicturedDay = (typeof PICTURED_DAYS)[number];

@@ -15,6 +15,19 @@ export const ACTS = {
   publicHolidays: { ko: "관공서의 공휴일에 관한 규정", en: "Public Holidays Decree" },
   retirementBenefit: { ko: "근로자퇴직급여 보장법", en: "Retirement Benefit Act" },
   location: { ko: "위치정보의 보호 및 이용 등에 관한 법률", en: "Location Information Act" },
+  digitalSignature: { ko: "전자서명법", en: "Digital Signature Act" },
+  pension: { ko: "국민연금법", en: "National Pension Act" },
+  pensionDecree: { ko: "국민연금법 시행령", en: "National Pension Act Decree" },
+  health: { ko: "국민건강보험법", en: "National Health Insurance Act" },
+  healthDecree: { ko: "국민건강보험법 시행령", en: "National Health Insurance Act Decree" },
+  longTermCare: { ko: "노인장기요양보험법", en: "Long-term Care Insurance Act" },
+  employmentInsurance: { ko: "고용보험법", en: "Employment Insurance Act" },
+  premiumCollection: {
+    ko: "고용보험 및 산업재해보상보험의 보험료징수 등에 관한 법률",
+    en: "Insurance Premium Collection Act",
+  },
+  incomeTax: { ko: "소득세법", en: "Income Tax Act" },
+  localTax: { ko: "지방세법", en: "Local Tax Act" },
 } satisfies Record<string, Localized>;
 
 export interface Article {

@@ -1,0 +1,35 @@
+// Figures that the guide explains and the pay engine does not use.
+import { figure } from "./figure";
+
+export const PROBATION = {
+  /** Of the minimum wage. */
+  share: figure(0.9, "minimumWageDecree", "3"),
+  months: figure(3, "minimumWage", "5"),
+  contractYears: figure(1, "minimumWage", "5"),
+};
+
+/** Contract hours are averaged over this many weeks for the 15-hour test. */
+export const AVERAGING_WEEKS = figure(4, "labourStandards", "18");
+
+export const RECORD_YEARS = figure(3, "labourStandards", "42");
+
+/** Fixed terms that run longer than this become open-ended. */
+export const FIXED_TERM_YEARS = figure(2, "partTime", "4");
+
+/** Of the average wage. */
+export const CLOSURE_SHARE = figure(0.7, "labourStandards", "46");
+
+/** The most that a disciplinary cut may take. */
+export const PAY_CUT = {
+  shareOfDay: figure(0.5, "labourStandards", "95"),
+  shareOfPeriod: figure(0.1, "labourStandards", "95"),
+};
+
+export const SEVERANCE = {
+  daysAYear: figure(30, "retirementBenefit", "8"),
+  averageWageMonths: figure(3, "labourStandards", "2"),
+  /** From this age, or up to this sum, it need not go into a retirement account. */
+  directFromAge: figure(55, "retirementBenefit", "9"),
+  directUpTo: figure(3_000_000, "retirementBenefit", "9", { confirmation: "secondHand" }),
+  claimYears: figure(3, "retirementBenefit", "10"),
+};

@@ -1,0 +1,83 @@
+import { type Confirmation, type Figure, figure } from "./figure";
+
+/** Shares of monthly pay. Employer and worker each pay `pension` and `health`. */
+export interface InsuranceRates {
+  pension: Figure;
+  health: Figure;
+  /** Both sides together, who pay half each. */
+  longTermCare: Figure;
+  employmentWorker: Figure;
+  employmentEmployer: Figure;
+}
+
+type Rate = number | [share: number, confirmation: Confirmation];
+
+function ratesOf(
+  year: number,
+  rates: Record<keyof InsuranceRates, Rate>,
+): [number, InsuranceRates] {
+  const dated = (rate: Rate, act: Figure["source"]["act"], article: string): Figure => {
+    const [share, confirmation] = typeof rate === "number" ? [rate, "primary" as const] : rate;
+    return figure(share, act, article, { confirmation, since: `${year}-01-01` });
+  };
+  return [
+    year,
+    {
+      pension: dated(rates.pension, "pension", "88"),
+      health: dated(rates.health, "health", "73"),
+      longTermCare: dated(rates.longTermCare, "longTermCare", "9"),
+      employmentWorker: dated(rates.employmentWorker, "premiumCollection", "14"),
+      employmentEmployer: dated(rates.employmentEmployer, "premiumCollection", "14"),
+    },
+  ];
+}
+
+export const INSURANCE_RATES: ReadonlyMap<number, InsuranceRates> = new Map([
+  ratesOf(2025, {
+    pension: 0.045,
+    health: 0.03545,
+    longTermCare: 0.009182,
+    employmentWorker: 0.009,
+    employmentEmployer: 0.0115,
+  }),
+  ratesOf(2026, {
+    pension: 0.0475,
+    health: 0.03595,
+    longTermCare: 0.009448,
+    employmentWorker: 0.009,
+    employmentEmployer: 0.0115,
+  }),
+  // The employment rates are a draft decree's. Until it is promulgated, 2026's stand.
+  ratesOf(2027, {
+    pension: 0.05,
+    health: [0.03595, "secondHand"],
+    longTermCare: [0.009994, "secondHand"],
+    employmentWorker: [0.01, "provisional"],
+    employmentEmployer: [0.0125, "provisional"],
+  }),
+]);
+
+export const INSURED = {
+  /** Contract minutes a month from which pension and health insurance are compulsory. */
+  monthlyMinutes: figure(60 * 60, "pensionDecree", "2"),
+  /** Won a month from which the pension is compulsory whatever the hours. */
+  pensionPay: figure(2_200_000, "pensionDecree", "2"),
+  pensionUnderAge: figure(60, "pension", "8"),
+  /** Months of service from which employment insurance is compulsory whatever the hours or pay. */
+  employmentMonths: figure(3, "employmentInsurance", "10"),
+  /** The day from which employment insurance goes by pay rather than hours. */
+  employmentByPayFrom: figure("2027-01-01", "employmentInsurance", "10"),
+  healthReportDays: figure(14, "health", "8", { confirmation: "secondHand" }),
+  /** The day of the next month by which the other three insurances are told. */
+  reportDay: figure(15, "pension", "21", { confirmation: "secondHand" }),
+};
+
+export const WITHHOLDING = {
+  /** Of the income tax. */
+  localShare: figure(0.1, "localTax", "103-13"),
+  /** The day of the next month by which withheld tax is paid over. */
+  dueDay: figure(10, "incomeTax", "128"),
+  /** What is withheld from a freelancer, local tax included. */
+  businessIncome: figure(0.033, "incomeTax", "129"),
+  taxFreeMeals: figure(200_000, "incomeTax", "12"),
+};

@@ -1,0 +1,75 @@
+import { INSURANCE_RATES, LIMITS } from "../figures";
+import { lowestSalary } from "../pay";
+import { provisional, see } from "./draft";
+import type { Glance, Headline, Note } from "./model";
+import type { Pen } from "./pen";
+
+export function minimumWageHeadline({ t, won, time, year, minimumWage }: Pen): Headline {
+  const [day, week] = [time(LIMITS.day), time(LIMITS.week)];
+  return {
+    label: t(`${year}년 최저시급`, `Minimum wage an hour, ${year}`),
+    figure: won(minimumWage),
+    facts: [
+      {
+        figure: won((minimumWage * LIMITS.day.value) / 60),
+        caption: t(`하루 ${day}`, `A day of ${day}`),
+      },
+      {
+        figure: won(lowestSalary(minimumWage, LIMITS.week.value)),
+        caption: t(`주 ${week} 월급`, `A month, ${week} a week`),
+      },
+    ],
+  };
+}
+
+function wageChanges({ t, won, figures, year, minimumWage }: Pen): Note[] {
+  const [last, next] = [year - 1, year + 1].map((other) => figures.minimumWages.get(other));
+  const changes = [
+    last &&
+      t(
+        `1월 1일에 최저시급이 ${won(last)}에서 ${won(minimumWage)}으로 바뀌었어요.`,
+        `On 1 January the minimum wage went from ${won(last)} to ${won(minimumWage)} an hour.`,
+      ),
+    next &&
+      t(
+        `${year + 1}년 1월 1일부터는 ${won(next)}이에요.`,
+        `From 1 January ${year + 1} it is ${won(next)}.`,
+      ),
+  ];
+  return changes.flatMap((text) => (text ? [see("minimum-wage", text)] : []));
+}
+
+const INSURANCES = [
+  ["pension", "국민연금 보험료율(직원 몫)", "The worker's pension rate"],
+  ["health", "건강보험료율(직원 몫)", "The worker's health insurance rate"],
+  ["longTermCare", "장기요양보험료율(양쪽 합계)", "The combined long-term care rate"],
+  ["employmentWorker", "고용보험료율(직원 몫)", "The worker's employment insurance rate"],
+] as const;
+
+function insuranceChanges({ t, percent, year }: Pen): Note[] {
+  const [before, now] = [INSURANCE_RATES.get(year - 1), INSURANCE_RATES.get(year)];
+  if (!before || !now) return [];
+  return INSURANCES.filter(([rate]) => before[rate].value !== now[rate].value).map(
+    ([rate, ko, en]) => {
+      const [from, to] = [percent(before[rate]), percent(now[rate])];
+      const change =
+        now[rate].confirmation === "provisional"
+          ? provisional(
+              t(
+                `${ko}을 ${from}에서 ${to}로 바꾸는 안이 나와 있어요.`,
+                `${en} is proposed to go from ${from} to ${to}.`,
+              ),
+            )
+          : t(`${ko}이 ${from}에서 ${to}로 바뀌었어요.`, `${en} went from ${from} to ${to}.`);
+      return see("insurance-and-tax", change);
+    },
+  );
+}
+
+export function yearAtAGlance(pen: Pen): Glance {
+  return {
+    title: pen.t(`${pen.year}년 한눈에 보기`, `${pen.year} at a glance`),
+    headline: minimumWageHeadline(pen),
+    changes: [...wageChanges(pen), ...insuranceChanges(pen)],
+  };
+}

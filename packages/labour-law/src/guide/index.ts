@@ -1,0 +1,2 @@
+export type { Guide } from "./model";
+export { type GuideRequest, renderGuide } from "./render-guide";

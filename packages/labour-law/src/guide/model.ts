@@ -1,0 +1,125 @@
+// The rendered guide: plain data in one language.
+import type { ClockTime, IsoDate } from "../calendar";
+import type { LineExplanation, PayLine } from "../pay";
+import type {
+  Band,
+  Calculator,
+  GuideMarker,
+  GuideScreen,
+  PicturedDay,
+  Reach,
+  TopicGroup,
+  TopicId,
+} from "../vocabulary";
+
+declare const translated: unique symbol;
+
+/** Words in the reader's language. Only a `Pen` makes them, so untranslated text is a type error. */
+export type Text = string & { readonly [translated]: true };
+
+/** A statement, which may be flagged and may link to a topic. */
+export interface Note {
+  text: Text;
+  marker?: GuideMarker;
+  topic?: TopicId;
+}
+
+export interface PayBlock {
+  kind: "pay";
+  title: Text;
+  lines: (PayLine & LineExplanation)[];
+  total: number;
+}
+
+export interface DayBarBlock {
+  kind: "dayBar";
+  title: Text;
+  segments: { from: ClockTime; to: ClockTime; minutes: number; multiple: number; label: Text }[];
+}
+
+export interface WeekRowsBlock {
+  kind: "weekRows";
+  rows: {
+    title: Text;
+    days: { state: PicturedDay; label: Text }[];
+    kept: boolean;
+    verdict: Text;
+  }[];
+}
+
+export interface CalendarBlock {
+  kind: "calendar";
+  year: number;
+  holidays: { date: IsoDate; name: Text; everyShop: boolean }[];
+}
+
+export type Block =
+  | { kind: "heading"; text: Text }
+  | ({ kind: "paragraph" } & Note)
+  | { kind: "list"; items: Note[] }
+  | { kind: "checklist"; items: (Note & { due: Text })[] }
+  | { kind: "table"; columns: Text[]; rows: Text[][] }
+  | { kind: "sums"; title: Text; rows: { label: Text; formula: Text; result: Text }[] }
+  | PayBlock
+  | DayBarBlock
+  | WeekRowsBlock
+  | CalendarBlock;
+
+export interface Headline {
+  label: Text;
+  figure: Text;
+  facts: { figure: Text; caption: Text }[];
+}
+
+export interface Question {
+  question: Text;
+  answer: Text;
+  /** Listed on the guide's first screen. */
+  featured: boolean;
+}
+
+export interface Source {
+  /** In Korean, whatever the language. */
+  act: string;
+  article: string;
+  label: string;
+  url: string;
+}
+
+export interface Topic {
+  id: TopicId;
+  group: TopicGroup;
+  title: Text;
+  summary: Text;
+  searchWords: string[];
+  headline: Headline;
+  answer: Text;
+  forYourShop: Record<Band, { reach: Reach; text: Text }>;
+  rules: Block[];
+  example: Block[];
+  mistakes: Note[];
+  questions: Question[];
+  penalties: (Note & { offence: Text })[];
+  app: { does: Note[]; leavesToYou: Note[]; button: { label: Text; screen: GuideScreen } };
+  calculator?: Calculator;
+  related: TopicId[];
+  sources: Source[];
+  checkedOn: IsoDate;
+}
+
+export interface Glance {
+  title: Text;
+  headline: Headline;
+  changes: Note[];
+}
+
+export interface Guide {
+  /** The year whose figures are shown. */
+  year: number;
+  /** Says so when that is not this year. */
+  yearNotice: Text | null;
+  glance: Glance;
+  groups: { id: TopicGroup; title: Text }[];
+  topics: Topic[];
+  disclaimer: Text;
+}

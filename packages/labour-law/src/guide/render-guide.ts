@@ -1,0 +1,72 @@
+import { type IsoDate, yearOf } from "../calendar";
+import { type Article, CHECKED_ON, type YearlyFigures } from "../figures";
+import type { Language, Localized } from "../language";
+import { TOPIC_GROUPS, TOPIC_IDS, type TopicGroup, type TopicId } from "../vocabulary";
+import { type Draft, noteOf } from "./draft";
+import { yearAtAGlance } from "./glance";
+import type { Guide, Topic } from "./model";
+import { type Pen, penFor } from "./pen";
+import { sourcesOf } from "./sources";
+import { TOPIC_WRITERS } from "./topics";
+
+export interface GuideRequest {
+  figures: YearlyFigures;
+  today: IsoDate;
+  language: Language;
+}
+
+const GROUP_TITLES: Record<TopicGroup, Localized> = {
+  hiring: { ko: "채용", en: "Hiring" },
+  pay: { ko: "급여", en: "Pay" },
+  time: { ko: "근무와 휴식", en: "Time" },
+  leaving: { ko: "퇴사", en: "Leaving" },
+};
+
+function finishTopic(pen: Pen, id: TopicId, draft: Draft): Topic {
+  const { searchWords, app } = draft;
+  const articles = Object.entries(draft.sources).flatMap(([act, numbers]) =>
+    numbers.map((article) => ({ act, article }) as Article),
+  );
+  const penalties = draft.penalties.map(([offence, outcome]) => {
+    if (typeof outcome === "string" || "text" in outcome) return { offence, ...noteOf(outcome) };
+    articles.push(outcome.source);
+    return { offence, text: pen.penalty(outcome) };
+  });
+  return {
+    ...draft,
+    id,
+    searchWords: `${searchWords.ko},${searchWords.en}`.split(",").map((word) => word.trim()),
+    mistakes: draft.mistakes.map(noteOf),
+    penalties,
+    app: { ...app, does: app.does.map(noteOf), leavesToYou: app.leavesToYou.map(noteOf) },
+    sources: sourcesOf(pen, articles),
+    checkedOn: CHECKED_ON,
+  };
+}
+
+/** The whole guide in one language, with this year's figures or else the latest on file. */
+export function renderGuide({ figures, today, language }: GuideRequest): Guide {
+  const thisYear = yearOf(today);
+  const onFile = [...figures.minimumWages.keys()];
+  const year = Math.max(Math.min(...onFile), ...onFile.filter((other) => other <= thisYear));
+  const pen = penFor(language, figures, year);
+  const { t } = pen;
+  const yearNotice = t(
+    `${thisYear}년 최저임금이 아직 등록되지 않아 ${year}년 금액으로 보여 드려요. 올해 금액은 고용노동부에서 확인해 주세요.`,
+    `The ${thisYear} minimum wage is not on file yet, so these are the ${year} amounts. Check this year's with the labour ministry.`,
+  );
+  return {
+    year,
+    yearNotice: year === thisYear ? null : yearNotice,
+    glance: yearAtAGlance(pen),
+    groups: TOPIC_GROUPS.map((id) => ({ id, title: t(GROUP_TITLES[id].ko, GROUP_TITLES[id].en) })),
+    topics: TOPIC_IDS.flatMap((id) => {
+      const write = TOPIC_WRITERS[id];
+      return write ? [finishTopic(pen, id, write(pen))] : [];
+    }),
+    disclaimer: t(
+      "일반적인 안내이고 법률 자문은 아니에요. 우리 가게 사정은 고용노동부 상담센터 1350에 물어보세요.",
+      "This is general information, not legal advice. For your own case, call the labour ministry's helpline on 1350.",
+    ),
+  };
+}

@@ -1,0 +1,25 @@
+import { ACTS, type Article } from "../figures";
+import type { Source } from "./model";
+import type { Pen } from "./pen";
+
+function sourceOf({ t }: Pen, { act, article }: Article): Source {
+  const { ko, en } = ACTS[act];
+  const actUrl = `https://www.law.go.kr/법령/${ko.replaceAll(" ", "")}`;
+  if (!article) return { act: ko, article, label: t(ko, en), url: encodeURI(actUrl) };
+  const numbered = `제${article.replace(/^\d+/, "$&조").replace("-", "의")}`;
+  return {
+    act: ko,
+    article,
+    label: t(`${ko} ${numbered}`, `${en}, art. ${article}`),
+    url: encodeURI(`${actUrl}/${numbered}`),
+  };
+}
+
+/** Each article once, with an act's articles together. */
+export function sourcesOf(pen: Pen, articles: readonly Article[]): Source[] {
+  const acts = articles.map(({ act }) => act);
+  const sources = articles
+    .toSorted((a, b) => acts.indexOf(a.act) - acts.indexOf(b.act))
+    .map((article) => sourceOf(pen, article));
+  return [...new Map(sources.map((source) => [source.url, source])).values()];
+}

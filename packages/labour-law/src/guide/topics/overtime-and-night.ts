@@ -1,0 +1,214 @@
+import { WEEKLY_CAP } from "../../checks";
+import { LIMITS, PENALTIES, PREMIUMS } from "../../figures";
+import { ask, heading, list, ourReading, paragraph, see, table, type TopicWriter } from "../draft";
+import { dayBar } from "../pictures";
+import { payInBothBands, shift } from "../scenario";
+
+export const overtimeAndNightTopic: TopicWriter = (pen) => {
+  const { t, time, clock, percent, times, band, penalty } = pen;
+  const { overtime, night, holidayWork, holidayOvertime } = PREMIUMS;
+  const [day, week, cap] = [time(LIMITS.day), time(LIMITS.week), time(WEEKLY_CAP)];
+  const [from, to] = [clock(LIMITS.nightStart), clock(LIMITS.nightEnd)];
+  const holidayDay = time(LIMITS.holidayDay);
+  return {
+    group: "pay",
+    title: t("연장·야간근로수당", "Overtime and night pay"),
+    summary: t("오래 일하거나 밤에 일하면 더 줘요", "Long days, long weeks and late hours"),
+    searchWords: {
+      ko: "연장, 야간, 야근, 심야, 새벽, 밤, 마감, 가산, 초과근무, 52시간, 포괄임금, 고정 수당",
+      en: "overtime, night, midnight, premium, time and a half, 52 hours, long shift, flat sum",
+    },
+    headline: {
+      label: t(`${band("fivePlus")} 가게의 연장근로`, "Overtime, with 5 or more staff"),
+      figure: t(`시급의 ${times(overtime)}`, `${times(overtime)} the wage`),
+      facts: [
+        { figure: times(night), caption: t("야간", "Night") },
+        { figure: times(overtime, night), caption: t("연장 + 야간", "Both") },
+        { figure: cap, caption: t("한 주 한도", "Weekly cap") },
+      ],
+    },
+    answer: t(
+      `${band("fivePlus")} 가게는 하루 ${day}이나 주 ${week}을 넘긴 시간에 시급의 ${percent(overtime)}를 더 줘야 해요. ${from}부터 ${to}까지 일한 시간에도 ${percent(night)}가 붙고, 겹치면 둘 다 붙어요.`,
+      `With 5 or more staff, time past ${day} a day or ${week} a week earns ${percent(overtime)} extra. So does work between ${from} and ${to}, and an hour that is both earns both.`,
+    ),
+    forYourShop: {
+      under5: {
+        reach: "exempt",
+        text: t(
+          `가산수당도, 주 ${cap} 한도도 없어요. 더 일한 시간의 시급은 빠짐없이 줘야 해요.`,
+          `No premiums and no ${cap} cap. You still pay the plain wage for every extra minute.`,
+        ),
+      },
+      fivePlus: {
+        reach: "applies",
+        text: t(
+          `가산수당을 줘야 하고, 주 ${cap}을 넘기면 안 돼요. 알바도 월급 직원도 같아요.`,
+          `You owe the premiums and must keep to ${cap} a week, for hourly and salaried staff alike.`,
+        ),
+      },
+    },
+    rules: [
+      table(
+        [t("일한 시간", "The hour"), t("낮", "By day"), t("야간", "At night")],
+        [t("보통 근무", "Ordinary"), times(), times(night)],
+        [t("연장근로", "Overtime"), times(overtime), times(overtime, night)],
+        [
+          t(`휴일 ${holidayDay}까지`, `Holiday, to ${holidayDay}`),
+          times(holidayWork),
+          times(holidayWork, night),
+        ],
+        [
+          t(`휴일 ${holidayDay} 초과`, `Holiday, past ${holidayDay}`),
+          times(holidayOvertime),
+          times(holidayOvertime, night),
+        ],
+      ),
+      heading(t("연장근로 세는 법", "Counting overtime")),
+      list(
+        t("휴게시간을 빼고 실제로 일한 시간만 세요.", "Count time worked, without breaks."),
+        t(
+          `먼저 날마다 ${day}을 넘긴 시간을 세고, 남은 시간에서 주 ${week}을 넘긴 만큼을 더해요. 같은 시간을 두 번 세지 않아요.`,
+          `First take each day's time past ${day}. Then add whatever of the rest passes ${week} in the week. No hour counts twice.`,
+        ),
+        t(
+          "자정을 넘긴 근무는 출근한 날의 근무로 쳐요.",
+          "A shift that passes midnight belongs to the day it began.",
+        ),
+        see(
+          "part-time-extra",
+          t(
+            `단시간 직원은 ${day}이 안 돼도 계약 시간을 넘기면 가산수당이 붙어요.`,
+            `A part-timer earns a premium past their contract hours, even under ${day}.`,
+          ),
+        ),
+        see(
+          "holidays",
+          t(
+            "휴일에 일한 시간에는 연장수당 대신 휴일근로수당이 붙어요.",
+            "Holiday work earns its own premium in place of overtime.",
+          ),
+        ),
+      ),
+      heading(t(`주 ${cap} 한도`, `The ${cap} cap`)),
+      list(
+        t(
+          `연장근로는 직원과 합의해야 하고, 주 ${week}에 더해 ${time(LIMITS.weeklyOvertime)}까지만 돼요. 직원이 원해도, 수당을 다 줘도 넘길 수 없어요.`,
+          `Overtime needs the worker's agreement, and stops at ${time(LIMITS.weeklyOvertime)} on top of ${week}. Neither their wish nor full pay lifts the cap.`,
+        ),
+        t(
+          "여성 직원에게 야간이나 휴일 근무를 맡기려면 본인 동의를 받으세요.",
+          "Get a woman's consent before giving her night or holiday work.",
+        ),
+        see(
+          "minors",
+          t(
+            "청소년과 임산부의 야간·휴일 근무는 가게 규모와 상관없이 고용노동부 인가도 필요해요.",
+            "In any shop, night or holiday work by minors and pregnant or new mothers also needs the ministry's approval.",
+          ),
+        ),
+      ),
+    ],
+    example: [
+      paragraph(
+        t(
+          "12시부터 21시까지 일하는 최저시급 직원이 23시까지 남았어요. 1시간 쉬고 10시간 일한 날이에요.",
+          "Someone on the minimum wage works 12:00 to 21:00, and today stays until 23:00. With an hour's break, that is 10 hours.",
+        ),
+      ),
+      dayBar(
+        pen,
+        band("fivePlus"),
+        "12:00",
+        ["16:00", "work"],
+        ["17:00", "break"],
+        ["21:00", "work"],
+        ["22:00", ["overtime"]],
+        ["23:00", ["overtime", "night"]],
+      ),
+      ...payInBothBands(pen, {
+        daysAWeek: 5,
+        hours: shift("12:00", "21:00", 60),
+        span: "monday",
+        instead: { mon: shift("12:00", "23:00", 60, "16:00") },
+      }),
+    ],
+    mistakes: [
+      t(
+        `주 ${week}이 안 되니 연장수당이 없다고 생각해요. 하루 ${day}만 넘겨도 생겨요.`,
+        `Assuming no overtime in a week under ${week}. One day past ${day} is enough.`,
+      ),
+      t(
+        "원래 밤에 일하기로 한 직원이라고 야간수당을 빼요. 계약한 시간이어도 붙어요.",
+        "Skipping night pay for someone hired for nights. Agreed hours earn it too.",
+      ),
+      t(
+        "마감 정리를 근무시간에서 빼요. 시킨 일을 한 시간은 모두 근무예요.",
+        "Leaving out the clean-up after closing. Any work you require counts.",
+      ),
+    ],
+    questions: [
+      ask(
+        t("연장수당을 매달 정액으로 줘도 되나요?", "Can I pay a flat monthly sum for overtime?"),
+        t(
+          "실제 시간으로 계산한 수당보다 적으면 차액을 줘야 해요. 그래서 정액으로 주더라도 시간을 기록하고, 명세서에 기본급과 나눠 적어야 해요.",
+          "You owe the difference whenever the real hours earn more. So you must still record the hours, and show the sum apart from base pay.",
+        ),
+      ),
+      ask(
+        t(
+          `명세서에는 왜 ${overtime.value}배만 적혀 있나요?`,
+          `Why does the payslip show only ${overtime.value}×?`,
+        ),
+        t(
+          `그 시간의 ${times()}는 기본급에 이미 들어 있어서예요. 수당 줄에는 더 붙는 몫만 적어요.`,
+          `Base pay already holds the first ${times()} for those hours. The premium's line is only the extra.`,
+        ),
+      ),
+    ],
+    penalties: [
+      [
+        t("가산수당을 주지 않으면", "Not paying a premium"),
+        ourReading(penalty(PENALTIES.unpaidWages)),
+      ],
+      [t(`주 ${cap}을 넘겨 일을 시키면`, `Work past ${cap} a week`), PENALTIES.workingConditions],
+    ],
+    app: {
+      does: [
+        t(
+          "출퇴근 기록에서 연장·야간 시간을 분 단위로 계산해요.",
+          "Works out overtime and night pay to the minute, from the clock records.",
+        ),
+        t(
+          `계약서나 근무표가 주 ${cap}을 넘으면 알려 줘요.`,
+          `Warns when a contract or schedule passes ${cap} a week.`,
+        ),
+        ourReading(
+          t(
+            "시작 시각을 정하지 않은 휴게는 낮 시간에서 먼저 빼요. 야간수당이 줄지 않게 하려는 거예요.",
+            "Takes a break with no start time off the daytime hours first, so night pay is never short.",
+          ),
+        ),
+      ],
+      leavesToYou: [
+        t(
+          "탄력근로제 같은 유연근무제는 계산하지 않아요.",
+          "Flexible-hours schemes are not calculated.",
+        ),
+        see(
+          "monthly-salary",
+          t(
+            "매달 따로 주는 수당은 가산수당의 기준 시급을 올리는데, 앱은 이를 반영하지 않아요.",
+            "A regular allowance raises the rate behind premiums. The app does not add that in.",
+          ),
+        ),
+      ],
+      button: { label: t("근무표 보기", "Open Schedule"), screen: "schedule" },
+    },
+    calculator: "monthlyCost",
+    related: ["headcount", "part-time-extra", "holidays", "breaks"],
+    sources: {
+      labourStandards: ["50", "53", "56", "70", "107"],
+      labourStandardsDecree: ["6", "7"],
+    },
+  };
+};

@@ -1,0 +1,207 @@
+import { AVERAGING_WEEKS, LIMITS, PENALTIES } from "../../figures";
+import { paidDayMinutes, priceOf } from "../../pay";
+import { ask, heading, list, oftenAsked, ourReading, paragraph, see, table } from "../draft";
+import type { TopicWriter } from "../draft";
+import type { Text } from "../model";
+import { weekRows } from "../pictures";
+import { payExample, type Scenario, shift, SHORT_DAY } from "../scenario";
+
+const FOUR_DAYS: Scenario = { band: "under5", daysAWeek: 4, hours: SHORT_DAY, span: "week" };
+const LATE = shift("10:30", "15:30", 30);
+
+export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
+  const { t, time, won, weeks, digits, minimumWage } = pen;
+  const fifteen = time(LIMITS.paidHolidayWeek);
+  const [fullDay, fullWeek] = [time(LIMITS.day), time(LIMITS.week)];
+  const share = digits`÷ ${LIMITS.week.value / 60} × ${LIMITS.day.value / 60}`;
+  const averaged = weeks(AVERAGING_WEEKS);
+  const row = (week: number): [Text, Text, Text] => [
+    time(week),
+    time(paidDayMinutes(week)),
+    won(priceOf(minimumWage, paidDayMinutes(week))),
+  ];
+  return {
+    group: "pay",
+    title: t("주휴수당", "Weekly holiday pay"),
+    summary: t(`주 ${fifteen} 이상이면 하루치를 더 줘요`, `A paid day off, from ${fifteen} a week`),
+    searchWords: {
+      ko: "주휴, 주휴일, 알바, 지각, 조퇴, 결근, 개근, 초단시간, 쪼개기, 병가",
+      en: "late, lateness, absent, absence, no-show, sick, rest day, allowance, juhyu",
+    },
+    headline: {
+      label: t("주휴수당이 생기는 계약", "Owed on contracts from"),
+      figure: t(`주 ${fifteen} 이상`, `${fifteen} a week`),
+      facts: [
+        { figure: t("결근 없음", "No absence"), caption: t("조건", "Condition") },
+        { figure: fullDay, caption: t("한 주 최대", "Most a week") },
+      ],
+    },
+    answer: t(
+      `주 ${fifteen} 이상 일하기로 한 직원이 한 주 동안 결근하지 않았다면 하루치 임금을 더 줘야 해요. 알바도 받고, 지각이나 조퇴를 해도 없어지지 않아요.`,
+      `If someone is contracted for ${fifteen} a week or more and misses no day that week, you owe one more day's pay. Part-timers get it too, and lateness never loses it.`,
+    ),
+    forYourShop: {
+      under5: {
+        reach: "applies",
+        text: t("직원이 한 명뿐이어도 줘야 해요.", "You owe it even with one employee."),
+      },
+      fivePlus: {
+        reach: "applies",
+        text: t(
+          "줘야 해요. 주휴일에 일을 시키면 휴일근로수당도 붙어요.",
+          "You owe it. Work on the weekly holiday also earns a holiday premium.",
+        ),
+      },
+    },
+    rules: [
+      heading(t("얼마를 주나요", "How much")),
+      paragraph(
+        t(
+          `주 계약 시간 ${share} × 시급이에요. 실제로 일한 시간이 아니라 계약한 시간으로 계산하고, 주 ${fullWeek}까지만 쳐요. 최저시급이라면 이렇게 돼요.`,
+          `Weekly contract hours ${share} × the hourly wage. It goes by agreed hours, up to ${fullWeek}, not by hours worked. On the minimum wage:`,
+        ),
+      ),
+      table(
+        [t("주 계약", "Contract"), t("유급 시간", "Paid time"), t("한 주 금액", "A week")],
+        ...[LIMITS.paidHolidayWeek.value, 20 * 60, 30 * 60, LIMITS.week.value].map(row),
+      ),
+      heading(t("결근한 주만 빠져요", "Only an absence loses it")),
+      weekRows(
+        pen,
+        FOUR_DAYS,
+        [t("두 번 지각", "Late twice"), { tue: LATE, thu: LATE }],
+        [t("하루 유급휴가", "A day of paid leave"), { wed: "paidLeave" }],
+        [t("가게 사정으로 하루 휴업", "You cancelled a shift"), { wed: "closed" }],
+        [t("하루 결근", "Absent one day"), { wed: "absent" }],
+      ),
+      heading(t("헷갈리는 주", "Odd weeks")),
+      list(
+        t(
+          "마지막 주는 주휴일까지 재직해야 생겨요. 일요일이 주휴일인데 금요일 자로 퇴사하면 없어요.",
+          "A last week earns it only if employment lasts to the weekly holiday. If that is Sunday and the job ends on Friday, none is owed.",
+        ),
+        t(
+          "두 달에 걸친 주는 주휴일이 들어 있는 달에 줘요.",
+          "A week that spans two months is paid in the month of its weekly holiday.",
+        ),
+        t(
+          "근무일을 전부 휴가나 휴일로 쉰 주에는 주지 않아도 돼요.",
+          "It need not be paid for a week in which every workday was leave or a holiday.",
+        ),
+        t(
+          `주마다 계약 시간이 다르면 ${averaged} 평균으로 ${fifteen}을 따져요.`,
+          `If agreed hours differ from week to week, the ${fifteen} test is averaged over ${averaged}.`,
+        ),
+        see(
+          "monthly-salary",
+          t(
+            "월급에는 이미 들어 있어서 따로 더하지 않아요.",
+            "A monthly salary already includes it.",
+          ),
+        ),
+      ),
+    ],
+    example: [
+      paragraph(
+        t(
+          "월~목 하루 5시간씩 최저시급으로 일하는 직원의 한 주예요.",
+          "One week of someone on the minimum wage, 5 hours a day from Monday to Thursday.",
+        ),
+      ),
+      payExample(pen, t("30분씩 두 번 지각한 주", "Half an hour late, twice"), {
+        ...FOUR_DAYS,
+        instead: { tue: LATE, thu: LATE },
+      }),
+      payExample(pen, t("하루 결근한 주", "Absent one day"), {
+        ...FOUR_DAYS,
+        instead: { wed: "absent" },
+      }),
+    ],
+    mistakes: [
+      t(
+        "지각 세 번을 결근 한 번으로 쳐요. 몇 번을 늦어도 결근이 아니에요.",
+        "Counting three late arrivals as an absence. No number of them makes one.",
+      ),
+      t(
+        "최저시급을 주면서 주휴수당이 포함됐다고 해요. 주휴수당은 그 위에 따로 줘야 해요.",
+        "Paying the minimum wage and calling holiday pay included. It comes on top.",
+      ),
+      t(
+        "한 번 결근했다고 그달 주휴수당을 다 빼요. 빠지는 건 그 주뿐이에요.",
+        "Taking a month's holiday pay for one absence. Only that week's is lost.",
+      ),
+    ],
+    questions: [
+      oftenAsked(
+        t(
+          "두 번 지각했는데, 그래도 주휴수당을 줘야 하나요?",
+          "She was late twice; do I still owe weekly holiday pay?",
+        ),
+        t(
+          "네, 전액 줘야 해요. 지각과 조퇴는 결근이 아니에요. 늦어서 일하지 않은 시간의 시급만 빠져요.",
+          "Yes, in full. Arriving late or leaving early is not an absence. She only goes unpaid for the minutes she missed.",
+        ),
+      ),
+      ask(
+        t(
+          `계약은 주 ${fifteen} 미만인데 자꾸 넘겨서 일해요.`,
+          `The contract is under ${fifteen}, but they keep working more.`,
+        ),
+        t(
+          `어쩌다 한 번이면 생기지 않아요. 하지만 늘 넘긴다면 그게 실제로 약속한 시간이라고 볼 수 있어서, 주휴수당과 퇴직금을 나중에 청구받을 수 있어요. 계약서를 실제 시간대로 새로 쓰세요.`,
+          "A one-off changes nothing. If it is the norm, those may be taken as the hours you really agreed, with holiday pay and severance claimed later. Write a new contract for the real hours.",
+        ),
+      ),
+      ask(
+        t(
+          "‘기록 없는 근무일’은 왜 확인해야 하나요?",
+          "Why must I settle a workday with no record?",
+        ),
+        t(
+          "결근인지, 허락한 휴무인지, 휴가인지, 가게가 쉰 날인지에 따라 주휴수당이 달라져서예요. 급여 화면에서 이유를 골라 주세요. 출근하고 찍는 걸 잊었다면 기록을 추가하면 돼요.",
+          "Holiday pay turns on whether it was an absence, an agreed day off, leave or a closure. Choose which in Payroll. If they worked and forgot to clock, add the record.",
+        ),
+      ),
+    ],
+    penalties: [
+      [
+        t("유급 주휴일을 주지 않으면", "Giving no paid weekly holiday"),
+        PENALTIES.workingConditions,
+      ],
+      [t("주휴수당을 체불하면", "Leaving it unpaid"), PENALTIES.unpaidWages],
+    ],
+    app: {
+      does: [
+        t(
+          "주마다 주휴수당을 계산하고, 생긴 이유나 빠진 이유를 보여 줘요.",
+          "Works it out for each week, and says why it was or was not earned.",
+        ),
+        ourReading(
+          t("주 중간에 입사한 첫 주에도 전액을 줘요.", "Pays it in full for a short first week."),
+        ),
+        ourReading(
+          t(
+            "사장님이 허락한 무급 휴무는 결근으로 보지 않아요.",
+            "Treats an unpaid day off that you agreed to as no absence.",
+          ),
+        ),
+        ourReading(
+          t(
+            "일했거나 유급휴가, 유급 휴업인 날이 하루라도 있는 주에 줘요.",
+            "Pays it for a week with at least one day of work, paid leave or paid closure.",
+          ),
+        ),
+      ],
+      leavesToYou: [
+        t(
+          `앱은 지금 계약서의 주 시간으로 판단하고 ${averaged} 평균은 내지 않아요. 시간이 바뀌면 계약서를 새로 보내 주세요.`,
+          `The app goes by the contract in force and does not average over ${averaged}. Send a new contract when the hours change.`,
+        ),
+      ],
+      button: { label: t("급여 보기", "Open Payroll"), screen: "payroll" },
+    },
+    calculator: "monthlyCost",
+    related: ["minimum-wage", "holidays", "shop-closure"],
+    sources: { labourStandards: ["18", "55"], labourStandardsDecree: ["9", "30"] },
+  };
+};
