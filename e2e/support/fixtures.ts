@@ -60,13 +60,11 @@ export function positionAt(metres, accuracy = 10) {
 
 async function signIn(page, server, phone) {
   const answered = (path) => page.waitForResponse((response) => response.url().includes(path));
-  const field = page.getByRole("textbox").last();
+  const field = page.locator('[autocomplete="tel"]');
   await field.fill(phone);
   await Promise.all([answered("/auth/code"), field.press("Enter")]);
   const code = page.locator('[autocomplete="one-time-code"]');
-  const verified = answered("/auth/verify");
   await code.fill(server.codes.get(phone));
-  await code.press("Enter", { timeout: 1000 }).catch(() => {});
-  await verified;
+  await Promise.all([answered("/auth/verify"), code.press("Enter")]);
   await code.waitFor({ state: "detached" });
 }

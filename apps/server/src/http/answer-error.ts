@@ -22,10 +22,14 @@ function refusalFor(error: FastifyError | Error): Refusal | undefined {
   });
 }
 
+function codeOf(cause?: NodeJS.ErrnoException): string | undefined {
+  return cause?.code ?? cause?.message;
+}
+
 /** A failed query's own message lists its values, which may be a phone number or a position. */
 export function safeToLog(error: unknown): object {
   if (error instanceof DrizzleQueryError) {
-    return { query: error.query, code: (error.cause as NodeJS.ErrnoException | undefined)?.code };
+    return { query: error.query, code: codeOf(error.cause) };
   }
   return { stack: error instanceof Error ? error.stack : String(error) };
 }
