@@ -58,7 +58,7 @@ export function positionAt(metres, accuracy = 10) {
   return { latitude: lat, longitude: lng, accuracy };
 }
 
-async function signIn(page, server, phone) {
+export async function signIn(page, server, phone) {
   const answered = (path) => page.waitForResponse((response) => response.url().includes(path));
   const field = page.locator('[autocomplete="tel"]');
   await field.fill(phone);

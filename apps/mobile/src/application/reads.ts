@@ -29,7 +29,7 @@ export interface ReadNeeds {
 
 export interface ReadQuery<Reply> {
   queryKey: readonly [Reader, string, RequestParts];
-  queryFn(context: { signal: AbortSignal }): Promise<Reply>;
+  queryFn(): Promise<Reply>;
   gcTime: number;
   meta: { isKept: boolean };
 }
@@ -46,14 +46,10 @@ export function readQuery<E extends Endpoint>(
     queryKey: [reader, `${endpoint.method} ${endpoint.path}`, request],
     gcTime: isKept ? Infinity : MINUTE_MS,
     meta: { isKept },
-    async queryFn({ signal }) {
+    // It takes no abort signal, so a read outlives its screen and leaves the cache current.
+    async queryFn() {
       if (!needs.isOnline()) throw new ReadFailure(localError("offline", reader.language));
-      const answer = await needs.session.call({
-        endpoint,
-        request,
-        storeId: reader.storeId,
-        signal,
-      });
+      const answer = await needs.session.call({ endpoint, request, storeId: reader.storeId });
       if (answer.status === "refused") throw new ReadFailure(answer.error);
       return answer.reply as ReplyOf<E>;
     },

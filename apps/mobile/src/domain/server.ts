@@ -26,7 +26,6 @@ export interface Call {
   idempotencyKey?: string;
   /** The version of the record that a write was based on. */
   version?: number | string;
-  signal?: AbortSignal;
 }
 
 export type Answer<Reply = unknown> =

@@ -32,10 +32,7 @@ export function useQueue(): Queue {
     waiting: writes.filter(isWaiting),
     refused: writes.filter((write) => !isWaiting(write)),
     pausedBy,
-    retry() {
-      services.connectivity.recheck();
-      void services.session.signedIn?.queue.flush();
-    },
+    retry: () => void services.session.signedIn?.queue.flush(),
     dismiss: (key) => void services.session.signedIn?.queue.dismiss(key),
   };
 }

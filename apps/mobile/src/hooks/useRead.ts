@@ -40,6 +40,8 @@ export interface Read<Data> {
   isPrevious: boolean;
   /** The reply has taken over 15 s: offer `refresh`. */
   isSlow: boolean;
+  /** The server is being asked, for whatever reason. */
+  isFetching: boolean;
   /** A call to `refresh` is under way. Refreshes in the background do not count. */
   isRefreshing: boolean;
   refresh: () => void;
@@ -83,9 +85,7 @@ export function useRead<E extends ReadEndpoint>(
     enabled: isEnabled,
     subscribed: isFocused,
     placeholderData: (previous, from) =>
-      keepPrevious && hashKey([from?.queryKey[0]]) === hashKey([reader])
-        ? (previous as never)
-        : undefined,
+      keepPrevious && hashKey([from?.queryKey[0]]) === hashKey([reader]) ? previous : undefined,
   });
   const { data, isPending, isPlaceholderData, isFetching } = query;
   const isRefreshing = refreshes.started > refreshes.ended;
@@ -109,6 +109,7 @@ export function useRead<E extends ReadEndpoint>(
     isPending,
     isPrevious: isPlaceholderData,
     isSlow,
+    isFetching,
     isRefreshing,
     refresh: () => void refresh(),
   };

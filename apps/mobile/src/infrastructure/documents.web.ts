@@ -1,11 +1,16 @@
 import { type DocumentsPort, fileNameOf, withByteOrderMark } from "@/domain/sharing";
 
+const FRAME_ID = "printed-document";
+
 export const documents: DocumentsPort = {
   /** The browser's print dialog saves the PDF. */
   async sharePdf(html, name) {
+    // Not every browser says when printing is over, so the last frame may still be there.
+    document.getElementById(FRAME_ID)?.remove();
     const frame = document.createElement("iframe");
     // No `allow-scripts`: nothing in a document can run.
     frame.sandbox.add("allow-same-origin", "allow-modals");
+    frame.id = FRAME_ID;
     frame.title = name;
     frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden";
     frame.srcdoc = html;

@@ -1,6 +1,6 @@
 import { pathOf } from "@staff-payroll/api/endpoint";
 import { errorReply } from "@staff-payroll/api/problems";
-import { type AxiosResponse, create, isCancel } from "axios";
+import { type AxiosResponse, create } from "axios";
 
 import { localError } from "@/domain/request-error";
 import { type Answer, type Call, PATIENCE_MS, type ServerPort } from "@/domain/server";
@@ -34,7 +34,6 @@ export function httpServer(baseURL: string, onContact: (reached: boolean) => voi
           url: pathOf(endpoint, request?.params),
           params: request?.query,
           data: request?.body,
-          signal: call.signal,
           timeout: idempotencyKey ? PATIENCE_MS : READ_TIMEOUT_MS,
           headers: {
             "Accept-Language": language,
@@ -47,8 +46,8 @@ export function httpServer(baseURL: string, onContact: (reached: boolean) => voi
         });
         onContact(response.status < 500);
         return answerOf(response, call);
-      } catch (failure) {
-        if (!isCancel(failure)) onContact(false);
+      } catch {
+        onContact(false);
         return { status: "refused", error: localError("offline", language) };
       }
     },

@@ -10,6 +10,7 @@ export interface Readable<Data = unknown> {
   data: Data | undefined;
   error?: { message: string } | null;
   isSlow: boolean;
+  isFetching?: boolean;
   isRefreshing: boolean;
   refresh: () => unknown;
 }

@@ -64,7 +64,12 @@ function HeldStrip({ isOnline, count }: { isOnline: boolean; count: number }): R
 }
 
 const useStyles = themedStyles((palette) => ({
-  bar: { gap: space.xs, paddingHorizontal: space.margin, paddingTop: space.sm },
+  bar: {
+    gap: space.xs,
+    paddingHorizontal: space.margin,
+    paddingTop: space.sm,
+    paddingBottom: space.xxs,
+  },
   strip: {
     flexDirection: "row",
     alignItems: "center",

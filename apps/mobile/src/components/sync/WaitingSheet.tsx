@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, Banner, Button, RecordCard, Sheet, Text, useConfirm } from "@/components/kit";
+import { useOnline } from "@/hooks/useOnline";
 import { useQueue } from "@/hooks/useQueue";
 
 import { useWriteName } from "./useWriteName";
@@ -9,6 +10,7 @@ import { useWriteName } from "./useWriteName";
 export function WaitingSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const isOnline = useOnline();
   const nameOf = useWriteName();
   const { waiting, pausedBy, retry, dismiss } = useQueue();
   // A write that the server fails on every time would otherwise hold up the rest for ever.
@@ -28,7 +30,7 @@ export function WaitingSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       title={t("sync.title")}
       onClose={onClose}
-      footer={<Button variant="outline" label={t("sync.sendNow")} onPress={retry} />}
+      footer={isOnline && <Button variant="outline" label={t("sync.sendNow")} onPress={retry} />}
     >
       <Text colour="muted">{t("sync.explanation")}</Text>
       {waiting.map((write, place) => (
