@@ -4,7 +4,7 @@ import { ko } from "date-fns/locale/ko";
 import { parseISO } from "date-fns/parseISO";
 
 import type { IsoDate, Month } from "./calendar";
-import type { Band, Weekday } from "./vocabulary";
+import type { Band, DeductionKind, Weekday } from "./vocabulary";
 
 export const LANGUAGES = ["ko", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -29,6 +29,15 @@ export const WEEKDAY_NAMES: Record<Weekday, Localized> = {
 export const BAND_NAMES: Record<Band, Localized> = {
   under5: { ko: "5인 미만", en: "Under 5" },
   fivePlus: { ko: "5인 이상", en: "5 or more" },
+};
+
+export const DEDUCTION_NAMES: Record<DeductionKind, Localized> = {
+  pension: { ko: "국민연금", en: "National pension" },
+  health: { ko: "건강보험", en: "Health insurance" },
+  longTermCare: { ko: "장기요양보험", en: "Long-term care" },
+  employmentInsurance: { ko: "고용보험", en: "Employment insurance" },
+  incomeTax: { ko: "소득세", en: "Income tax" },
+  localIncomeTax: { ko: "지방소득세", en: "Local income tax" },
 };
 
 const THOUSANDS = new Intl.NumberFormat("en-US");

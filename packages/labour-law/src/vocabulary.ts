@@ -35,6 +35,17 @@ export const PAY_COLUMNS = [
 ] as const;
 export type PayColumn = (typeof PAY_COLUMNS)[number];
 
+/** What the law has an employer withhold, in the order that a payslip prints them. */
+export const DEDUCTION_KINDS = [
+  "pension",
+  "health",
+  "longTermCare",
+  "employmentInsurance",
+  "incomeTax",
+  "localIncomeTax",
+] as const;
+export type DeductionKind = (typeof DEDUCTION_KINDS)[number];
+
 /** What the owner can say of a contract day that was not worked, or not in full. */
 export const MARK_KINDS = ["absent", "excused", "paidLeave", "closed"] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];

@@ -1,4 +1,8 @@
-import { index, integer, pgTable, text, unique } from "drizzle-orm/pg-core";
+import { PAYSLIP_STATUSES } from "@staff-payroll/api/payroll";
+import type { DeductionAmounts, Statement } from "@staff-payroll/api/payslips";
+import type { AddedLine } from "@staff-payroll/labour-law/checks";
+import type { Localized } from "@staff-payroll/labour-law/language";
+import { date, index, integer, jsonb, pgTable, text, unique } from "drizzle-orm/pg-core";
 
 import { generatedId, instant, version } from "../columns";
 import { ofEmployee } from "./staff";
@@ -10,7 +14,15 @@ export const payslips = pgTable(
     ...ofEmployee(),
     month: text().notNull(),
     revision: integer().notNull(),
-    status: text({ enum: ["draft", "final", "sent"] }).notNull(),
+    status: text({ enum: PAYSLIP_STATUSES }).notNull(),
+    adjustments: jsonb().$type<AddedLine[]>().notNull().default([]),
+    deductions: jsonb().$type<DeductionAmounts>().notNull().default({}),
+    /** Null until the owner chooses one: the store's pay day stands. */
+    payDate: date(),
+    /** This and the next two are null on a draft. It is what live pay is compared with. */
+    frozenPay: jsonb().$type<{ total: number; digest: string }>(),
+    statement: jsonb().$type<Localized<Statement>>(),
+    document: jsonb().$type<Localized>(),
     sentAt: instant(),
     version: version(),
   },

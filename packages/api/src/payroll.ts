@@ -1,0 +1,184 @@
+import {
+  BANDS,
+  ISSUE_KINDS,
+  MARK_KINDS,
+  TOPIC_IDS,
+  WEEK_VERDICTS,
+} from "@staff-payroll/labour-law/vocabulary";
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { done, id, isoDate, month } from "./fields";
+import { finding } from "./findings";
+import { monthPay } from "./pay";
+
+export const PAYSLIP_STATUSES = ["draft", "final", "sent"] as const;
+export type PayslipStatus = (typeof PAYSLIP_STATUSES)[number];
+
+export const TREND_MONTHS = 6;
+
+/** What a payslip waits for. Only `stillAtWork` settles itself, so Payroll leaves it out. */
+export const looseEnd = z.object({
+  kind: z.enum([...ISSUE_KINDS, "pendingCorrection", "stillAtWork"]),
+  employeeId: z.string(),
+  employeeName: z.string(),
+  date: z.string().describe("For `noContract`, the first such day."),
+  days: z.number().describe("How many days it stands for."),
+  afterEndDate: z.boolean().describe("No contract can cover it while the end date stands."),
+  topic: z.enum(TOPIC_IDS),
+});
+export type LooseEnd = z.infer<typeof looseEnd>;
+
+export const employeePay = monthPay.extend({
+  employeeId: z.string(),
+  name: z.string(),
+  total: z.number().nullable().describe("Calculated pay. Null with no wage set, or a `problem`."),
+  problem: z.string().nullable().describe("Why this person's pay could not be calculated."),
+  unsignedContractId: z.string().nullable().describe("A contract that prices days unsigned."),
+  marks: z.array(z.object({ date: z.string(), kind: z.enum(MARK_KINDS) })),
+});
+export type EmployeePay = z.infer<typeof employeePay>;
+
+export const payrollRow = employeePay.extend({
+  added: z.number().describe("The sum of the payslip's added lines."),
+  payslipId: z.string().nullable().describe("The latest revision; null until a draft is due."),
+  payslipStatus: z.enum(PAYSLIP_STATUSES).nullable(),
+  payslipOutdated: z.boolean().describe("Pay has changed since the payslip was finalized."),
+  payslipSeen: z.boolean(),
+});
+export type PayrollRow = z.infer<typeof payrollRow>;
+
+export const payroll = z.object({
+  month: z.string(),
+  total: z.number().describe("Everyone's pay to date, with added lines."),
+  expected: z.number().describe("The same, if the rest of the month goes as published."),
+  employees: z.array(payrollRow),
+  looseEnds: z.array(looseEnd),
+  band: z.enum(BANDS),
+  headcount: z
+    .object({
+      band: z.enum(BANDS),
+      from: z.string(),
+      to: z.string(),
+      openDays: z.number(),
+      daysUnderThreshold: z.number(),
+      warnings: z.array(finding),
+    })
+    .nullable()
+    .describe("The band that attendance suggests. Null with no attendance."),
+});
+export type Payroll = z.infer<typeof payroll>;
+
+const ownersRead = { method: "GET", access: "owner", mode: "read" } as const;
+const ofMonth = z.object({ month: month.optional().describe("This month if left out.") });
+
+export const getPayroll = endpoint({
+  ...ownersRead,
+  path: "/payroll",
+  summary: "Everyone's pay for a month. Makes the draft payslips that are due",
+  query: ofMonth,
+  reply: payroll,
+});
+
+export const getPayrollTrend = endpoint({
+  ...ownersRead,
+  path: "/payroll/trend",
+  summary: "The store's total for the six months up to one",
+  query: ofMonth,
+  reply: z.array(z.object({ month: z.string(), total: z.number() })),
+});
+
+export const getUnsentPayslips = endpoint({
+  ...ownersRead,
+  path: "/payroll/unsent",
+  summary: "How many of last month's payslips are still to send",
+  reply: z.object({ month: z.string(), count: z.number(), payDate: z.string() }),
+});
+
+export const getWageLedger = endpoint({
+  ...ownersRead,
+  path: "/payroll/ledger",
+  summary: "A month's wage ledger (임금대장)",
+  query: ofMonth,
+  reply: z.string(),
+  contentType: "text/csv",
+});
+
+export const getOwnPay = endpoint({
+  method: "GET",
+  path: "/me/pay",
+  summary: "The caller's own pay so far this month",
+  access: "worker",
+  mode: "read",
+  reply: employeePay.extend({ month: z.string() }),
+});
+
+const recordTimes = z.object({
+  inAt: z.string(),
+  outAt: z.string(),
+  breakMin: z.number(),
+  breakAt: z.string().nullable(),
+});
+
+const outcome = z.object({
+  changes: z
+    .array(z.object({ month: z.string(), difference: z.number() }))
+    .describe("Each month whose pay would move, and by how much."),
+  verdict: z.enum(WEEK_VERDICTS).nullable().describe("What becomes of that week's holiday pay."),
+});
+
+const dayChoice = z.discriminatedUnion("action", [
+  outcome.extend({ action: z.literal("addRecord"), times: recordTimes }),
+  outcome.extend({
+    action: z.literal("closeRecord"),
+    times: recordTimes,
+    attendanceId: z.string(),
+    version: z.number(),
+  }),
+  outcome.extend({
+    action: z.literal("approve"),
+    times: recordTimes.extend({ outAt: z.string().nullable() }),
+    reason: z.string(),
+    correctionId: z.string(),
+    version: z.number(),
+  }),
+  outcome.extend({ action: z.literal("mark"), mark: z.enum(MARK_KINDS).nullable() }),
+]);
+export type DayChoice = z.infer<typeof dayChoice>;
+
+export const dayChoices = z.object({
+  mark: z.enum(MARK_KINDS).nullable(),
+  records: z.array(z.object({ id: z.string(), inAt: z.string(), outAt: z.string().nullable() })),
+  choices: z.array(dayChoice),
+});
+export type DayChoices = z.infer<typeof dayChoices>;
+
+export const getDayChoices = endpoint({
+  ...ownersRead,
+  path: "/payroll/day",
+  summary: "The ways to settle one person's day, and what each does to pay",
+  names: { employeeId: "employee" },
+  query: z.object({ employeeId: id, date: isoDate }),
+  reply: dayChoices,
+});
+
+export const markDay = endpoint({
+  method: "PUT",
+  path: "/day-marks",
+  summary: "Say why a day was or will be unworked, or take that back with null",
+  access: "owner",
+  mode: "queued",
+  names: { employeeId: "employee" },
+  body: z.object({ employeeId: id, date: isoDate, kind: z.enum(MARK_KINDS).nullable() }),
+  reply: done,
+});
+
+export const markShopClosed = endpoint({
+  method: "PUT",
+  path: "/day-marks/closed",
+  summary: "Mark a day as closed for everyone due to work on it, or take that back",
+  access: "owner",
+  mode: "queued",
+  body: z.object({ date: isoDate, closed: z.boolean().default(true) }),
+  reply: done,
+});

@@ -1,0 +1,174 @@
+import { DEDUCTION_KINDS } from "@staff-payroll/labour-law/vocabulary";
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { id, idParams, isoDate, MOST_WON, text, won } from "./fields";
+import { finding } from "./findings";
+import { payLine, payWeek } from "./pay";
+import { looseEnd, PAYSLIP_STATUSES } from "./payroll";
+import { saying } from "./problems";
+
+export const MOST_ADDED_LINES = 30;
+export const MOST_PAYSLIPS_LISTED = 1000;
+
+export const addedLine = z.object({
+  label: text(40),
+  amount: won(-MOST_WON).refine(
+    (amount) => amount !== 0,
+    saying({ ko: "0원이 아닌 금액을 입력해 주세요.", en: "Enter an amount other than 0." }),
+  ),
+});
+
+export const deductionAmounts = z.partialRecord(z.enum(DEDUCTION_KINDS), won());
+export type DeductionAmounts = z.output<typeof deductionAmounts>;
+
+/**
+ * All that a payslip says, in one language. Finalizing stores it as it stands, so it holds finished
+ * words and numbers and no list of the engine's. Add only optional fields, and take none away.
+ */
+export const statement = z.object({
+  storeName: z.string(),
+  ownerName: z.string(),
+  bizNumber: z.string(),
+  employeeName: z.string(),
+  staffNumber: z.string(),
+  birthDate: z.string().nullable(),
+  hiredOn: z.string().nullable(),
+  duties: z.string(),
+  basis: z.string().describe("The month's wage or salary, in words."),
+  payDate: z.string(),
+  daysWorked: z.number(),
+  workedMinutes: z.number(),
+  unpricedMinutes: z.number(),
+  premiumMinutes: z
+    .object({ overtime: z.number(), night: z.number(), holiday: z.number() })
+    .nullable()
+    .describe("Null under five staff, where no premium applies."),
+  lines: z.array(payLine.extend({ kind: z.string(), topic: z.string() })),
+  weeks: z.array(payWeek.extend({ verdict: z.string() })),
+  calculated: z.number(),
+  adjustments: z.array(z.object({ label: z.string(), amount: z.number() })),
+  total: z.number().describe("The calculated lines plus the added ones."),
+  deductions: z.array(z.object({ kind: z.string(), label: z.string(), amount: z.number() })),
+  deducted: z.number(),
+  net: z.number(),
+});
+export type Statement = z.infer<typeof statement>;
+
+export const payslipSummary = z.object({
+  id: z.string(),
+  employeeId: z.string(),
+  employeeName: z.string(),
+  month: z.string(),
+  revision: z.number().describe("1 for the first payslip of a month."),
+  status: z.enum(PAYSLIP_STATUSES),
+  total: z.number().nullable().describe("Null on a draft, which follows live pay."),
+  net: z.number().nullable(),
+  sentAt: z.string().nullable(),
+  seenAt: z.string().nullable(),
+});
+export type PayslipSummary = z.infer<typeof payslipSummary>;
+
+export const payslip = payslipSummary.extend({
+  ...statement.shape,
+  version: z.string().describe("Changes with the calculated pay too."),
+  noticeId: z.string().nullable(),
+  revisions: z.array(payslipSummary).describe("Every version of this month's, newest first."),
+  review: z
+    .object({
+      waitingFor: z.array(looseEnd),
+      warnings: z.array(finding),
+      difference: z
+        .number()
+        .nullable()
+        .describe("Live pay less the frozen pay, once anything behind the payslip has changed."),
+      lastMonthDeductions: z.partialRecord(z.enum(DEDUCTION_KINDS), z.number()),
+    })
+    .nullable()
+    .describe("For the owner, on the latest revision."),
+});
+export type Payslip = z.infer<typeof payslip>;
+
+const onePayslip = { names: { id: "payslip" }, params: idParams } as const;
+const ownersWrite = { ...onePayslip, access: "owner", mode: "queued", reply: payslip } as const;
+
+export const listPayslips = endpoint({
+  method: "GET",
+  path: "/payslips",
+  summary: "Payslips, newest first. Staff get their own sent ones",
+  access: "party",
+  mode: "read",
+  names: { employeeId: "employee" },
+  query: z.object({ employeeId: id.optional() }),
+  reply: z.array(payslipSummary),
+});
+
+export const getPayslip = endpoint({
+  ...onePayslip,
+  method: "GET",
+  path: "/payslips/:id",
+  summary: "One payslip",
+  access: "party",
+  mode: "read",
+  reply: payslip,
+});
+
+export const getPayslipDocument = endpoint({
+  ...onePayslip,
+  method: "GET",
+  path: "/payslips/:id/document",
+  summary: "The HTML that becomes a payslip's PDF",
+  access: "party",
+  mode: "read",
+  reply: z.string(),
+  contentType: "text/html",
+});
+
+export const updatePayslip = endpoint({
+  ...ownersWrite,
+  method: "PUT",
+  path: "/payslips/:id",
+  summary: "Replace a draft's added lines, statutory deductions or pay date",
+  body: z
+    .object({
+      adjustments: z.array(addedLine).max(MOST_ADDED_LINES),
+      deductions: deductionAmounts,
+      payDate: isoDate,
+    })
+    .partial(),
+});
+
+export const finalizePayslip = endpoint({
+  ...ownersWrite,
+  method: "POST",
+  path: "/payslips/:id/finalize",
+  summary: "Freeze a draft",
+});
+
+export const sendPayslip = endpoint({
+  ...ownersWrite,
+  method: "POST",
+  path: "/payslips/:id/send",
+  summary: "Send a final payslip to the employee",
+});
+
+export const recalculatePayslip = endpoint({
+  ...ownersWrite,
+  method: "POST",
+  path: "/payslips/:id/recalculate",
+  summary: "Return a final payslip to draft, or draft the next revision of a sent one",
+});
+
+export const getLeaving = endpoint({
+  method: "GET",
+  path: "/employees/:id/leaving",
+  summary: "What an employee's end date obliges the owner to, and their last payslip",
+  access: "owner",
+  mode: "read",
+  names: { id: "employee" },
+  params: idParams,
+  reply: z.object({
+    warnings: z.array(finding).describe("Empty with no end date."),
+    payslipId: z.string().nullable().describe("Null before their last day."),
+  }),
+});

@@ -1,0 +1,35 @@
+import { type Finding, finding } from "./finding";
+
+/** A line that the owner adds to a payslip, or takes off it. */
+export interface AddedLine {
+  label: string;
+  amount: number;
+}
+
+function spelling({ label }: AddedLine): string {
+  return label.normalize("NFKC").toLowerCase().replaceAll(" ", "");
+}
+
+function labelsOf(lines: readonly AddedLine[]): string {
+  return [...new Set(lines.map(({ label }) => `‘${label}’`))].join(", ");
+}
+
+export function checkAddedLines(
+  lines: readonly AddedLine[],
+  lastMonth: readonly AddedLine[],
+): Finding[] {
+  const paidBefore = new Set(lastMonth.filter(({ amount }) => amount > 0).map(spelling));
+  const takenOff = labelsOf(lines.filter(({ amount }) => amount < 0));
+  const repeated = labelsOf(
+    lines.filter((line) => line.amount > 0 && paidBefore.has(spelling(line))),
+  );
+  const deduction = finding("deductionFromPay", () => ({
+    ko: `${takenOff}: 급여에서 뺄 수 있는 돈은 법이 정한 몇 가지뿐이에요. 지각 벌금이나 파손 비용은 뺄 수 없어요.`,
+    en: `${takenOff}: the law allows few deductions from pay. Fines and breakages are not among them.`,
+  }));
+  const allowance = finding("regularAllowance", () => ({
+    ko: `${repeated}: 지난달에도 준 항목이에요. 매달 주는 수당은 통상시급을 올려서 주휴수당과 가산수당도 늘어나요. 이 부분은 앱이 계산하지 않아요.`,
+    en: `${repeated}: also paid last month. A regular allowance raises the hourly rate behind holiday pay and premiums, which the app does not calculate.`,
+  }));
+  return [...(takenOff ? [deduction] : []), ...(repeated ? [allowance] : [])];
+}
