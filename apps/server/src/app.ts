@@ -13,6 +13,7 @@ import { serveWebApp } from "./http/web-app";
 import { serveLiveEvents } from "./live/socket";
 import { noticeRoutes } from "./notices/routes";
 import { estimateRoutes } from "./pay/routes";
+import { scheduleRoutes } from "./schedule/routes";
 import { serviceRoutes } from "./service/routes";
 import type { Services } from "./services";
 import { inviteRoutes } from "./staff/invites";
@@ -26,6 +27,7 @@ export const ROUTES: readonly Route[] = [
   ...storeRoutes,
   ...staffRoutes,
   ...inviteRoutes,
+  ...scheduleRoutes,
   ...noticeRoutes,
   ...figureRoutes,
   ...estimateRoutes,

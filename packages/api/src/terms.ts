@@ -8,14 +8,9 @@ import { saying } from "./problems";
 export const weekday = z.enum(WEEKDAYS);
 export const breakMinutes = wholeNumber(0, 24 * 60);
 
-/** The planned hours of a contract day or a shift. Add to it with `safeExtend`. */
-export const hours = z
-  .object({
-    start: clockTime,
-    end: clockTime,
-    breakMin: breakMinutes,
-    breakStart: clockTime.nullish(),
-  })
+/** The planned hours of a shift. Add to it with `safeExtend`. */
+export const shiftHours = z
+  .object({ start: clockTime, end: clockTime, breakMin: breakMinutes })
   .refine(
     (planned: Hours) => planned.breakMin < spanMinutes(planned),
     saying(
@@ -25,7 +20,11 @@ export const hours = z
       },
       "breakMin",
     ),
-  )
+  );
+
+/** The planned hours of a contract day, whose break may have a time. */
+export const hours = shiftHours
+  .safeExtend({ breakStart: clockTime.nullish() })
   .refine(
     ({ start, end, breakMin, breakStart }: Hours) =>
       !breakStart || minutesUntil(start, breakStart) + breakMin <= spanMinutes({ start, end }),

@@ -1,0 +1,39 @@
+import { deleteShift, listShifts, publishShifts, saveShifts } from "@staff-payroll/api/shifts";
+import { and, eq } from "drizzle-orm";
+
+import { publishedShifts, shifts } from "../database/tables/schedule";
+import { notFound } from "../http/refusal";
+import { route } from "../http/route";
+import { putShifts } from "./edit";
+import { publishRange } from "./publish";
+import { findPublishedShifts, findWorkingShifts, isAmong, shiftsWithin } from "./shifts";
+
+export const scheduleRoutes = [
+  route(listShifts, ({ db, store, role, employeeIds, query }) => {
+    if (role !== "employee") return findWorkingShifts(db, shiftsWithin(shifts, store.id, query));
+    const own = isAmong(publishedShifts.employeeId, employeeIds);
+    return findPublishedShifts(db, and(shiftsWithin(publishedShifts, store.id, query), own));
+  }),
+
+  route(saveShifts, async (context) => {
+    const { db, store, body } = context;
+    await putShifts(context, body.shifts);
+    const ids = body.shifts.map(({ id }) => id);
+    return findWorkingShifts(db, and(eq(shifts.storeId, store.id), isAmong(shifts.id, ids)));
+  }),
+
+  route(deleteShift, async ({ db, store, params, expectVersion }) => {
+    const thisShift = and(eq(shifts.id, params.id), eq(shifts.storeId, store.id));
+    const [shift] = await db.select().from(shifts).where(thisShift);
+    if (!shift) throw notFound();
+    expectVersion(shift.version);
+    await db.delete(shifts).where(thisShift);
+    return {};
+  }),
+
+  route(publishShifts, async (context) => {
+    const { db, store, body } = context;
+    await publishRange(context, body);
+    return findWorkingShifts(db, shiftsWithin(shifts, store.id, body));
+  }),
+];

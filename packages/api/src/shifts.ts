@@ -1,0 +1,137 @@
+import { daysBetween } from "@staff-payroll/labour-law/calendar";
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { done, id, idParams, isoDate } from "./fields";
+import { finding } from "./findings";
+import { saying } from "./problems";
+import { shiftHours } from "./terms";
+
+export const MOST_SHIFTS_AT_ONCE = 4000;
+export const MOST_SCHEDULE_DAYS = 366;
+
+export const shiftInput = shiftHours.safeExtend({
+  id: id.describe("Made by the client."),
+  employeeId: id,
+  date: isoDate.describe("The day on which it starts."),
+});
+export type ShiftInput = z.output<typeof shiftInput>;
+
+const plannedHours = z.object({ start: z.string(), end: z.string(), breakMin: z.number() });
+const placedShift = plannedHours.extend({
+  id: z.string(),
+  employeeId: z.string(),
+  date: z.string(),
+});
+
+export const shift = placedShift.extend({
+  state: z
+    .enum(["draft", "changed", "published"])
+    .describe("Staff see nothing of a draft, and the earlier version of a changed shift."),
+  publishedAt: z.string().nullable().describe("Null unless it is published as it stands."),
+  version: z.number().optional().describe("Only for those who may edit it."),
+});
+export type Shift = z.infer<typeof shift>;
+
+const dateRange = z
+  .object({ from: isoDate, to: isoDate.describe("Included.") })
+  .refine(
+    ({ from, to }) => from <= to,
+    saying({ ko: "끝 날짜가 시작 날짜보다 빨라요.", en: "This is before the first date." }, "to"),
+  )
+  .refine(
+    ({ from, to }) => daysBetween(from, to) < MOST_SCHEDULE_DAYS,
+    saying(
+      {
+        ko: `한 번에 ${MOST_SCHEDULE_DAYS}일까지 고를 수 있어요.`,
+        en: `Choose at most ${MOST_SCHEDULE_DAYS} days at a time.`,
+      },
+      "to",
+    ),
+  );
+export type DateRange = z.infer<typeof dateRange>;
+
+export const listShifts = endpoint({
+  method: "GET",
+  path: "/shifts",
+  summary: "The working copy of the schedule; for an employee, their own published shifts",
+  access: "member",
+  mode: "read",
+  query: dateRange,
+  reply: z.array(shift),
+});
+
+export const saveShifts = endpoint({
+  method: "PUT",
+  path: "/shifts",
+  summary: "Add or change shifts, all or none. Staff see nothing until they are published",
+  access: "manager",
+  mode: "queued",
+  body: z.object({
+    shifts: z
+      .array(shiftInput)
+      .max(MOST_SHIFTS_AT_ONCE)
+      .refine(
+        (shifts) => new Set(shifts.map((each) => each.id)).size === shifts.length,
+        saying({ ko: "같은 근무가 두 번 들어 있어요.", en: "A shift is listed twice." }),
+      ),
+  }),
+  reply: z.array(shift),
+});
+
+export const deleteShift = endpoint({
+  method: "DELETE",
+  path: "/shifts/:id",
+  summary: "Remove a shift. Staff see a published one until its date is published again",
+  access: "manager",
+  mode: "queued",
+  params: idParams,
+  reply: done,
+});
+
+export const publishShifts = endpoint({
+  method: "POST",
+  path: "/shifts/publish",
+  summary: "Publish every change that touches these dates, and tell the people affected",
+  access: "manager",
+  mode: "queued",
+  body: dateRange,
+  reply: z.array(shift),
+});
+
+export const scheduledPerson = z.object({
+  id: z.string(),
+  name: z.string(),
+  endDate: z.string().nullable(),
+  contractDays: z.array(plannedHours.extend({ date: z.string() })),
+  unseen: z.boolean().describe("They have not yet seen what was published for this week."),
+});
+export type ScheduledPerson = z.infer<typeof scheduledPerson>;
+
+export const shiftWarning = finding.extend({
+  employeeId: z.string(),
+  date: z.string().nullable().describe("Null when it is about the whole week."),
+});
+export type ShiftWarning = z.infer<typeof shiftWarning>;
+
+export const scheduleWeek = z.object({
+  monday: z.string(),
+  people: z.array(scheduledPerson),
+  shifts: z.array(shift),
+  withdrawn: z
+    .array(placedShift)
+    .describe("Still shown to staff this week, but since deleted or moved to another week."),
+  holidays: z.array(z.object({ date: z.string(), name: z.string() })),
+  warnings: z.array(shiftWarning),
+});
+export type ScheduleWeek = z.infer<typeof scheduleWeek>;
+
+export const getScheduleWeek = endpoint({
+  method: "GET",
+  path: "/schedule",
+  summary: "The week that holds a date, with its people, holidays and legal warnings",
+  access: "manager",
+  mode: "read",
+  query: z.object({ date: isoDate }),
+  reply: scheduleWeek,
+});
