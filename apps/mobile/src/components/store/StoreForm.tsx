@@ -1,6 +1,6 @@
 import { bizNumberText } from "@staff-payroll/api/fields";
 import { createStore, DEFAULT_RADIUS_M, type Store, updateStore } from "@staff-payroll/api/stores";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import type { DefaultValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -50,8 +50,7 @@ function initialValues(store: Store | undefined, ownerName: string): DefaultValu
 /** Creates a store, or edits the one given. */
 export function StoreForm(props: { store?: Store }): ReactNode {
   const { t } = useTranslation();
-  // The version that the fields were filled from, even if a newer one arrives while typing.
-  const [store] = useState(props.store);
+  const [store, setStore] = useState(props.store);
   const { account } = useSession();
   const enterStore = useEnterStore();
   const creating = useWrite(createStore);
@@ -70,7 +69,13 @@ export function StoreForm(props: { store?: Store }): ReactNode {
     onSaved: (outcome) =>
       !store && outcome.status === "done" ? enterStore(outcome.reply.id) : goBack(),
   });
-  const { control } = form;
+  const { control, reset } = form;
+
+  // A newer version refills untouched fields. Once typing starts, the save rests on the one seen.
+  if (props.store !== store && !form.isDirty) setStore(props.store);
+  useEffect(() => {
+    if (store) reset(initialValues(store, store.ownerName));
+  }, [store, reset]);
 
   function setCoordinate(name: "lat" | "lng", degrees: number): void {
     form.setValue(name, degrees.toFixed(6), { shouldDirty: true, shouldValidate: true });

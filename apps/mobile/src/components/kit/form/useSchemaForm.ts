@@ -2,6 +2,7 @@ import type { ErrorReply } from "@staff-payroll/api/problems";
 import { useEffect, useRef, useState } from "react";
 import {
   type DefaultValues,
+  type FieldError,
   type FieldPath,
   type FieldValues,
   useForm,
@@ -43,6 +44,14 @@ export type SchemaForm<Values extends FieldValues, Parsed = Values> = UseFormRet
   Parsed
 > &
   Submittable;
+
+/** The first error that belongs to no field on the screen, and so would otherwise go unseen. */
+function homelessMessage(errors: unknown): string | undefined {
+  if (typeof errors !== "object" || errors === null) return undefined;
+  const { message, ref } = errors as FieldError;
+  if (typeof message === "string") return ref ? undefined : message;
+  return Object.values(errors).map(homelessMessage).find(Boolean);
+}
 
 /** A form checked by the same schema as the server, which shows the server's refusals too. */
 export function useSchemaForm<
@@ -99,7 +108,7 @@ export function useSchemaForm<
   }
 
   const invalid = Object.keys(errors).length > 0 && {
-    message: errors.root?.message ?? t("common.form.checkFields"),
+    message: homelessMessage(errors) ?? t("common.form.checkFields"),
   };
   return {
     ...form,
