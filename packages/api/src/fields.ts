@@ -102,6 +102,9 @@ type TypedNumber = z.ZodType<number, number | string>;
 /** Commas must group thousands: "10,5" could mean either 105 or 10.5. */
 const NUMERAL = /^[+-]?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
 
+/** "50.000" is fifty thousand to much of the world, so it must not pass as 50 won. */
+const AMOUNT = new RegExp(`^(?!.*\\.000$)${NUMERAL.source}`);
+
 function typedNumber(range: z.ZodNumber, unit?: RegExp): TypedNumber {
   const numeral = (value: number | string): string => {
     const plain = compact(String(value)).replace("−", "-");
@@ -110,7 +113,7 @@ function typedNumber(range: z.ZodNumber, unit?: RegExp): TypedNumber {
   return z
     .union([z.number(), typed])
     .refine(
-      (value) => typeof value === "number" || NUMERAL.test(numeral(value)),
+      (value) => typeof value === "number" || (unit ? AMOUNT : NUMERAL).test(numeral(value)),
       saying({ ko: "숫자로 입력해 주세요.", en: "Enter a number." }),
     )
     .transform((value) => Number(numeral(value).replaceAll(",", "")))

@@ -25,7 +25,7 @@ export const settings = {
     consent: { ko: "위치 정보 이용 동의", en: "Consent to location use" },
     givenOn: {
       ko: "{{date}}에 동의했어요. 출퇴근 화면에서만 위치를 확인해요.",
-      en: "Given on {{date}}. Your location is read only on the Clock screen.",
+      en: "Given on {{date}}. Only the Clock screen reads your location.",
     },
     notGiven: {
       ko: "아직 동의하지 않았어요. 출근할 때 출퇴근 화면에서 동의할 수 있어요.",

@@ -22,6 +22,8 @@ jest.mock(
 );
 jest.mock("@/hooks/useServerNow", () => ({ useToday: () => "2027-01-06" }));
 jest.useFakeTimers();
+// The first render compiles much of React Native.
+jest.setTimeout(60_000);
 
 const schema = z
   .object({ wage: won(), start: clockTime, born: isoDate.nullable(), note: text(20).optional() })
