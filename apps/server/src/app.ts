@@ -4,6 +4,9 @@ import Fastify, { type FastifyInstance, LogController } from "fastify";
 
 import { accountRoutes } from "./accounts/routes";
 import { signInRoutes } from "./accounts/sign-in";
+import { clockRoutes } from "./attendance/clocking";
+import { recordRoutes } from "./attendance/routes";
+import { correctionRoutes } from "./corrections/routes";
 import { figureRoutes } from "./figures/routes";
 import { answerError } from "./http/answer-error";
 import { mountRoutes } from "./http/mount";
@@ -28,6 +31,9 @@ export const ROUTES: readonly Route[] = [
   ...staffRoutes,
   ...inviteRoutes,
   ...scheduleRoutes,
+  ...clockRoutes,
+  ...recordRoutes,
+  ...correctionRoutes,
   ...noticeRoutes,
   ...figureRoutes,
   ...estimateRoutes,

@@ -1,3 +1,5 @@
+import { RECORD_CHANGE_KINDS, type RecordedTimes } from "@staff-payroll/api/attendance";
+import { CORRECTION_STATUSES } from "@staff-payroll/api/corrections";
 import type { MarkKind } from "@staff-payroll/labour-law/vocabulary";
 import { sql } from "drizzle-orm";
 import {
@@ -5,6 +7,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -46,19 +49,43 @@ export const attendance = pgTable(
 );
 export type AttendanceRow = typeof attendance.$inferSelect;
 
+/** Every change to a record other than clocking. Rows are only ever added. */
+export const recordChanges = pgTable(
+  "record_changes",
+  {
+    attendanceId: uuid()
+      .notNull()
+      .references(() => attendance.id),
+    /** The version of the record that the change made. */
+    recordVersion: integer().notNull(),
+    kind: text({ enum: RECORD_CHANGE_KINDS }).notNull(),
+    before: jsonb().$type<RecordedTimes>(),
+    after: jsonb().$type<RecordedTimes>(),
+    /** The owner's name at the time. */
+    changedBy: text().notNull(),
+    changedAt: instant().notNull(),
+    reason: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.attendanceId, table.recordVersion] })],
+);
+
 export const corrections = pgTable(
   "corrections",
   {
     id: generatedId(),
     ...ofEmployee(),
-    /** Null on a request for a missing record. */
+    /** Null on a request for a missing record, until it is approved. */
     attendanceId: uuid().references(() => attendance.id),
     /** The work date of the record, or of the one asked for: it decides which month must wait. */
     workDate: date().notNull(),
     reqIn: instant().notNull(),
     reqOut: instant(),
+    breakMin: integer(),
+    breakAt: instant(),
+    /** The record's times at the decision. */
+    before: jsonb().$type<RecordedTimes>(),
     reason: text().notNull(),
-    status: text({ enum: ["pending", "approved", "rejected"] }).notNull(),
+    status: text({ enum: CORRECTION_STATUSES }).notNull(),
     note: text(),
     createdAt: instant().notNull(),
     decidedAt: instant(),

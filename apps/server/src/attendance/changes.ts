@@ -1,0 +1,70 @@
+// The only ways in which a record changes other than by clocking. Each leaves a line of history.
+import type { RecordChange } from "@staff-payroll/api/attendance";
+import { desc, eq } from "drizzle-orm";
+
+import { type Db, only } from "../database/database";
+import { attendance, type AttendanceRow, recordChanges } from "../database/tables/attendance";
+import { isoOf } from "../http/replies";
+import type { StoreContext } from "../http/route";
+import { type Proposal, refuseIfVoided, settleTimes } from "./proposal";
+import { changeRecord, timesReply } from "./record";
+
+export type Cause = Pick<RecordChange, "kind" | "reason">;
+
+async function writeHistory(
+  { db, now, store }: StoreContext,
+  cause: Cause,
+  before: AttendanceRow | undefined,
+  after: AttendanceRow,
+): Promise<void> {
+  await db.insert(recordChanges).values({
+    ...cause,
+    attendanceId: after.id,
+    recordVersion: after.version,
+    before: before && timesReply(before),
+    after: after.voidedAt === null ? timesReply(after) : null,
+    changedBy: store.ownerName,
+    changedAt: now,
+  });
+}
+
+export async function applyProposal(
+  context: StoreContext,
+  proposal: Proposal,
+  cause: Cause,
+): Promise<AttendanceRow> {
+  const { db, store } = context;
+  const { employeeId, record } = proposal;
+  const values = { ...(await settleTimes(context, proposal)), source: "corrected" as const };
+  const saved = record
+    ? await changeRecord(db, record.id, values)
+    : only(
+        await db
+          .insert(attendance)
+          .values({ ...values, storeId: store.id, employeeId })
+          .returning(),
+      );
+  await writeHistory(context, cause, record, saved);
+  return saved;
+}
+
+export async function applyVoid(
+  context: StoreContext,
+  record: AttendanceRow,
+  reason: string,
+): Promise<AttendanceRow> {
+  refuseIfVoided(record);
+  const changes = { voidedAt: context.now, source: "corrected" as const };
+  const voided = await changeRecord(context.db, record.id, changes);
+  await writeHistory(context, { kind: "voided", reason }, record, voided);
+  return voided;
+}
+
+export async function findHistory(db: Db, attendanceId: string): Promise<RecordChange[]> {
+  const changes = await db
+    .select()
+    .from(recordChanges)
+    .where(eq(recordChanges.attendanceId, attendanceId))
+    .orderBy(desc(recordChanges.recordVersion));
+  return changes.map((change) => ({ ...change, changedAt: isoOf(change.changedAt) }));
+}

@@ -1,0 +1,162 @@
+import {
+  clock,
+  type ClockDirection,
+  type ClockState,
+  getClockState,
+  type ListedRecord,
+} from "@staff-payroll/api/attendance";
+import { explainFixProblem, type FixVerdict, judgeFix } from "@staff-payroll/api/clock-rules";
+import { type Instant, plusDays, seoulDateOf } from "@staff-payroll/labour-law/calendar";
+import { and, desc, gte, inArray, isNull, or } from "drizzle-orm";
+
+import { only } from "../database/database";
+import { attendance, type AttendanceRow } from "../database/tables/attendance";
+import { Refusal } from "../http/refusal";
+import { isoOf } from "../http/replies";
+import { type RequestContext, route, type StoreContext } from "../http/route";
+import { workerOf } from "../staff/worker";
+import { clockRefusals } from "./clock-refusals";
+import {
+  findPlanAround,
+  placeClockIn,
+  type Plan,
+  plannedBreakOf,
+  plannedSpansOn,
+  spanOfClockIn,
+} from "./plan";
+import { changeRecord, findListedRecords, isAtWork, recordReply } from "./record";
+
+/** A record lasts a day at most, and can start the day after its work date. */
+const OLDEST_OPEN_WORK_DATE = -2;
+
+interface Standing {
+  plan: Plan;
+  /** The latest record with no clock-out, whether in progress or forgotten. */
+  unclosed?: AttendanceRow;
+  inProgress?: AttendanceRow;
+}
+
+async function findStanding(context: StoreContext): Promise<Standing> {
+  const { db, now, today, employeeIds } = context;
+  const [plan, unclosed] = await Promise.all([
+    findPlanAround(db, workerOf(context), now),
+    db
+      .select()
+      .from(attendance)
+      .where(
+        and(
+          inArray(attendance.employeeId, employeeIds),
+          gte(attendance.workDate, plusDays(today, OLDEST_OPEN_WORK_DATE)),
+          isNull(attendance.outAt),
+          isNull(attendance.voidedAt),
+        ),
+      )
+      .orderBy(desc(attendance.inAt)),
+  ]);
+  return { plan, unclosed: unclosed[0], inProgress: unclosed.find((open) => isAtWork(open, now)) };
+}
+
+/** Whether a clock-in now would be new work, and so mean that this record's clock-out was forgotten. */
+function mayBeForgotten(plan: Plan, record: AttendanceRow, now: Instant): boolean {
+  const plannedEnd = spanOfClockIn(plan, record.inAt)?.endAt ?? Infinity;
+  return now >= plannedEnd || placeClockIn(plan, now).workDate > record.workDate;
+}
+
+function directionsOf({ now, role }: StoreContext, standing: Standing): ClockDirection[] {
+  const { plan, inProgress } = standing;
+  if (role === "leaver") return inProgress ? ["out"] : [];
+  if (!inProgress) return ["in"];
+  if (!mayBeForgotten(plan, inProgress, now)) return ["out"];
+  // Within reach of the next span's start, and with the last one over, they have come back to work.
+  const plannedEnd = spanOfClockIn(plan, inProgress.inAt)?.endAt ?? now;
+  const nextStart = spanOfClockIn(plan, now)?.startAt ?? Infinity;
+  return Math.abs(nextStart - now) < now - plannedEnd ? ["in", "out"] : ["out", "in"];
+}
+
+type ClockContext = RequestContext<typeof clock>;
+
+async function clockIn(context: ClockContext, fix: FixVerdict): Promise<AttendanceRow> {
+  const { db, now, store, role, body } = context;
+  if (role === "leaver") throw clockRefusals.employmentEnded();
+  const { plan, inProgress } = await findStanding(context);
+  if (inProgress) {
+    if (!mayBeForgotten(plan, inProgress, now)) throw clockRefusals.alreadyClockedIn(inProgress);
+    await changeRecord(db, inProgress.id, { overdueAt: now });
+  }
+  const added = await db
+    .insert(attendance)
+    .values({
+      storeId: store.id,
+      employeeId: workerOf(context).id,
+      ...placeClockIn(plan, now),
+      inAt: now,
+      breakMin: 0,
+      source: "gps",
+      inLat: body.lat,
+      inLng: body.lng,
+      inAccuracyM: fix.accuracyM,
+      inDistanceM: fix.distanceM,
+    })
+    .returning();
+  return only(added);
+}
+
+async function clockOut(context: ClockContext, fix: FixVerdict): Promise<AttendanceRow> {
+  const { plan, unclosed, inProgress } = await findStanding(context);
+  if (!inProgress)
+    throw unclosed ? clockRefusals.clockOutOverdue(unclosed) : clockRefusals.notClockedIn();
+  const { id, workDate, inAt } = inProgress;
+  // This request may have been stamped before a clock-in that took its turn first.
+  const outAt = Math.max(context.now, inAt);
+  return changeRecord(context.db, id, {
+    outAt,
+    ...plannedBreakOf(plannedSpansOn(plan, workDate), { inAt, outAt }),
+    outAccuracyM: fix.accuracyM,
+    outDistanceM: fix.distanceM,
+  });
+}
+
+async function readClockState(context: StoreContext): Promise<ClockState> {
+  const { now, today, store, employeeIds } = context;
+  const [standing, recent] = await Promise.all([
+    findStanding(context),
+    findListedRecords(
+      context,
+      inArray(attendance.employeeId, employeeIds),
+      isNull(attendance.voidedAt),
+      or(isNull(attendance.outAt), gte(attendance.workDate, plusDays(today, -1))),
+    ),
+  ]);
+  const directions = directionsOf(context, standing);
+  const { workDate } =
+    (directions[0] === "out" && standing.inProgress) || placeClockIn(standing.plan, now);
+  const isOfTheDay = (record: ListedRecord): boolean =>
+    record.workDate === workDate ||
+    record.status === "atWork" ||
+    (record.outAt !== null && seoulDateOf(Date.parse(record.outAt)) === today);
+  return {
+    area: store,
+    workDate,
+    spans: plannedSpansOn(standing.plan, workDate).map((span) => ({
+      ...span,
+      startAt: isoOf(span.startAt),
+      endAt: isoOf(span.endAt),
+    })),
+    directions,
+    records: recent.filter(isOfTheDay),
+    missingClockOuts: recent.filter((record) => record.outAt === null && !isOfTheDay(record)),
+  };
+}
+
+export const clockRoutes = [
+  route(getClockState, readClockState),
+
+  route(clock, async (context) => {
+    const { now, user, store, body } = context;
+    if (user.locationConsentAt === null) throw clockRefusals.consentNeeded();
+    const fix = judgeFix(body, store);
+    if (fix.problem) throw new Refusal(403, fix.problem, explainFixProblem(fix.problem, fix));
+    const record = await (body.direction === "in" ? clockIn : clockOut)(context, fix);
+    return recordReply(record, now);
+  }),
+];

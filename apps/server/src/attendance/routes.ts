@@ -1,0 +1,94 @@
+import {
+  addRecord,
+  type AttendanceRecord,
+  editRecord,
+  getRecord,
+  listRecords,
+  voidRecord,
+} from "@staff-payroll/api/attendance";
+import { firstDayOf, lastDayOf, monthOf } from "@staff-payroll/labour-law/calendar";
+import { inBothLanguages, type Localized } from "@staff-payroll/labour-law/language";
+import { between, eq, isNull } from "drizzle-orm";
+
+import { changePendingCorrection, decisionOn } from "../corrections/correction";
+import { only } from "../database/database";
+import { attendance, type AttendanceRow } from "../database/tables/attendance";
+import { route, type StoreContext } from "../http/route";
+import { visibleTo } from "../staff/worker";
+import { applyProposal, applyVoid, findHistory } from "./changes";
+import { findListedRecords, findRecord, recordReply } from "./record";
+import { timesText } from "./wording";
+
+const NOTICE_TITLES = {
+  added: { ko: "사장님이 근무 기록을 추가했어요", en: "Your owner added a record" },
+  edited: { ko: "사장님이 근무 기록을 고쳤어요", en: "Your owner changed a record" },
+  voided: { ko: "사장님이 근무 기록을 무효 처리했어요", en: "Your owner voided a record" },
+} satisfies Record<string, Localized>;
+
+function tellEmployee(
+  { now, notify }: StoreContext,
+  record: AttendanceRow,
+  { kind, reason }: { kind: keyof typeof NOTICE_TITLES; reason: string },
+): AttendanceRecord {
+  notify({
+    storeId: record.storeId,
+    employeeId: record.employeeId,
+    group: "attendance",
+    subject: "attendance",
+    subjectId: record.id,
+    title: NOTICE_TITLES[kind],
+    body: inBothLanguages((language) => `${timesText(record, language)} · ${reason}`),
+  });
+  return recordReply(record, now);
+}
+
+export const recordRoutes = [
+  route(listRecords, (context) => {
+    const { month = monthOf(context.today), employeeId, withVoided } = context.query;
+    return findListedRecords(
+      context,
+      visibleTo(context, attendance),
+      between(attendance.workDate, firstDayOf(month), lastDayOf(month)),
+      employeeId ? eq(attendance.employeeId, employeeId) : undefined,
+      withVoided ? undefined : isNull(attendance.voidedAt),
+    );
+  }),
+
+  route(getRecord, async (context) => {
+    const { db, params } = context;
+    const [records, history] = await Promise.all([
+      findListedRecords(context, eq(attendance.id, params.id)),
+      findHistory(db, params.id),
+    ]);
+    return { ...only(records), history };
+  }),
+
+  route(addRecord, async (context) => {
+    const { employeeId, reason, ...stated } = context.body;
+    const cause = { kind: "added", reason } as const;
+    const added = await applyProposal(context, { employeeId, stated }, cause);
+    return tellEmployee(context, added, cause);
+  }),
+
+  route(editRecord, async (context) => {
+    const { db, params, body } = context;
+    const record = await findRecord(db, params.id);
+    context.expectVersion(record.version);
+    const stated = { ...body, inAt: body.inAt ?? record.inAt };
+    const cause = { kind: "edited", reason: body.reason } as const;
+    const { employeeId } = record;
+    const edited = await applyProposal(context, { employeeId, record, stated }, cause);
+    // What the employee asked for is still owed an answer.
+    await changePendingCorrection(db, record.id, { workDate: edited.workDate });
+    return tellEmployee(context, edited, cause);
+  }),
+
+  route(voidRecord, async (context) => {
+    const { db, now, params, body } = context;
+    const record = await findRecord(db, params.id);
+    context.expectVersion(record.version);
+    const voided = await applyVoid(context, record, body.reason);
+    await changePendingCorrection(db, record.id, decisionOn(record, "rejected", body.reason, now));
+    return tellEmployee(context, voided, { kind: "voided", reason: body.reason });
+  }),
+];
