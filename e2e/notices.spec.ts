@@ -2,8 +2,9 @@ import { listNotices } from "@staff-payroll/api/notices";
 import { addEmployee, joinStore } from "@staff-payroll/api/staff";
 import { createStore } from "@staff-payroll/api/stores";
 
-import { newPhone } from "../apps/server/src/__tests__/support/server";
+import { at, DEFAULT_NOW, newPhone } from "../apps/server/src/__tests__/support/server";
 import { openShop, STORE } from "../apps/server/src/__tests__/support/shop";
+import { notices } from "../apps/server/src/database/tables/notices";
 import { expect, test } from "./support/fixtures";
 
 /** Resolves once the server has accepted the page's live connection. */
@@ -54,4 +55,26 @@ test("a notice from another store opens its record in that store", async ({ serv
   await expect
     .poll(async () => (await shop.owner.call(listNotices, { headers }))[0].seenAt)
     .not.toBeNull();
+});
+
+test("a schedule notice leads from the inbox to that date's tab", async ({ server, phoneOf }) => {
+  const shop = await openShop(server);
+  const worker = await shop.hire();
+  const words = { ko: "근무표가 바뀌었어요", en: "Your shifts changed" };
+  await server.db.insert(notices).values({
+    employeeId: worker.id,
+    storeId: shop.store.id,
+    group: "schedule",
+    subject: "schedule",
+    subjectId: "2027-01-11",
+    title: words,
+    body: words,
+    createdAt: at(DEFAULT_NOW),
+  });
+  const page = await phoneOf(worker);
+  await page.getByRole("button", { name: "Notifications, 1 new" }).click();
+  await page.getByRole("button", { name: words.en }).click();
+
+  await expect(page).toHaveURL("/schedule?date=2027-01-11");
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Schedule");
 });
