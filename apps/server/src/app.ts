@@ -7,6 +7,7 @@ import { signInRoutes } from "./accounts/sign-in";
 import { clockRoutes } from "./attendance/clocking";
 import { recordRoutes } from "./attendance/routes";
 import { correctionRoutes } from "./corrections/routes";
+import { contractRoutes } from "./contracts/routes";
 import { figureRoutes } from "./figures/routes";
 import { answerError } from "./http/answer-error";
 import { mountRoutes } from "./http/mount";
@@ -30,6 +31,7 @@ export const ROUTES: readonly Route[] = [
   ...storeRoutes,
   ...staffRoutes,
   ...inviteRoutes,
+  ...contractRoutes,
   ...scheduleRoutes,
   ...clockRoutes,
   ...recordRoutes,

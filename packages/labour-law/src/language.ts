@@ -26,6 +26,16 @@ export const WEEKDAY_NAMES: Record<Weekday, Localized> = {
   sun: { ko: "일", en: "Sun" },
 };
 
+export const WEEKDAY_FULL_NAMES: Record<Weekday, Localized> = {
+  mon: { ko: "월요일", en: "Monday" },
+  tue: { ko: "화요일", en: "Tuesday" },
+  wed: { ko: "수요일", en: "Wednesday" },
+  thu: { ko: "목요일", en: "Thursday" },
+  fri: { ko: "금요일", en: "Friday" },
+  sat: { ko: "토요일", en: "Saturday" },
+  sun: { ko: "일요일", en: "Sunday" },
+};
+
 export const BAND_NAMES: Record<Band, Localized> = {
   under5: { ko: "5인 미만", en: "Under 5" },
   fivePlus: { ko: "5인 이상", en: "5 or more" },

@@ -13,15 +13,17 @@ export interface TermsInForce extends ContractTerms {
   signed: boolean;
 }
 
-function earlier(a: IsoDate | null, b: IsoDate | null): IsoDate | null {
+/** Of two last days, where null is never. */
+export function earlier(a: IsoDate | null, b: IsoDate | null): IsoDate | null {
   return a === null || (b !== null && b < a) ? b : a;
 }
 
-function isEmpty({ startDate, endDate }: TermsInForce): boolean {
+export function isEmpty({ startDate, endDate }: TermsInForce): boolean {
   return endDate !== null && endDate < startDate;
 }
 
-function stretchOf(contract: ContractRow): TermsInForce {
+/** From its start until it ends or is replaced. */
+export function stretchOf(contract: ContractRow): TermsInForce {
   const { startDate, replacedFrom, payType, wage, weeklyHoliday, days } = contract;
   const endDate = earlier(contract.endDate, replacedFrom && plusDays(replacedFrom, -1));
   return {
@@ -66,9 +68,18 @@ export function termsInForce(sentContracts: readonly ContractRow[]): TermsInForc
 /** By employee id. An employee's own end date is not applied here. */
 export async function findTermsInForce(
   db: Db,
-  { storeId, employeeId }: StaffScope,
+  scope: StaffScope,
 ): Promise<Map<string, TermsInForce[]>> {
-  const rows = await db
+  const rows = await findPricingContracts(db, scope);
+  return new Map([...groupByEmployee(rows)].map(([id, own]) => [id, termsInForce(own)]));
+}
+
+/** Those awaiting a signature and those ever signed, the last sent first. */
+export function findPricingContracts(
+  db: Db,
+  { storeId, employeeId }: StaffScope,
+): Promise<ContractRow[]> {
+  return db
     .select()
     .from(contracts)
     .where(
@@ -78,5 +89,4 @@ export async function findTermsInForce(
       ),
     )
     .orderBy(desc(contracts.sentAt), desc(contracts.startDate));
-  return new Map([...groupByEmployee(rows)].map(([id, own]) => [id, termsInForce(own)]));
 }

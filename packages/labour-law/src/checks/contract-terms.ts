@@ -3,7 +3,7 @@ import type { YearlyFigures } from "../figures";
 import { workedTimeOf } from "../pay/worked-time";
 import { type ContractTerms, type Hours, spanOn, weeklyMinutes, workMinutes } from "../terms";
 import type { Band } from "../vocabulary";
-import { checkBreak } from "./breaks";
+import { checkBreak, isBreakWaivable } from "./breaks";
 import type { Finding } from "./finding";
 import { checkLaterMinimumWage, checkMinimumWage } from "./minimum-wage";
 import { checkMinorHours, checkMinorNightWork, checkWorkingAge, isMinorOn } from "./minors";
@@ -28,11 +28,23 @@ export function withoutRepeats(findings: readonly Finding[]): Finding[] {
   return [...new Map(findings.map((found) => [found.text.en, found])).values()];
 }
 
-/** Every legal warning on a contract's terms. Hours are judged as of today, or the start if later. */
+/** A contract's hours are judged as of today, or its start if that is later. */
+export function judgedOn({ startDate }: ContractTerms, today: IsoDate): IsoDate {
+  return startDate > today ? startDate : today;
+}
+
+/** Whether it has a day on which the worker may ask to skip the break. */
+export function mayWaiveBreak(terms: ContractTerms, today: IsoDate): boolean {
+  return terms.days.some((day) =>
+    isBreakWaivable({ ...day, workMinutes: workMinutes(day) }, judgedOn(terms, today)),
+  );
+}
+
+/** Every legal warning on a contract's terms. */
 export function checkContractTerms(terms: ContractTerms, context: TermsContext): Finding[] {
   const { figures, band, today, birthDate, breakWaived = false } = context;
   const { startDate, days } = terms;
-  const on = startDate > today ? startDate : today;
+  const on = judgedOn(terms, today);
   const week = weeklyMinutes(days);
   const belowMinimum = checkMinimumWage(terms, figures, yearOf(startDate));
 

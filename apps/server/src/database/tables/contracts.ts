@@ -1,6 +1,12 @@
+import {
+  CONTRACT_STATUSES,
+  type ContractText,
+  PAYMENT_METHODS,
+} from "@staff-payroll/api/contracts";
+import type { Localized } from "@staff-payroll/labour-law/language";
 import type { ContractDay } from "@staff-payroll/labour-law/terms";
 import type { PayType, Weekday } from "@staff-payroll/labour-law/vocabulary";
-import { boolean, date, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { generatedId, instant, version } from "../columns";
 import { ofEmployee } from "./staff";
@@ -11,7 +17,7 @@ export const contracts = pgTable(
   {
     id: generatedId(),
     ...ofEmployee(),
-    status: text({ enum: ["draft", "sent", "signed", "void"] }).notNull(),
+    status: text({ enum: CONTRACT_STATUSES }).notNull(),
     startDate: date().notNull(),
     endDate: date(),
     /** The day from which a later contract took over. A void contract still prices the days before. */
@@ -22,6 +28,8 @@ export const contracts = pgTable(
     days: jsonb().$type<ContractDay[]>().notNull(),
     duties: text().notNull(),
     breakWaived: boolean().notNull().default(false),
+    paymentMethod: text({ enum: PAYMENT_METHODS }),
+    workerAddress: text().notNull().default(""),
     createdAt: instant().notNull(),
     sentAt: instant(),
     signedAt: instant(),
@@ -30,3 +38,14 @@ export const contracts = pgTable(
   (table) => [index().on(table.storeId), index().on(table.employeeId)],
 );
 export type ContractRow = typeof contracts.$inferSelect;
+
+/** What was sent and signed, kept apart because it is large and pay never reads it. */
+export const contractPapers = pgTable("contract_papers", {
+  contractId: uuid()
+    .primaryKey()
+    .references(() => contracts.id),
+  text: jsonb().$type<Localized<ContractText>>().notNull(),
+  ownerSignUrl: text().notNull(),
+  empSignUrl: text(),
+  signedHtml: jsonb().$type<Localized>(),
+});

@@ -1,0 +1,144 @@
+import { isMinorOn, mayWaiveBreak } from "@staff-payroll/labour-law/checks";
+import { AGES, ANNUAL_LEAVE, BREAKS, LABOUR_DAY, LIMITS } from "@staff-payroll/labour-law/figures";
+import {
+  dateText,
+  durationText,
+  type Language,
+  WEEKDAY_FULL_NAMES,
+  WEEKDAY_NAMES,
+} from "@staff-payroll/labour-law/language";
+import {
+  earnsPaidHolidays,
+  paidDayMinutes,
+  SWAP_NOTICE_HOURS,
+} from "@staff-payroll/labour-law/pay";
+import { type ContractDay, weeklyMinutes, workMinutes } from "@staff-payroll/labour-law/terms";
+import { WEEKDAYS } from "@staff-payroll/labour-law/vocabulary";
+
+import { clauseIn, type ClauseWriter, WHILE_FIVE_PLUS } from "./wording";
+
+const HOURS_HEAD = {
+  ko: ["요일", "시작", "종료", "휴게", "근로시간"],
+  en: ["Day", "Start", "End", "Break", "Hours"],
+};
+
+function hoursRow(day: ContractDay, language: Language): string[] {
+  const { weekday, start, end, breakMin, breakStart } = day;
+  const length = durationText(breakMin, language);
+  const rest = breakStart
+    ? { ko: `${breakStart}부터 ${length}`, en: `${length} from ${breakStart}` }[language]
+    : length;
+  return [
+    WEEKDAY_NAMES[weekday][language],
+    start,
+    end > start ? end : { ko: `다음 날 ${end}`, en: `${end} next day` }[language],
+    breakMin === 0 ? { ko: "없음", en: "None" }[language] : rest,
+    durationText(workMinutes(day), language),
+  ];
+}
+
+export const hoursClause: ClauseWriter = ({ terms, today }, language) => {
+  const { days } = terms;
+  const week = durationText(weeklyMinutes(days), language);
+  const waivable = durationText(BREAKS.waivableDay.value, language);
+  const rows = WEEKDAYS.flatMap((weekday) => days.filter((day) => day.weekday === weekday)).map(
+    (day) => hoursRow(day, language),
+  );
+  const clause = clauseIn(
+    language,
+    { ko: "근로일과 근로시간", en: "Workdays and hours" },
+    {
+      ko: `소정근로시간은 휴게시간을 빼고 1주 ${days.length}일, ${week}이다.`,
+      en: `The contractual hours are ${week} a week without breaks, on the days above.`,
+    },
+    days.some((day) => day.breakMin > 0) && {
+      ko: "휴게시간은 근로시간 도중에 주며, 근로자가 자유롭게 이용한다. 쉬지 못하고 일한 시간은 근로시간으로 본다.",
+      en: "Breaks fall during the work and are the worker's to use freely. A break that is worked through is working time.",
+    },
+    terms.breakWaived &&
+      mayWaiveBreak(terms, today) && {
+        ko: `근로자는 근로시간이 ${waivable}인 날에 휴게시간을 이용하지 않겠다고 명시적으로 요청하였다.`,
+        en: `The worker has expressly asked not to take a break on days of exactly ${waivable} of work.`,
+      },
+  );
+  return { ...clause, table: { head: HOURS_HEAD[language], rows } };
+};
+
+export const holidaysClause: ClauseWriter = ({ terms }, language) => {
+  const week = weeklyMinutes(terms.days);
+  const entitled = earnsPaidHolidays(week);
+  const holiday = WEEKDAY_FULL_NAMES[terms.weeklyHoliday][language];
+  const paidDay = durationText(paidDayMinutes(week), language);
+  const threshold = durationText(LIMITS.paidHolidayWeek.value, language);
+  const labourDay = dateText(
+    `${terms.startDate.slice(0, 4)}-${LABOUR_DAY.value}`,
+    language,
+    "short",
+  );
+  return clauseIn(
+    language,
+    { ko: "휴일", en: "Holidays" },
+    entitled
+      ? {
+          ko: `주휴일은 매주 ${holiday}이다. 1주의 소정근로일을 개근하면 ${paidDay}분을 유급으로 한다. 지각과 조퇴는 결근으로 보지 않는다.`,
+          en: `The weekly holiday is ${holiday}. It is paid as ${paidDay} in a week with no absence. Lateness and leaving early are not absence.`,
+        }
+      : {
+          ko: `주휴일은 매주 ${holiday}이다. 1주 소정근로시간이 ${threshold} 미만인 동안에는 주휴일과 공휴일을 무급으로 한다.`,
+          en: `The weekly holiday is ${holiday}. While the contractual hours are under ${threshold} a week, it and public holidays are unpaid.`,
+        },
+    {
+      ko: `근로자는 사업주가 ${SWAP_NOTICE_HOURS}시간 전까지 알리고 주휴일을 같은 주의 다른 근로일과 바꾸는 데 동의한다. 이때 원래의 주휴일은 통상의 근로일이 된다.`,
+      en: `The worker agrees that, with ${SWAP_NOTICE_HOURS} hours' notice, the employer may swap the weekly holiday with a workday of the same week. The usual holiday is then an ordinary workday.`,
+    },
+    {
+      ko: `노동절(${labourDay})은 유급휴일이다.`,
+      en: `Labour Day (${labourDay}) is a paid holiday.`,
+    },
+    entitled && {
+      ko: `${WHILE_FIVE_PLUS.ko} 공휴일과 대체공휴일도 근로기준법에 따라 유급휴일로 한다.`,
+      en: `${WHILE_FIVE_PLUS.en}, public holidays and their substitute days are also paid, as the Labour Standards Act provides.`,
+    },
+  );
+};
+
+export const leaveClause: ClauseWriter = (_, language) => {
+  const threshold = durationText(LIMITS.paidHolidayWeek.value, language);
+  const { daysAMonth, days, attendance } = ANNUAL_LEAVE;
+  const percent = attendance.value * 100;
+  return clauseIn(
+    language,
+    { ko: "연차유급휴가", en: "Annual paid leave" },
+    {
+      ko: `${WHILE_FIVE_PLUS.ko} 근로기준법에 따라 첫해에는 1개월 개근마다 ${daysAMonth.value}일, 1년간 ${percent}% 이상 출근하면 ${days.value}일 이상의 유급휴가를 준다. 단시간근로자에게는 통상근로자의 근로시간에 비례하여 주며, 1주 소정근로시간이 ${threshold} 미만이면 적용하지 않는다.`,
+      en: `${WHILE_FIVE_PLUS.en}, leave is given under the Labour Standards Act: ${daysAMonth.value} day for each month without absence in the first year, and at least ${days.value} days after a year of ${percent}% attendance. A part-timer's leave is in proportion to their hours, and none is due under ${threshold} a week.`,
+    },
+  );
+};
+
+export const minorsClause: ClauseWriter = ({ terms, employee }, language) => {
+  if (!isMinorOn(employee.birthDate, terms.startDate)) return null;
+  const adult = AGES.adult.value;
+  const [day, week, moreADay, moreAWeek] = [
+    LIMITS.minorDay,
+    LIMITS.minorWeek,
+    LIMITS.minorDayExtension,
+    LIMITS.minorWeekExtension,
+  ].map(({ value }) => durationText(value, language));
+  return clauseIn(
+    language,
+    { ko: `${adult}세 미만 근로자`, en: `While the worker is under ${adult}` },
+    {
+      ko: "사업주는 가족관계증명서와 친권자 또는 후견인의 동의서를 받아 사업장에 갖추어 둔다.",
+      en: "The employer must obtain a family-relation certificate and a parent's or guardian's written consent, and keep both at the workplace.",
+    },
+    {
+      ko: `${adult}세가 되기 전까지 근로시간은 1일 ${day}, 1주 ${week}을 넘지 못하며, 당사자가 합의하면 1일 ${moreADay}, 1주 ${moreAWeek}까지 연장할 수 있다. 연장근로도 이 한도를 기준으로 계산한다.`,
+      en: `Work may not exceed ${day} a day or ${week} a week, which both parties may agree to extend by ${moreADay} a day and ${moreAWeek} a week. Overtime is counted from these limits.`,
+    },
+    {
+      ko: "야간근로와 휴일근로는 근로자의 동의와 고용노동부장관의 인가가 모두 있어야 시킬 수 있다.",
+      en: "Night and holiday work need both the worker's consent and the labour minister's approval.",
+    },
+  );
+};
