@@ -48,8 +48,9 @@ const MOST_SOCKET_MESSAGE_BYTES = 1024;
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: services.logLevel ?? "info" },
+    logger: { level: services.logLevel ?? "warn" },
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.trustProxy,
     bodyLimit: MOST_BODY_BYTES,
     frameworkErrors: answerError,
   });

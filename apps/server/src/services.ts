@@ -12,9 +12,11 @@ export interface Services {
   sendCode: CodeSender;
   /** Multiplies the caps on each client address. */
   rateLimitFactor: number;
+  /** The addresses of proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: string[];
   /** The folder of the built web app. */
   webRoot?: string;
   /** Set only by the demo, which also shows its sign-in codes. */
   demo?: ReplyOf<typeof getHealth>["demo"];
-  logLevel?: "info" | "error" | "silent";
+  logLevel?: "warn" | "error" | "silent";
 }

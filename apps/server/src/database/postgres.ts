@@ -1,24 +1,81 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 
-import { type Database, DRIZZLE_OPTIONS, MIGRATIONS } from "./database";
+import { type Database, type Db, DRIZZLE_OPTIONS } from "./database";
+import { applyMigrations } from "./migrations";
+
+const CONNECT_WITHIN_MS = 10_000;
+const RELISTEN_AFTER_MS = 1000;
+
+/** A lost connection also fails the query that was using it, which is where it gets reported. */
+function survive(): void {}
+
+async function onOneConnection<Result>(
+  pool: pg.Pool,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    return await work(drizzle(client, DRIZZLE_OPTIONS));
+  } finally {
+    client.release();
+  }
+}
+
+/** Listens on a connection of its own, and on a new one whenever that is lost. */
+function listenerOn(config: pg.ClientConfig, closed: AbortSignal): Database["listen"] {
+  return async (channel, hear, onGap) => {
+    async function connect(): Promise<void> {
+      const client = new pg.Client(config).on("error", survive);
+      client.on("notification", ({ payload = "" }) => hear(payload));
+      await client.connect();
+      await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+      const end = (): void => void client.end();
+      if (closed.aborted) return end();
+      closed.addEventListener("abort", end);
+      client.once("end", () => {
+        closed.removeEventListener("abort", end);
+        void reconnect();
+      });
+    }
+    async function reconnect(): Promise<void> {
+      await sleep(RELISTEN_AFTER_MS, undefined, { ref: false });
+      if (!closed.aborted) connect().then(onGap, reconnect);
+    }
+    await connect();
+  };
+}
 
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString });
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
-  await migrate(db, MIGRATIONS);
-  const listener = new pg.Client({ connectionString });
-  await listener.connect();
+  const config = { connectionString, connectionTimeoutMillis: CONNECT_WITHIN_MS, keepAlive: true };
+  const pool = new pg.Pool(config)
+    .on("error", survive)
+    .on("connect", (client) => client.on("error", survive));
+  await pool.query("select 1");
+
+  const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle's own keeps the connection for good when `begin` fails, as it does across a restart.
+  db.transaction = (work, settings) =>
+    onOneConnection(pool, (one) => one.transaction(work, settings));
+
+  const closing = new AbortController();
   return {
     db,
-    listen: async (channel, hear) => {
-      listener.on("notification", ({ payload = "" }) => hear(payload));
-      await listener.query(`listen ${pg.escapeIdentifier(channel)}`);
-    },
-    close: async () => {
-      await listener.end();
-      await pool.end();
+    listen: listenerOn(config, closing.signal),
+    migrate: (count) =>
+      onOneConnection(pool, async (one) => {
+        // Processes that start together take turns.
+        await one.execute(sql`select pg_advisory_lock(0, 0)`);
+        await applyMigrations(one, count).finally(() =>
+          one.execute(sql`select pg_advisory_unlock(0, 0)`),
+        );
+      }),
+    close: () => {
+      closing.abort();
+      return pool.end();
     },
   };
 }

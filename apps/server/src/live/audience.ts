@@ -48,6 +48,10 @@ export class Audience {
     }
   }
 
+  refreshAll(): void {
+    for (const listener of this.callers.keys()) listener.refresh();
+  }
+
   hear(announcement: Announcement): void {
     if ("userId" in announcement) {
       this.byId.get(announcement.userId)?.forEach((_, listener) => listener.refresh());

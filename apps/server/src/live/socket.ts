@@ -42,8 +42,10 @@ async function admit(
 
 export async function serveLiveEvents(api: FastifyInstance, services: Services): Promise<void> {
   const audience = new Audience();
-  await services.database.listen(LIVE_CHANNEL, (payload) =>
-    audience.hear(JSON.parse(payload) as Announcement),
+  await services.database.listen(
+    LIVE_CHANNEL,
+    (payload) => audience.hear(JSON.parse(payload) as Announcement),
+    () => audience.refreshAll(),
   );
 
   api.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket) => {

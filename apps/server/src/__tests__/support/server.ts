@@ -18,6 +18,7 @@ export async function startServer(services = {}) {
   let now = at(DEFAULT_NOW);
   const codes = new Map();
   const database = await openTestDatabase();
+  await database.migrate();
   const app = await buildApp({
     database,
     clock: () => now,

@@ -1,0 +1,57 @@
+import type { FastifyInstance } from "fastify";
+import type { z } from "zod";
+
+import { buildApp } from "../app";
+import { codeWebhook } from "../gateways/code-sender";
+import { OperatorError } from "../operator/operator-error";
+import { openStorage } from "../operator/storage";
+import { WEB_APP_FOLDER } from "../paths";
+import type { Services } from "../services";
+import { startUpkeep } from "../upkeep";
+import { type demoSettings, readSettings, serveSettings } from "./settings";
+
+type Settings = z.output<typeof demoSettings>;
+type OwnServices = Pick<Services, "database" | "sendCode" | "demo">;
+
+function stopOnSignal(app: FastifyInstance): void {
+  let stopping: Promise<void> | undefined;
+  // npm passes Ctrl-C on as well, so the signal can come twice.
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.on(signal, () => void (stopping ??= app.close()));
+}
+
+/** Serves until a signal, then finishes the requests in hand and closes the database. Gives the address. */
+export async function listen(settings: Settings, own: OwnServices): Promise<string> {
+  const services: Services = {
+    clock: Date.now,
+    rateLimitFactor: settings.RATE_LIMIT_FACTOR,
+    trustProxy: settings.TRUST_PROXY,
+    webRoot: WEB_APP_FOLDER,
+    ...own,
+  };
+  const app = await buildApp(services);
+  const stopUpkeep = startUpkeep(services, app.log);
+  app.addHook("onClose", () => stopUpkeep().finally(services.database.close));
+  try {
+    const address = await app.listen({ host: settings.HOST, port: settings.PORT });
+    stopOnSignal(app);
+    return address;
+  } catch (error) {
+    await app.close();
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `${code === "EADDRINUSE" || code === "EACCES" ? "PORT" : "HOST"}: ${message}`,
+    );
+  }
+}
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(serveSettings);
+  const database = await openStorage(settings);
+  await database.migrate();
+  const address = await listen(settings, {
+    database,
+    sendCode: codeWebhook(settings.CODE_WEBHOOK_URL),
+  });
+  console.log(`Staff Payroll is serving at ${address}`);
+}

@@ -1,0 +1,39 @@
+import { HOUR_MS, seoulDateOf } from "@staff-payroll/labour-law/calendar";
+import { lte } from "drizzle-orm";
+import type { FastifyBaseLogger } from "fastify";
+
+import { answeredWrites, attempts, signInCodes } from "./database/tables/accounts";
+import { safeToLog } from "./http/answer-error";
+import type { Moment } from "./http/route";
+import type { Services } from "./services";
+
+async function forgetExpired({ db, now }: Moment): Promise<void> {
+  for (const table of [signInCodes, attempts, answeredWrites]) {
+    await db.delete(table).where(lte(table.expiresAt, now));
+  }
+}
+
+/** Every step can be repeated, and run by several processes at once. */
+export async function runUpkeep(
+  { database, clock }: Services,
+  log: FastifyBaseLogger,
+): Promise<void> {
+  const now = clock();
+  const moment = { db: database.db, now, today: seoulDateOf(now), log };
+  await forgetExpired(moment);
+  await database.tidy?.();
+}
+
+/** Runs now and every hour. The function that it gives stops it, once a run in hand has finished. */
+export function startUpkeep(services: Services, log: FastifyBaseLogger): () => Promise<void> {
+  const run = (): Promise<void> =>
+    runUpkeep(services, log).catch((error: unknown) =>
+      log.error(safeToLog(error), "Upkeep failed"),
+    );
+  let running = run();
+  const timer = setInterval(() => void (running = running.then(run)), HOUR_MS);
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}
