@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { chromiumOptions } from "./e2e/support/chromium";
+import { chromiumOptions } from "./scripts/chromium";
 
 export default defineConfig({
   testDir: "e2e",
