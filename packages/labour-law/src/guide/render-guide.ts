@@ -60,10 +60,7 @@ export function renderGuide({ figures, today, language }: GuideRequest): Guide {
     yearNotice: year === thisYear ? null : yearNotice,
     glance: yearAtAGlance(pen),
     groups: TOPIC_GROUPS.map((id) => ({ id, title: t(GROUP_TITLES[id].ko, GROUP_TITLES[id].en) })),
-    topics: TOPIC_IDS.flatMap((id) => {
-      const write = TOPIC_WRITERS[id];
-      return write ? [finishTopic(pen, id, write(pen))] : [];
-    }),
+    topics: TOPIC_IDS.map((id) => finishTopic(pen, id, TOPIC_WRITERS[id](pen))),
     disclaimer: t(
       "일반적인 안내이고 법률 자문은 아니에요. 우리 가게 사정은 고용노동부 상담센터 1350에 물어보세요.",
       "This is general information, not legal advice. For your own case, call the labour ministry's helpline on 1350.",

@@ -8,9 +8,10 @@ import {
   mondayOf,
   monthOf,
   plusDays,
+  plusYears,
   weekdayOf,
 } from "../calendar";
-import { LABOUR_DAY } from "../figures";
+import { AGES, LABOUR_DAY } from "../figures";
 import { calculatePay, explainLine, lowestSalary, type MonthPay } from "../pay";
 import { type ContractDay, type Hours, spanOn, weeklyMinutes } from "../terms";
 import type { Band, MarkKind, PayType, Weekday } from "../vocabulary";
@@ -24,6 +25,7 @@ type DayPlan = (Hours & { mark?: MarkKind }) | MarkKind;
 export interface Scenario {
   band: Band;
   payType?: PayType;
+  minor?: boolean;
   /** The contract's days run on from Monday, and Sunday is its weekly holiday. */
   daysAWeek: number;
   hours: Hours;
@@ -48,7 +50,7 @@ function datesOf(span: Scenario["span"], first: IsoDate): [start: IsoDate, end: 
 }
 
 export function priceScenario({ figures, year, minimumWage }: Pen, scenario: Scenario): MonthPay {
-  const { band, payType = "hourly", daysAWeek, hours, span, instead = {} } = scenario;
+  const { band, payType = "hourly", minor, daysAWeek, hours, span, instead = {} } = scenario;
   // November has no regular holiday, and has 30 days in every year.
   const first = span === "labourDay" ? `${year}-${LABOUR_DAY.value}` : mondayOf(`${year}-11-14`);
   const week = datesFromTo(first, plusDays(first, 6));
@@ -78,6 +80,7 @@ export function priceScenario({ figures, year, minimumWage }: Pen, scenario: Sce
     month: monthOf(first),
     figures: { ...figures, holidays, holidayYears: new Set([year]) },
     bands: { first: band },
+    birthDate: minor ? plusYears(startDate, 1 - AGES.adult.value) : null,
     contracts: [{ startDate, endDate, payType, wage, weeklyHoliday, days }],
     records,
     marks,

@@ -65,7 +65,7 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
       ),
       heading(t("연장근로 세는 법", "Counting overtime")),
       list(
-        t("휴게시간을 빼고 실제로 일한 시간만 세요.", "Count time worked, without breaks."),
+        t("휴게시간을 빼고 실제로 일한 시간만 따져요.", "Count time worked, without breaks."),
         t(
           `먼저 날마다 ${day}을 넘긴 시간을 세고, 남은 시간에서 주 ${week}을 넘긴 만큼을 더해요. 같은 시간을 두 번 세지 않아요.`,
           `First take each day's time past ${day}. Then add whatever of the rest passes ${week} in the week. No hour counts twice.`,
@@ -134,16 +134,16 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
     ],
     mistakes: [
       t(
-        `주 ${week}이 안 되니 연장수당이 없다고 생각해요. 하루 ${day}만 넘겨도 생겨요.`,
-        `Assuming no overtime in a week under ${week}. One day past ${day} is enough.`,
+        `“주 ${week}이 안 되니 연장수당은 없지.” 하루 ${day}만 넘겨도 생겨요.`,
+        `“The week was under ${week}, so no overtime.” One day past ${day} is enough.`,
       ),
       t(
-        "원래 밤에 일하기로 한 직원이라고 야간수당을 빼요. 계약한 시간이어도 붙어요.",
-        "Skipping night pay for someone hired for nights. Agreed hours earn it too.",
+        "“원래 밤에 일하기로 했잖아.” 계약한 시간이어도 야간수당은 붙어요.",
+        "“They were hired for nights.” Agreed hours earn night pay too.",
       ),
       t(
-        "마감 정리를 근무시간에서 빼요. 시킨 일을 한 시간은 모두 근무예요.",
-        "Leaving out the clean-up after closing. Any work you require counts.",
+        "“마감 정리는 근무가 아니지.” 시킨 일을 한 시간은 모두 근무예요.",
+        "“Cleaning up after closing isn't work.” Any work you require counts.",
       ),
     ],
     questions: [

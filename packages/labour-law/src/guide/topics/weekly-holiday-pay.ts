@@ -119,16 +119,16 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
     ],
     mistakes: [
       t(
-        "지각 세 번을 결근 한 번으로 쳐요. 몇 번을 늦어도 결근이 아니에요.",
-        "Counting three late arrivals as an absence. No number of them makes one.",
+        "“지각 세 번이면 결근이지.” 몇 번을 늦어도 결근이 아니에요.",
+        "“Three lates make an absence.” No number of them does.",
       ),
       t(
-        "최저시급을 주면서 주휴수당이 포함됐다고 해요. 주휴수당은 그 위에 따로 줘야 해요.",
-        "Paying the minimum wage and calling holiday pay included. It comes on top.",
+        "“시급에 다 포함된 거야.” 최저시급을 주고 있다면 주휴수당은 그 위에 따로 줘야 해요.",
+        "“It's included in the wage.” It comes on top of the minimum wage.",
       ),
       t(
-        "한 번 결근했다고 그달 주휴수당을 다 빼요. 빠지는 건 그 주뿐이에요.",
-        "Taking a month's holiday pay for one absence. Only that week's is lost.",
+        "“결근했으니 이번 달 주휴수당은 없어.” 빠지는 건 결근한 그 주뿐이에요.",
+        "“One absence, so none this month.” Only that week's is lost.",
       ),
     ],
     questions: [
@@ -189,6 +189,12 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
           t(
             "일했거나 유급휴가, 유급 휴업인 날이 하루라도 있는 주에 줘요.",
             "Pays it for a week with at least one day of work, paid leave or paid closure.",
+          ),
+        ),
+        ourReading(
+          t(
+            `주 ${fifteen} 미만 계약인데 계속 넘겨 일하면 위험하다고 보고 알려 줘요.`,
+            `Flags a contract under ${fifteen} that keeps running over as a risk.`,
           ),
         ),
       ],

@@ -1,0 +1,193 @@
+import { INSURANCE_RATES, INSURED, LIMITS, PENALTIES, WITHHOLDING } from "../../figures";
+import { ask, heading, list, paragraph, provisional, table, type TopicWriter } from "../draft";
+import { insuranceExample, insuranceRateTable } from "../insurance-sums";
+
+export const insuranceAndTaxTopic: TopicWriter = (pen) => {
+  const { t, time, days, months, age, percent, roundWon, date, year } = pen;
+  const rates = INSURANCE_RATES.get(year);
+  const [hours, settled] = [time(INSURED.monthlyMinutes), months(INSURED.employmentMonths)];
+  const [freelance, healthDays] = [
+    percent(WITHHOLDING.businessIncome),
+    days(INSURED.healthReportDays),
+  ];
+  const [reportDay, taxDay] = [INSURED.reportDay.value, WITHHOLDING.dueDay.value];
+  const [byPayFrom, fifteen] = [
+    date(INSURED.employmentByPayFrom.value),
+    time(LIMITS.paidHolidayWeek),
+  ];
+  const noRates = paragraph(
+    provisional(
+      t(
+        `${year}년 보험료율은 등록되어 있지 않아요. 공단 고지서의 금액을 확인해 주세요.`,
+        `The ${year} rates are not on file. Go by the amounts on the insurers' bills.`,
+      ),
+    ),
+  );
+  return {
+    group: "pay",
+    title: t("4대 보험과 세금", "Insurance and tax"),
+    summary: t(
+      "누가 가입하고, 얼마를 떼고, 언제 내나",
+      "Who is covered, what to withhold, and when",
+    ),
+    searchWords: {
+      ko: "4대 보험, 사대보험, 국민연금, 건강보험, 고용보험, 산재보험, 원천징수, 소득세, 3.3, 프리랜서, 실수령",
+      en: "insurance, pension, health, accident, tax, withholding, 3.3, freelancer, net pay",
+    },
+    headline: {
+      label: t("국민연금·건강보험 가입 기준", "Pension and health cover start at"),
+      figure: t(`월 ${hours} 이상`, `${hours} a month`),
+      facts: [
+        { figure: t("모든 직원", "Everyone"), caption: t("산재보험", "Accident cover") },
+        {
+          figure: t(`다음 달 ${taxDay}일`, `Day ${taxDay}`),
+          caption: t("세금 납부", "Tax, next month"),
+        },
+      ],
+    },
+    answer: t(
+      "산재보험은 모든 직원이, 나머지 세 보험은 기준을 넘는 직원이 가입해야 해요. 직원 몫의 보험료와 소득세는 사장님이 급여에서 떼어 대신 내요.",
+      "Everyone needs accident insurance, and the other three once they pass a threshold. You withhold their share and their income tax from pay, and pay it over for them.",
+    ),
+    forYourShop: {
+      under5: {
+        reach: "applies",
+        text: t(
+          "직원이 한 명이어도 똑같아요. 작은 가게의 새 가입자는 연금 보험료 지원을 받을 수도 있으니 공단에 물어보세요.",
+          "It applies from the first employee. Ask about the pension subsidy for a small firm's newly insured staff.",
+        ),
+      },
+      fivePlus: {
+        reach: "applies",
+        text: t(
+          "똑같이 적용돼요. 가입 여부는 가게 규모가 아니라 직원마다 따져요.",
+          "It applies in full. Cover is decided person by person, not by the shop's size.",
+        ),
+      },
+    },
+    rules: [
+      heading(t("누가 가입하나요", "Who must be covered")),
+      table(
+        [t("보험", "Insurance"), t("대상", "Who")],
+        [t("산재", "Accident"), t("모든 직원", "Everyone")],
+        [
+          t("건강·장기요양", "Health and care"),
+          t(`월 ${hours} 이상 계약`, `Contracts from ${hours} a month`),
+        ],
+        [
+          t("국민연금", "Pension"),
+          t(
+            `${age(INSURED.pensionUnderAge)} 미만, 월 ${hours} 또는 ${roundWon(INSURED.pensionPay)} 이상`,
+            `Under ${age(INSURED.pensionUnderAge)}, from ${hours} or ${roundWon(INSURED.pensionPay)} a month`,
+          ),
+        ],
+        [
+          t("고용", "Employment"),
+          t(
+            `${settled} 이상 근무, 일용직, 또는 아래 기준`,
+            `From ${settled}, day workers, or as below`,
+          ),
+        ],
+      ),
+      paragraph(
+        provisional(
+          t(
+            `고용보험 기준은 ${byPayFrom}부터 시간(월 ${hours}, 주 ${fifteen})이 아니라 보수예요. 기준 금액은 확인하지 못했으니 근로복지공단에 물어보세요.`,
+            `From ${byPayFrom}, employment insurance goes by pay instead of hours (${hours} a month, ${fifteen} a week). We could not confirm the amount, so ask the insurer.`,
+          ),
+        ),
+      ),
+      heading(t(`${year}년 보험료율`, `Rates in ${year}`)),
+      ...(rates ? insuranceRateTable(pen, rates) : [noRates]),
+      heading(t("신고와 세금", "Reporting and tax")),
+      list(
+        t(
+          `건강보험은 입사하고 ${healthDays} 안에, 나머지는 다음 달 ${reportDay}일까지 신고해요.`,
+          `Report a new hire within ${healthDays} for health insurance, and by day ${reportDay} of the next month for the rest.`,
+        ),
+        t(
+          `소득세는 국세청 간이세액표에서 찾고, 그 ${percent(WITHHOLDING.localShare)}를 지방소득세로 더 떼요. 급여가 적으면 세금이 없어요.`,
+          `Look up income tax in the tax office's withholding table, and add ${percent(WITHHOLDING.localShare)} of it as local tax. Low pay has none.`,
+        ),
+        t(
+          `뗀 세금은 급여를 준 다음 달 ${taxDay}일까지 내요.`,
+          `Pay over the tax by day ${taxDay} of the month after you paid the wages.`,
+        ),
+        t(
+          `밥을 따로 주지 않는다면 식대는 월 ${roundWon(WITHHOLDING.taxFreeMeals)}까지 비과세예요.`,
+          `If you provide no meals, a meal allowance is tax-free up to ${roundWon(WITHHOLDING.taxFreeMeals)} a month.`,
+        ),
+      ),
+    ],
+    example: rates ? insuranceExample(pen, rates) : [noRates],
+    mistakes: [
+      t(
+        `“${freelance}만 떼면 보험은 안 들어도 되지.” 그건 사업소득에 쓰는 방식이에요. 근무표대로 나와 지시받으며 일하면 거의 틀림없이 직원이에요.`,
+        `“I'll withhold ${freelance} and skip the insurance.” That is for business income. Someone who works your schedule under your direction is almost certainly an employee.`,
+      ),
+      t(
+        "“산재보험료도 반씩 내자.” 산재보험료는 전부 사장님 몫이에요.",
+        "“We'll split the accident premium.” That one is all yours.",
+      ),
+    ],
+    questions: [
+      ask(
+        t("직원이 보험에 들기 싫다고 해요.", "They say they do not want the insurance."),
+        t(
+          "가입 대상이라면 서로 합의해도 뺄 수 없어요. 신고할 의무는 사장님에게 있어요.",
+          "If they qualify, an agreement between you does not exempt them. Reporting is your duty.",
+        ),
+      ),
+      ask(
+        t(
+          "급여가 달마다 다르면 보험료도 달라지나요?",
+          "Do premiums change when pay varies by month?",
+        ),
+        t(
+          "국민연금과 건강보험은 신고해 둔 월 보수로 고지돼요. 고지서에 나온 직원 몫을 그대로 넣으세요.",
+          "Pension and health are billed on the monthly pay you reported. Enter the worker's share as the bill gives it.",
+        ),
+      ),
+    ],
+    penalties: [
+      [
+        t("신고하지 않거나 늦으면", "Not reporting, or reporting after the deadline"),
+        t(
+          "보험과 세금마다 제재가 달라요. 해당 공단이나 세무서에 바로 문의하세요.",
+          "Each insurer and the tax office has its own sanctions. Contact them at once.",
+        ),
+      ],
+      [
+        t("공제 내역을 명세서에 적지 않으면", "Leaving deductions off the payslip"),
+        PENALTIES.paperwork,
+      ],
+    ],
+    app: {
+      does: [
+        t(
+          "넣어 주신 보험료와 세금을 명세서에 항목별로 적고 실수령액을 보여 줘요.",
+          "Prints the insurance and tax you enter on the payslip, and shows net pay.",
+        ),
+      ],
+      leavesToYou: [
+        t(
+          "보험료와 세금은 계산하지 않고, 신고와 납부도 대신하지 않아요. 인건비에도 사장님 몫 보험료는 빠져 있어요.",
+          "Insurance and tax are not calculated, filed or paid. Labour cost leaves out your share of the premiums.",
+        ),
+      ],
+      button: { label: t("명세서에 공제 넣기", "Enter deductions"), screen: "payroll" },
+    },
+    related: ["first-hire", "payslips", "deductions"],
+    sources: {
+      pension: ["8", "21", "88"],
+      pensionDecree: ["2"],
+      health: ["6", "8", "73"],
+      healthDecree: ["9"],
+      longTermCare: ["9"],
+      employmentInsurance: ["10"],
+      premiumCollection: ["14"],
+      incomeTax: ["12", "128", "129"],
+      localTax: ["103-13"],
+    },
+  };
+};
