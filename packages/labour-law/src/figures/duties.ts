@@ -16,6 +16,9 @@ export const RECORD_YEARS = figure(3, "labourStandards", "42");
 /** Fixed terms that run longer than this become open-ended. */
 export const FIXED_TERM_YEARS = figure(2, "partTime", "4");
 
+/** How long dismissal stays barred after time off for a work injury or childbirth. */
+export const NO_DISMISSAL_DAYS = figure(30, "labourStandards", "23");
+
 /** Of the average wage. */
 export const CLOSURE_SHARE = figure(0.7, "labourStandards", "46");
 

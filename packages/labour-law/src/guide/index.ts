@@ -1,2 +1,2 @@
 export type { Guide } from "./model";
-export { type GuideRequest, renderGuide } from "./render-guide";
+export { renderGuide } from "./render-guide";

@@ -1,5 +1,5 @@
 // Payroll does not calculate insurance, so the guide's table and example do their own sums.
-import { type Figure, type InsuranceRates, LIMITS } from "../figures";
+import { type Figure, INSURANCE_RATES, type InsuranceRates, LIMITS } from "../figures";
 import { lowestSalary } from "../pay";
 import { paragraph, provisional, sums, table } from "./draft";
 import type { Block, Text } from "./model";
@@ -11,7 +11,7 @@ function shareText({ t, percent }: Pen, rate: Figure): Text {
 }
 
 export function insuranceRateTable(pen: Pen, rates: InsuranceRates): Block[] {
-  const { t, percent } = pen;
+  const { t, percent, year } = pen;
   const [pension, health] = [shareText(pen, rates.pension), shareText(pen, rates.health)];
   const care = shareText(pen, { ...rates.longTermCare, value: rates.longTermCare.value / 2 });
   const blocks = [
@@ -28,15 +28,16 @@ export function insuranceRateTable(pen: Pen, rates: InsuranceRates): Block[] {
       [t("산재", "Accident"), t("없음", "None"), t("업종별", "By trade")],
     ),
   ];
-  if (rates.employmentWorker.confirmation !== "provisional") return blocks;
-  const draft = percent(rates.employmentWorker);
+  const lastYear = INSURANCE_RATES.get(year - 1);
+  if (!lastYear || rates.employmentWorker.confirmation !== "provisional") return blocks;
+  const [draft, before] = [percent(rates.employmentWorker), percent(lastYear.employmentWorker)];
   return [
     ...blocks,
     paragraph(
       provisional(
         t(
-          `고용보험 ${draft}는 개정안의 요율이고, 확정됐는지 확인하지 못했어요. 급여에서 떼기 전에 고지서를 확인하세요.`,
-          `The ${draft} for employment insurance comes from a draft that we could not confirm as law. Check your bill before withholding it.`,
+          `고용보험 ${draft}는 개정안의 요율이고, 확정됐는지 확인하지 못했어요. 지난해에는 ${before}였으니, 급여에서 떼기 전에 고지서를 확인하세요.`,
+          `The ${draft} for employment insurance comes from a draft that we could not confirm as law. Last year it was ${before}, so check your bill before withholding it.`,
         ),
       ),
     ),

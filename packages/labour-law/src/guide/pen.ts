@@ -1,3 +1,5 @@
+import { enGB } from "date-fns/locale/en-GB";
+
 import type { IsoDate } from "../calendar";
 import { type Figure, minimumWageIn, type Penalty, type YearlyFigures } from "../figures";
 import {
@@ -39,6 +41,8 @@ export interface Pen {
   percent: Wording;
   /** The hourly rate with these premiums on top, as "1.5배" or "1.5×". */
   times: (...premiums: Figure[]) => Text;
+  /** "10일" or "the 10th". */
+  dayOfMonth: Wording;
   days: Wording;
   weeks: Wording;
   months: Wording;
@@ -100,6 +104,7 @@ export function penFor(language: Language, figures: YearlyFigures, year: number)
     clock: wording((minutes) => new Date(minutes * 60_000).toISOString().slice(11, 16)),
     percent: wording((share) => `${Number((share * 100).toFixed(4))}%`),
     times: (...premiums) => t(`${multipleOf(premiums)}배`, `${multipleOf(premiums)}×`),
+    dayOfMonth: wording((day) => t(`${day}일`, `the ${enGB.localize.ordinalNumber(day)}`)),
     days: counted("일", "day"),
     weeks: counted("주", "week"),
     months: counted("개월", "month"),

@@ -9,7 +9,7 @@ import { type Pen, penFor } from "./pen";
 import { sourcesOf } from "./sources";
 import { TOPIC_WRITERS } from "./topics";
 
-export interface GuideRequest {
+interface GuideRequest {
   figures: YearlyFigures;
   today: IsoDate;
   language: Language;

@@ -4,11 +4,11 @@ import type { Text } from "../model";
 import { payExample, SHORT_DAY } from "../scenario";
 
 export const firstHireTopic: TopicWriter = (pen) => {
-  const { t, won, time, days, age, minimumWage } = pen;
+  const { t, won, time, days, dayOfMonth, age, minimumWage } = pen;
   const before = t("일 시작 전", "Before work starts");
   const payDay = t("급여일", "Pay day");
-  const byNextMonth = ({ value }: Figure): Text =>
-    t(`다음 달 ${value}일까지`, `By day ${value} of next month`);
+  const byNextMonth = (day: Figure): Text =>
+    t(`다음 달 ${dayOfMonth(day)}까지`, `By ${dayOfMonth(day)} of next month`);
   const healthDays = days(INSURED.healthReportDays);
   return {
     group: "hiring",

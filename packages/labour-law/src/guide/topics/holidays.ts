@@ -84,7 +84,7 @@ export const holidaysTopic: TopicWriter = (pen) => {
       heading(t(`일했다면(${band("fivePlus")})`, "If they work, with 5 or more staff")),
       list(
         t(
-          `${day}까지는 시급의 ${times(holidayWork)}, 넘긴 시간은 휴일 연장근로로 ${times(holidayOvertime)}예요. 야간수당은 따로 붙어요.`,
+          `${day}까지는 휴일근로수당이 붙어 시급의 ${times(holidayWork)}, 넘긴 시간은 휴일 연장근로수당이 붙어 ${times(holidayOvertime)}예요. 야간수당은 따로 붙어요.`,
           `The first ${day} pay ${times(holidayWork)}, and the rest, as holiday overtime, ${times(holidayOvertime)}. Night pay comes on top.`,
         ),
         see(

@@ -3,14 +3,14 @@ import { ask, heading, list, paragraph, provisional, table, type TopicWriter } f
 import { insuranceExample, insuranceRateTable } from "../insurance-sums";
 
 export const insuranceAndTaxTopic: TopicWriter = (pen) => {
-  const { t, time, days, months, age, percent, roundWon, date, year } = pen;
+  const { t, time, days, dayOfMonth, months, age, percent, roundWon, date, year } = pen;
   const rates = INSURANCE_RATES.get(year);
   const [hours, settled] = [time(INSURED.monthlyMinutes), months(INSURED.employmentMonths)];
   const [freelance, healthDays] = [
     percent(WITHHOLDING.businessIncome),
     days(INSURED.healthReportDays),
   ];
-  const [reportDay, taxDay] = [INSURED.reportDay.value, WITHHOLDING.dueDay.value];
+  const [reportDay, taxDay] = [dayOfMonth(INSURED.reportDay), dayOfMonth(WITHHOLDING.dueDay)];
   const [byPayFrom, fifteen] = [
     date(INSURED.employmentByPayFrom.value),
     time(LIMITS.paidHolidayWeek),
@@ -40,7 +40,7 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
       facts: [
         { figure: t("모든 직원", "Everyone"), caption: t("산재보험", "Accident cover") },
         {
-          figure: t(`다음 달 ${taxDay}일`, `Day ${taxDay}`),
+          figure: t(`다음 달 ${taxDay}`, `By ${taxDay}`),
           caption: t("세금 납부", "Tax, next month"),
         },
       ],
@@ -102,16 +102,16 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
       heading(t("신고와 세금", "Reporting and tax")),
       list(
         t(
-          `건강보험은 입사하고 ${healthDays} 안에, 나머지는 다음 달 ${reportDay}일까지 신고해요.`,
-          `Report a new hire within ${healthDays} for health insurance, and by day ${reportDay} of the next month for the rest.`,
+          `건강보험은 입사하고 ${healthDays} 안에, 나머지는 다음 달 ${reportDay}까지 신고해요.`,
+          `Report a new hire within ${healthDays} for health insurance, and by ${reportDay} of the next month for the rest.`,
         ),
         t(
           `소득세는 국세청 간이세액표에서 찾고, 그 ${percent(WITHHOLDING.localShare)}를 지방소득세로 더 떼요. 급여가 적으면 세금이 없어요.`,
           `Look up income tax in the tax office's withholding table, and add ${percent(WITHHOLDING.localShare)} of it as local tax. Low pay has none.`,
         ),
         t(
-          `뗀 세금은 급여를 준 다음 달 ${taxDay}일까지 내요.`,
-          `Pay over the tax by day ${taxDay} of the month after you paid the wages.`,
+          `뗀 세금은 급여를 준 다음 달 ${taxDay}까지 내요.`,
+          `Pay over the tax by ${taxDay} of the month after you paid the wages.`,
         ),
         t(
           `밥을 따로 주지 않는다면 식대는 월 ${roundWon(WITHHOLDING.taxFreeMeals)}까지 비과세예요.`,

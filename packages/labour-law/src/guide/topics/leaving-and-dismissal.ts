@@ -1,4 +1,4 @@
-import { LATE_PAY, LEAVING, LIMITS, PENALTIES } from "../../figures";
+import { LATE_PAY, LEAVING, LIMITS, NO_DISMISSAL_DAYS, PENALTIES } from "../../figures";
 import { priceOf } from "../../pay";
 import {
   ask,
@@ -23,6 +23,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
     percent(LATE_PAY.yearlyInterest),
   ];
   const year = years(LEAVING.severanceAfterYears);
+  const shielded = days(NO_DISMISSAL_DAYS);
   const within = t(`${deadline} 안에`, `Within ${deadline}`);
   return {
     group: "leaving",
@@ -105,6 +106,13 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
           t("경력증명서(사용증명서)를 써 줘요.", "Give a certificate of their service."),
         ],
       ),
+      heading(t("해고할 수 없는 때", "When you may not dismiss")),
+      paragraph(
+        t(
+          `일하다 다치거나 병을 얻어 쉬는 동안, 출산휴가 동안, 그리고 그 뒤 ${shielded} 동안은 가게 규모와 상관없이 원칙적으로 해고할 수 없어요.`,
+          `In any shop, you normally may not dismiss someone who is off with a work injury or illness or on maternity leave, or for ${shielded} afterwards.`,
+        ),
+      ),
       heading(t("예고 없이 해고할 수 있는 때", "When no notice is needed")),
       list(
         t(`일한 지 ${newcomer}이 안 됐을 때`, `They have worked for under ${newcomer}.`),
@@ -138,7 +146,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
     ],
     mistakes: [
       t(
-        `“다음 급여일에 같이 줄게.” 급여일이 ${deadline} 뒤보다 늦으면 체불이에요.`,
+        `“다음 급여일에 같이 줄게.” 퇴사하고 ${deadline}이 지나면 급여일 전이어도 체불이에요.`,
         `“I'll pay on the next pay day.” If that is more than ${deadline} away, it is overdue.`,
       ),
       t(

@@ -92,8 +92,8 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
       heading(t(`주 ${cap} 한도`, `The ${cap} cap`)),
       list(
         t(
-          `연장근로는 직원과 합의해야 하고, 주 ${week}에 더해 ${time(LIMITS.weeklyOvertime)}까지만 돼요. 직원이 원해도, 수당을 다 줘도 넘길 수 없어요.`,
-          `Overtime needs the worker's agreement, and stops at ${time(LIMITS.weeklyOvertime)} on top of ${week}. Neither their wish nor full pay lifts the cap.`,
+          `연장근로는 직원과 합의해야 하고, 주 ${week}에 더해 ${time(LIMITS.weeklyOvertime)}까지만 돼요. 휴일 근무도 포함이고, 직원이 원해도 넘길 수 없어요.`,
+          `Overtime needs the worker's agreement, and stops at ${time(LIMITS.weeklyOvertime)} on top of ${week}. Holiday work counts towards the cap, and their wish does not lift it.`,
         ),
         t(
           "여성 직원에게 야간이나 휴일 근무를 맡기려면 본인 동의를 받으세요.",

@@ -24,8 +24,8 @@ export const shopClosureTopic: TopicWriter = (pen) => {
       ],
     },
     answer: t(
-      `가게 사정으로 직원을 쉬게 하면, ${band("fivePlus")} 가게는 그 시간에 평균임금의 ${share} 이상을 줘야 해요. 어느 가게든 그날은 결근이 아니라서 주휴수당이 줄지 않아요.`,
-      `If you call off work for the shop's own reasons, with 5 or more staff you owe at least ${share} of the average wage for that time. In any shop it is no absence, so weekly holiday pay stays whole.`,
+      `가게 사정으로 직원을 쉬게 하면, ${band("fivePlus")} 가게는 그 시간에 평균임금의 ${share} 이상을 줘야 해요. 어느 가게든 그날은 결근이 아니라서, 나머지 날에 나왔다면 주휴수당도 그대로예요.`,
+      `If you call off work for the shop's own reasons, with 5 or more staff you owe at least ${share} of the average wage for that time. In any shop it is no absence, so working the other days keeps weekly holiday pay whole.`,
     ),
     forYourShop: {
       under5: {
@@ -124,6 +124,12 @@ export const shopClosureTopic: TopicWriter = (pen) => {
         t(
           `${band("under5")}이면 그날은 무급이고, 월급에서는 하루치가 빠져요.`,
           "Under 5, the day is unpaid, and comes off a salary.",
+        ),
+        ourReading(
+          t(
+            `${band("under5")} 가게가 한 주를 통째로 쉬면 그 주의 주휴수당은 계산하지 않아요. 정해진 해석이 없는 부분이라, 주려면 명세서에 직접 추가하세요.`,
+            "Under 5, a week closed from start to end gets no weekly holiday pay. The law is unsettled here; to pay it, add a line to the payslip.",
+          ),
         ),
       ],
       leavesToYou: [

@@ -1,7 +1,16 @@
 import { AVERAGING_WEEKS, LIMITS, PENALTIES } from "../../figures";
 import { paidDayMinutes, priceOf } from "../../pay";
-import { ask, heading, list, oftenAsked, ourReading, paragraph, see, table } from "../draft";
-import type { TopicWriter } from "../draft";
+import {
+  ask,
+  heading,
+  list,
+  oftenAsked,
+  ourReading,
+  paragraph,
+  see,
+  table,
+  type TopicWriter,
+} from "../draft";
 import type { Text } from "../model";
 import { weekRows } from "../pictures";
 import { payExample, type Scenario, shift, SHORT_DAY } from "../scenario";
