@@ -14,6 +14,7 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
     years(ANNUAL_LEAVE.addedEveryYears),
   ];
   const [fullDay, fullWeek] = [LIMITS.day.value / 60, LIMITS.week.value / 60];
+  const raised = days(ANNUAL_LEAVE.days.value + 1);
   const byTheHour = date(ANNUAL_LEAVE.byTheHourFrom.value);
   return {
     group: "time",
@@ -57,7 +58,7 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
         [
           t("1년 미만", "First year"),
           t("한 달 개근", "No absence in a month"),
-          t(`${monthly}씩, 최대 ${firstYear}`, `${monthly}, up to ${firstYear}`),
+          t(`${monthly}씩, 최대 ${firstYear}`, `${monthly} each, up to ${firstYear}`),
         ],
         [
           t("1년을 넘기면", "Past a year"),
@@ -65,9 +66,9 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
           yearly,
         ],
         [
-          t(`${addedFrom}부터`, `From ${addedFrom}`),
+          t(`${addedFrom}을 넘기면`, `Past ${addedFrom}`),
           t(`출근율 ${attendance} 이상`, `${attendance} attendance`),
-          t(`${addedEvery}마다 하루 추가`, `A day more every ${addedEvery}`),
+          t(`${raised}, 이후 ${addedEvery}마다 하루씩`, `${raised}, +1 every ${addedEvery}`),
         ],
       ),
       heading(t("쓸 때", "Taking it")),

@@ -39,7 +39,7 @@ export const breaksTopic: TopicWriter = (pen) => {
     },
     answer: t(
       `${four} 일하면 ${short}, ${eight} 일하면 ${long} 이상을 근무 도중에 쉬게 해야 해요. 손님을 기다리며 자리를 지킨 시간은 휴게가 아니라 근무예요.`,
-      `Give at least ${short} for ${four} of work and ${long} for ${eight}, in the middle of the shift. Time spent waiting for customers is work, not a break.`,
+      `Give at least ${short} for ${four} of work and ${long} for ${eight}, during the shift. Time spent waiting for customers is work, not a break.`,
     ),
     forYourShop: {
       under5: {

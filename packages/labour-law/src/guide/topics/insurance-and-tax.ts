@@ -78,14 +78,14 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
           t("국민연금", "Pension"),
           t(
             `${age(INSURED.pensionUnderAge)} 미만, 월 ${hours} 또는 ${roundWon(INSURED.pensionPay)} 이상`,
-            `Under ${age(INSURED.pensionUnderAge)}, from ${hours} or ${roundWon(INSURED.pensionPay)} a month`,
+            `Under age ${age(INSURED.pensionUnderAge)}, from ${hours} or ${roundWon(INSURED.pensionPay)} a month`,
           ),
         ],
         [
           t("고용", "Employment"),
           t(
             `${settled} 이상 근무, 일용직, 또는 아래 기준`,
-            `From ${settled}, day workers, or as below`,
+            `After ${settled}, day workers, or by the test below`,
           ),
         ],
       ),

@@ -62,7 +62,10 @@ export const minimumWageTopic: TopicWriter = (pen) => {
         [t("기본급, 매달 주는 상여금", "Base pay, a monthly bonus"), t("넣어요", "Yes")],
         [t("매달 돈으로 주는 식대·교통비", "Monthly cash for meals or travel"), t("넣어요", "Yes")],
         [
-          t("연장·야간·휴일·연차수당", "Overtime, night, holiday or unused-leave pay"),
+          t(
+            "연장·야간·휴일수당, 공휴일 임금, 연차수당",
+            "Overtime, night, public holiday or unused-leave pay",
+          ),
           t("빼요", "No"),
         ],
         [t("가게에서 주는 밥, 숙소", "Meals or a room"), t("빼요", "No")],
