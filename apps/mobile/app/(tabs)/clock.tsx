@@ -1,8 +1,1 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-
-import { Page } from "@/components/kit";
-
-export default function ClockRoute(): ReactNode {
-  return <Page title={useTranslation().t("common.tabs.clock")} />;
-}
+export { ClockPage as default } from "@/components/clock/ClockPage";

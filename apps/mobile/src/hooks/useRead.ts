@@ -27,6 +27,8 @@ export interface ReadOptions {
   enabled?: boolean;
   /** Go on showing the last request's reply until the new one's arrives. */
   keepPrevious?: boolean;
+  /** For a reply that changes with the time of day, though nothing is written. */
+  refreshEveryMs?: number;
 }
 
 export interface Read<Data> {
@@ -72,7 +74,7 @@ export function useRead<E extends ReadEndpoint>(
   endpoint: E,
   ...rest: RequestThen<E, [options?: ReadOptions]>
 ): Read<ReplyOf<E>> {
-  const [request, { enabled = true, keepPrevious = false } = {}] = rest;
+  const [request, { enabled = true, keepPrevious = false, refreshEveryMs } = {}] = rest;
   const reader = useReader();
   const isOnline = useOnline();
   const isFocused = useIsFocused();
@@ -84,6 +86,7 @@ export function useRead<E extends ReadEndpoint>(
     ...read,
     enabled: isEnabled,
     subscribed: isFocused,
+    refetchInterval: refreshEveryMs,
     placeholderData: (previous, from) =>
       keepPrevious && hashKey([from?.queryKey[0]]) === hashKey([reader]) ? previous : undefined,
   });

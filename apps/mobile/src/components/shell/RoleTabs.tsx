@@ -1,3 +1,4 @@
+import { getClockState } from "@staff-payroll/api/attendance";
 import { Redirect, router, useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { type ReactNode, use, useMemo } from "react";
@@ -6,6 +7,7 @@ import { Platform, View } from "react-native";
 
 import { IconButton, ShellSlotsContext } from "@/components/kit";
 import { NoticeBell } from "@/components/notices/NoticeBell";
+import { useRead } from "@/hooks/useRead";
 import { useSession } from "@/hooks/useSession";
 
 import { TABS, TABS_OF, type TabName } from "./access";
@@ -35,9 +37,13 @@ export function RoleTabs(): ReactNode {
   const { status, membership } = useSession();
   const outer = use(ShellSlotsContext);
   const slots = useMemo(() => ({ ...outer, tabActions: <TabActions /> }), [outer]);
+  const isLeaver = membership?.role === "leaver";
+  const lastShift = useRead(getClockState, undefined, { enabled: isLeaver }).data?.records[0];
   if (!membership) return <Redirect href={status === "signedIn" ? "/welcome" : "/sign-in"} />;
 
-  const tabs = TABS_OF[membership.role];
+  // A last night's shift runs past the end date, and must still be clocked out of.
+  const tabs =
+    isLeaver && lastShift ? (["clock", ...TABS_OF.leaver] as const) : TABS_OF[membership.role];
   const names = new Set([...tabs, ...(Object.keys(TABS) as TabName[])]);
   return (
     <ShellSlotsContext value={slots}>
@@ -47,7 +53,7 @@ export function RoleTabs(): ReactNode {
         screenOptions={{ headerShown: false }}
         tabBar={(bar) => <FloatingTabBar {...bar} tabs={tabs} />}
         screenLayout={({ route, children }) =>
-          tabs.includes(route.name as TabName) ? (
+          tabs.some((tab) => tab === route.name) ? (
             <TabScene>{children}</TabScene>
           ) : (
             <Redirect href={TABS[tabs[0]].href} />

@@ -21,6 +21,7 @@ const ADMITTED: Readonly<Record<string, readonly Standing[]>> = {
   employees: ["owner"],
   "contract-editor": ["owner"],
   records: ["owner"],
+  "corrections/new": ["manager", "employee", "leaver"],
   payroll: ["owner"],
   today: ["owner", "manager"],
   shifts: ["owner", "manager"],

@@ -1,3 +1,92 @@
 import type { Wording } from "../wording";
 
-export const attendance = {} as const satisfies Wording;
+export const attendance = {
+  title: { ko: "근무 기록", en: "Attendance" },
+  mine: { ko: "내 근무 기록", en: "My records" },
+  add: { ko: "기록 추가", en: "Add a record" },
+  edit: { ko: "기록 수정", en: "Edit record" },
+  date: { ko: "날짜", en: "Date" },
+  in: { ko: "출근", en: "In" },
+  out: { ko: "퇴근", en: "Out" },
+  break: { ko: "휴게", en: "Break" },
+  worked: { ko: "근무시간", en: "Worked" },
+  reason: { ko: "사유", en: "Reason" },
+  before: { ko: "변경 전", en: "Before" },
+  after: { ko: "변경 후", en: "After" },
+  nextDay: { ko: "다음 날 {{time}}", en: "{{time}} next day" },
+  noBreak: { ko: "없음", en: "None" },
+  breakFrom: { ko: "{{time}}부터 {{length}}", en: "{{length}} at {{time}}" },
+  metres: { ko: "{{metres}}m", en: "{{metres}} m" },
+  daysWorked_one: { ko: "{{count}}일 출근", en: "{{count}} day" },
+  daysWorked_other: { ko: "{{count}}일 출근", en: "{{count}} days" },
+  badge: {
+    gps: { ko: "GPS 확인", en: "GPS-verified" },
+    corrected: { ko: "GPS 미확인", en: "Not GPS-verified" },
+    pending: { ko: "정정 요청 중", en: "Request pending" },
+    missingClockOut: { ko: "퇴근 누락", en: "No clock-out" },
+    voided: { ko: "무효", en: "Voided" },
+  },
+  verification: {
+    gps: {
+      ko: "가게 반경 안에서 찍었고, 시각은 서버가 기록했어요.",
+      en: "Clocked within the shop's radius, at the server's time.",
+    },
+    corrected: {
+      ko: "사장님이 입력하거나 승인한 시각이에요. 급여에는 똑같이 반영돼요.",
+      en: "The owner entered or approved these times. They are paid all the same.",
+    },
+  },
+  inFrom: { ko: "출근을 찍은 거리", en: "Distance at clock-in" },
+  outFrom: { ko: "퇴근을 찍은 거리", en: "Distance at clock-out" },
+  missingHint: {
+    ko: "퇴근 시각을 채우기 전까지는 0시간으로 계산돼요.",
+    en: "This counts as 0 hours until it has a clock-out.",
+  },
+  empty: {
+    title: { ko: "이 달에는 기록이 없어요", en: "No records this month" },
+    body: { ko: "출퇴근을 찍으면 여기에 쌓여요.", en: "Each clock-in will appear here." },
+  },
+  history: {
+    title: { ko: "변경 이력", en: "History" },
+    none: { ko: "찍은 뒤로 바뀐 적이 없어요.", en: "Unchanged since it was clocked." },
+    added: { ko: "기록 추가", en: "Added" },
+    edited: { ko: "기록 수정", en: "Edited" },
+    approved: { ko: "직원의 요청 승인", en: "Employee's request approved" },
+    voided: { ko: "무효 처리", en: "Voided" },
+  },
+  void: {
+    open: { ko: "무효 처리", en: "Void" },
+    title: { ko: "기록 무효 처리", en: "Void record" },
+    body: {
+      ko: "이 기록은 급여에서 빠지고 되돌릴 수 없어요. 이력은 남고, 직원에게 사유와 함께 알려요. 실제로 일한 시간이라면 무효 대신 수정해 주세요.",
+      en: "This takes the record out of pay and cannot be undone. Its history stays, and the employee is told why. If they did work, edit it instead.",
+    },
+    action: { ko: "무효로 하기", en: "Void this record" },
+    done: { ko: "무효 처리되어 급여에 들어가지 않아요.", en: "This was voided, and is not paid." },
+  },
+  form: {
+    hours: { ko: "일한 시간", en: "Hours worked" },
+    overnight: {
+      ko: "퇴근 시각이 출근보다 이르면 다음 날로 계산해요.",
+      en: "A clock-out earlier than the clock-in is read as the next day.",
+    },
+    stillAtWork: {
+      ko: "아직 일하는 중이면 퇴근 시각은 비워 두세요. 출근보다 이른 시각은 다음 날로 계산해요.",
+      en: "Leave the clock-out blank if the work goes on. One earlier than the clock-in is read as the next day.",
+    },
+    date: { ko: "출근한 날", en: "Date of the clock-in" },
+    start: { ko: "출근 시각", en: "Clock-in" },
+    end: { ko: "퇴근 시각", en: "Clock-out" },
+    breakMin: { ko: "휴게시간", en: "Break" },
+    breakHint: {
+      ko: "못 쉬었으면 0, 비우면 예정대로예요.",
+      en: "0 if none was taken; blank for as planned.",
+    },
+    breakStart: { ko: "휴게 시작", en: "Break from" },
+    beforeBreak: { ko: "휴게시간을 빼기 전", en: "Before the planned break" },
+    ownersReason: {
+      ko: "직원에게 알림으로 가고 이력에 남아요.",
+      en: "The employee is told, and it stays in the history.",
+    },
+  },
+} as const satisfies Wording;

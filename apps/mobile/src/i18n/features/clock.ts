@@ -1,3 +1,123 @@
 import type { Wording } from "../wording";
 
-export const clock = {} as const satisfies Wording;
+export const clock = {
+  in: { ko: "출근하기", en: "Clock in" },
+  out: { ko: "퇴근하기", en: "Clock out" },
+  clockedIn: { ko: "{{time}}에 출근했어요.", en: "Clocked in at {{time}}." },
+  clockedOut: { ko: "{{time}}에 퇴근했어요. 수고했어요.", en: "Clocked out at {{time}}." },
+  standing: {
+    notIn: { ko: "출근 전", en: "Not clocked in" },
+    atWork: { ko: "근무 중", en: "At work" },
+    left: { ko: "퇴근함", en: "Clocked out" },
+  },
+  plan: {
+    shift: { ko: "근무표의 근무", en: "Your shift" },
+    contract: { ko: "계약서의 근무시간", en: "Your contract hours" },
+    break: { ko: "휴게 {{length}}", en: "{{length}} break" },
+    none: { ko: "예정된 근무 없음", en: "No shift planned" },
+    noneHint: {
+      ko: "일하게 되면 출근을 찍어 주세요.",
+      en: "If you do work, clock in all the same.",
+    },
+  },
+  distance: { ko: "가게까지", en: "From the shop" },
+  accuracy: { ko: "위치 오차", en: "Accuracy" },
+  radius: { ko: "허용 반경", en: "Allowed" },
+  searching: { ko: "위치를 찾고 있어요", en: "Finding your location" },
+  ready: { ko: "가게 반경 안에 있어요", en: "You are at the shop" },
+  obstacle: {
+    offline: { ko: "인터넷 연결이 필요해요", en: "Clocking needs a connection" },
+    denied: { ko: "위치 권한이 꺼져 있어요", en: "Location access is off" },
+    undetermined: { ko: "위치 권한이 필요해요", en: "Location access is needed" },
+    noFix: { ko: "위치를 찾지 못했어요", en: "Your location was not found" },
+    outsideRadius: { ko: "가게 반경 밖에 있어요", en: "Too far from the shop" },
+    poorAccuracy: { ko: "위치가 정확하지 않아요", en: "Your location is too rough" },
+    noAccuracy: { ko: "위치 오차를 알 수 없어요", en: "Your location has no accuracy" },
+    staleFix: { ko: "위치가 오래됐어요", en: "Your location is out of date" },
+    mockedFix: { ko: "모의 위치가 켜져 있어요", en: "Your location is simulated" },
+  },
+  why: {
+    offline: {
+      ko: "출퇴근 시각은 서버가 기록해서 오프라인에서는 찍을 수 없어요. 연결한 뒤 다시 누르거나, 아래에서 요청을 남겨 두면 연결될 때 보내 드려요.",
+      en: "The server stamps the time, so you cannot clock while offline. Reconnect and try again, or leave a request below, which is sent once you are back online.",
+    },
+    permission: {
+      ko: "가게에서 찍었는지 확인하려면 위치가 필요해요. 이 화면에서만 확인해요.",
+      en: "Your location shows that you clocked at the shop. It is read only on this screen.",
+    },
+    inSettings: { ko: "설정에서 위치를 허용해 주세요.", en: "Allow it in your phone's settings." },
+    inBrowser: {
+      ko: "브라우저의 사이트 설정에서 위치를 허용해 주세요.",
+      en: "Allow it in your browser's settings for this site.",
+    },
+    noFix: {
+      ko: "휴대폰의 위치 서비스와 Wi-Fi를 켜고, 창가나 입구에서 다시 시도해 주세요.",
+      en: "Turn on location and Wi-Fi, and try again by a window or the door.",
+    },
+  },
+  allow: { ko: "위치 허용하기", en: "Allow location" },
+  openSettings: { ko: "설정 열기", en: "Open settings" },
+  requestClockOut: { ko: "빠진 퇴근 기록 요청", en: "Request a missing clock-out" },
+  again: {
+    title: { ko: "새로 출근할까요?", en: "Start a new record?" },
+    body: {
+      ko: "{{since}}에 출근한 뒤 퇴근을 찍지 않았어요. 그 기록은 퇴근 누락으로 남고, 정정 요청으로 퇴근 시각을 알릴 수 있어요.",
+      en: "You have not clocked out since {{since}}. That record becomes a missing clock-out, which you can ask to have corrected.",
+    },
+    action: { ko: "새로 출근", en: "Start a new one" },
+  },
+  dayRecords: { ko: "오늘의 기록", en: "Today's record" },
+  missingClockOuts: { ko: "퇴근을 찍지 않은 날", en: "Days with no clock-out" },
+  worked: { ko: "{{length}} 근무", en: "{{length}} worked" },
+  soFar: { ko: "출근한 지 {{length}}", en: "{{length}} since clocking in" },
+  justIn: { ko: "방금 출근했어요", en: "Just clocked in" },
+  consent: {
+    title: { ko: "위치 정보 이용에 동의해 주세요", en: "Clocking uses your location" },
+    what: {
+      label: { ko: "수집하는 정보", en: "What is collected" },
+      text: {
+        ko: "출퇴근을 찍는 순간의 좌표와 오차예요. 위치는 이 화면을 보는 동안에만 확인해요.",
+        en: "Your coordinates and their accuracy at the moment you clock. Location is read only while this screen is open.",
+      },
+    },
+    why: {
+      label: { ko: "이용 목적", en: "Why" },
+      text: {
+        ko: "가게에서 출퇴근했는지 확인하는 데만 써요.",
+        en: "Only to confirm that you clocked at the shop.",
+      },
+    },
+    kept: {
+      label: { ko: "보관 기간", en: "For how long" },
+      text: {
+        ko: "좌표는 그달 급여명세서가 발송되면 지워요. 가게와의 거리와 오차는 근무 기록에 남아요.",
+        en: "Coordinates are erased when that month's payslip is sent. The distance and accuracy stay with the record.",
+      },
+    },
+    who: {
+      label: { ko: "볼 수 있는 사람", en: "Who sees it" },
+      text: {
+        ko: "나와 사장님이 거리와 오차만 봐요. 좌표는 앱에서 아무도 볼 수 없어요.",
+        en: "You and your owner see the distance and accuracy. The app shows your coordinates to no one.",
+      },
+    },
+    withdraw: {
+      label: { ko: "거부와 철회", en: "Declining or withdrawing" },
+      text: {
+        ko: "설정에서 언제든 철회할 수 있고, 좌표는 바로 지워요. 동의하지 않아도 일한 시간은 빠진 기록 요청으로 남길 수 있어요.",
+        en: "Withdraw in Settings at any time, and your coordinates are erased at once. Without consent you can still report your hours by requesting a missing record.",
+      },
+    },
+    guide: { ko: "위치 정보와 내 권리 보기", en: "Your rights over your location" },
+    agree: { ko: "동의하고 계속", en: "Agree and continue" },
+  },
+  demo: {
+    title: { ko: "체험용 위치", en: "Where you stand" },
+    hint: {
+      ko: "체험판에서는 GPS 대신 이 위치를 써요.",
+      en: "The demo uses this in place of GPS.",
+    },
+    atShop: { ko: "가게 안", en: "At the shop" },
+    away: { ko: "{{metres}}m 밖", en: "{{metres}} m away" },
+  },
+} as const satisfies Wording;

@@ -1,0 +1,82 @@
+import { createStore } from "zustand/vanilla";
+
+import type { Fix, LocationPermission, LocationPort } from "@/domain/location";
+import { PATIENCE_MS, type Unsubscribe } from "@/domain/server";
+
+export type Whereabouts =
+  | { status: "found"; fix: Fix }
+  | { status: "searching" | "noFix" | Exclude<LocationPermission, "granted"> };
+
+/** Follows the device from `start` to `stop`, and holds no position outside them. */
+export class PositionTracker {
+  readonly state = createStore<Whereabouts>(() => ({ status: "searching" }));
+  private run: { unwatch?: Unsubscribe; timer?: ReturnType<typeof setTimeout> } | undefined;
+  /** Android's permission dialog restarts tracking, which must not bring the dialog back. */
+  private mayAsk = true;
+
+  constructor(private readonly location: LocationPort) {}
+
+  async start(): Promise<void> {
+    this.stop();
+    const run: typeof this.run = {};
+    this.run = run;
+    const permission = await this.obtainPermission();
+    if (this.run !== run) return;
+    if (permission !== "granted") return this.state.setState({ status: permission }, true);
+
+    const awaitNextFix = (): void => {
+      clearTimeout(run.timer);
+      run.timer = setTimeout(() => this.state.setState({ status: "noFix" }, true), PATIENCE_MS);
+    };
+    const checkStillAllowed = async (): Promise<void> => {
+      if ((await this.location.permission()) !== "denied" || this.run !== run) return;
+      this.stop();
+      this.state.setState({ status: "denied" }, true);
+    };
+    awaitNextFix();
+    run.unwatch = this.location.watch(
+      (fix) => {
+        awaitNextFix();
+        this.state.setState({ status: "found", fix }, true);
+      },
+      () => void checkStillAllowed(),
+    );
+  }
+
+  stop(): void {
+    this.run?.unwatch?.();
+    clearTimeout(this.run?.timer);
+    this.run = undefined;
+    this.state.setState({ status: "searching" }, true);
+  }
+
+  /** Starts again on the person's own tap, which may ask for permission once more. */
+  retry(): Promise<void> {
+    this.mayAsk = true;
+    return this.start();
+  }
+
+  /** The position now, waiting for one if there is none. Null if tracking stopped meanwhile. */
+  async locate(): Promise<Whereabouts | null> {
+    const { status } = this.state.getState();
+    if (this.run?.unwatch && status === "found") return this.state.getState();
+    await this.retry();
+    if (this.state.getState().status !== "searching") return this.state.getState();
+    if (!this.run) return null;
+    return new Promise((resolve) => {
+      const unsubscribe = this.state.subscribe((next) => {
+        unsubscribe();
+        resolve(next.status === "searching" ? null : next);
+      });
+    });
+  }
+
+  private async obtainPermission(): Promise<LocationPermission> {
+    const permission = await this.location.permission();
+    if (permission !== "undetermined" || !this.mayAsk) return permission;
+    this.mayAsk = false;
+    const answer = await this.location.requestPermission();
+    this.mayAsk = answer === "granted";
+    return answer;
+  }
+}

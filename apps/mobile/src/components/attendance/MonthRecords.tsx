@@ -1,0 +1,107 @@
+import { addRecord, type ListedRecord, listRecords } from "@staff-payroll/api/attendance";
+import { getEmployee } from "@staff-payroll/api/staff";
+import { firstDayOf, type Month, monthOf } from "@staff-payroll/labour-law/calendar";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HeadlineCard, ListPage, MessageCard, MonthSelector, RecordCard } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useWaitingWrites } from "@/hooks/useQueue";
+import { useRead } from "@/hooks/useRead";
+import { useToday } from "@/hooks/useServerNow";
+import { useSession } from "@/hooks/useSession";
+
+import { RecordBadge } from "./RecordBadge";
+import { UnsentCard } from "./UnsentCard";
+import { useTimesText } from "./useTimesText";
+
+function MonthTotal({ records }: { records: readonly ListedRecord[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const counted = records.filter(({ status }) => status !== "voided");
+  const days = new Set(counted.map(({ employeeId, workDate }) => employeeId + workDate));
+  return (
+    <HeadlineCard
+      label={t("attendance.worked")}
+      value={format.duration(counted.reduce((sum, record) => sum + record.workedMinutes, 0))}
+      note={t("attendance.daysWorked", { count: days.size })}
+    />
+  );
+}
+
+function RecordLine({ record, isNamed }: { record: ListedRecord; isNamed: boolean }): ReactNode {
+  const format = useFormat();
+  const range = useTimesText().range(record);
+  const date = format.date(record.workDate);
+  return (
+    <RecordCard
+      title={isNamed ? `${date} · ${record.employeeName}` : date}
+      subtitle={
+        record.status === "complete" ? `${range} · ${format.duration(record.workedMinutes)}` : range
+      }
+      badge={<RecordBadge record={record} />}
+      onPress={() => router.push(`/attendance/${record.id}`)}
+    />
+  );
+}
+
+interface Props {
+  /** Left out, the owner sees everyone's records, and anyone else their own. */
+  employeeId?: string;
+  firstMonth?: Month;
+}
+
+export function MonthRecords({ employeeId, firstMonth }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isOwner = useSession().membership?.role === "owner";
+  const [month, setMonth] = useState(firstMonth ?? monthOf(today));
+  const read = useRead(listRecords, { query: { month, employeeId, withVoided: "true" } });
+  const employee = useRead(
+    getEmployee,
+    { params: { id: employeeId ?? "" } },
+    { enabled: isOwner && employeeId !== undefined },
+  );
+  const unsent = useWaitingWrites(addRecord).filter(
+    ({ request }) => request.body.employeeId === employeeId,
+  );
+
+  const date = month === monthOf(today) ? today : firstDayOf(month);
+  const add = isOwner
+    ? { label: t("attendance.add"), href: `/records/new?employeeId=${employeeId}&date=${date}` }
+    : { label: t("corrections.requestMissing"), href: `/corrections/new?date=${date}` };
+  const isEveryone = isOwner && !employeeId;
+  const action = isEveryone
+    ? undefined
+    : { label: add.label, onPress: () => router.push(add.href) };
+
+  return (
+    <ListPage
+      title={t(isOwner ? "attendance.title" : "attendance.mine")}
+      subtitle={employee.data?.name}
+      read={read}
+      add={read.data?.length ? action : undefined}
+      above={
+        <>
+          <MonthSelector value={month} onChange={setMonth} latest={monthOf(today)} />
+          {read.data?.length ? <MonthTotal records={read.data} /> : null}
+          {unsent.map(({ key, request }) => (
+            <UnsentCard key={key} inAt={request.body.inAt} outAt={request.body.outAt} />
+          ))}
+        </>
+      }
+      items={read.data && [...read.data].reverse()}
+      keyOf={({ id }) => id}
+      renderItem={(record) => <RecordLine record={record} isNamed={isEveryone} />}
+      empty={
+        <MessageCard
+          icon="time-outline"
+          title={t("attendance.empty.title")}
+          body={t("attendance.empty.body")}
+          action={action}
+        />
+      }
+    />
+  );
+}

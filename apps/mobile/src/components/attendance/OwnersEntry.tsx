@@ -1,0 +1,85 @@
+import {
+  addRecord,
+  editRecord,
+  getRecord,
+  type ListedRecord,
+  ownersReason,
+} from "@staff-payroll/api/attendance";
+import { getEmployee } from "@staff-payroll/api/staff";
+import type { IsoDate } from "@staff-payroll/labour-law/calendar";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { LoadedPage } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useWaitingWrites } from "@/hooks/useQueue";
+import { useRead } from "@/hooks/useRead";
+import { useToday } from "@/hooks/useServerNow";
+import { useWrite } from "@/hooks/useWrite";
+import { blankTimes, type EnteredTimes, typedTimesOf } from "@/schemas/times-form";
+
+import { TimesForm } from "./TimesForm";
+
+export function NewRecord({ employeeId, date }: { employeeId: string; date?: IsoDate }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { send } = useWrite(addRecord);
+  const employee = useRead(getEmployee, { params: { id: employeeId } });
+  const title = t("attendance.add");
+  return (
+    <TimesForm
+      title={title}
+      subtitle={employee.data?.name}
+      action={t("common.save")}
+      initial={blankTimes(date ?? today)}
+      needsEnd
+      reason={{ schema: ownersReason, hint: t("attendance.form.ownersReason") }}
+      save={({ outAt, ...entered }) =>
+        send(
+          { body: { ...entered, employeeId, outAt: outAt ?? "" } },
+          { label: `${title} · ${format.day(entered.inAt)}` },
+        )
+      }
+    />
+  );
+}
+
+function EditForm({ record }: { record: ListedRecord }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { send } = useWrite(editRecord);
+  // The save rests on the version that filled the form, whatever arrives meanwhile.
+  const [seen] = useState(record);
+  // Starting from an unsent edit stops a second offline edit from undoing the first.
+  const unsent = useWaitingWrites(editRecord).findLast(
+    ({ request }) => request.params.id === seen.id,
+  );
+  const title = t("attendance.edit");
+  return (
+    <TimesForm
+      title={title}
+      subtitle={seen.employeeName}
+      action={t("common.save")}
+      initial={typedTimesOf({ ...seen, ...(unsent?.request.body as EnteredTimes | undefined) })}
+      needsEnd={seen.status !== "atWork"}
+      reason={{ schema: ownersReason, hint: t("attendance.form.ownersReason") }}
+      save={(body) =>
+        send(
+          { params: { id: seen.id }, body },
+          { basedOn: seen, label: `${title} · ${format.date(seen.workDate)}` },
+        )
+      }
+    />
+  );
+}
+
+export function EditRecord({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const read = useRead(getRecord, { params: { id } });
+  return (
+    <LoadedPage title={t("attendance.edit")} read={read}>
+      {(record) => <EditForm record={record} />}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { type Figure, Text } from "@/components/kit";
+
+/** A reason or a note, in its writer's words. */
+export function Quoted({ label, value }: Figure): ReactNode {
+  return (
+    <View>
+      <Text variant="caption" colour="muted">
+        {label}
+      </Text>
+      <Text>{value}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { editRecord, type ListedRecord, voidRecord } from "@staff-payroll/api/attendance";
+import { requestCorrection } from "@staff-payroll/api/corrections";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/kit";
+import { useWaitingWrites } from "@/hooks/useQueue";
+
+const TONES = {
+  voided: "neutral",
+  pending: "amber",
+  missingClockOut: "red",
+  gps: "green",
+  corrected: "blue",
+} as const;
+
+function labelOf({ status, source, pendingCorrectionId }: ListedRecord): keyof typeof TONES {
+  if (pendingCorrectionId) return "pending";
+  return status === "voided" || status === "missingClockOut" ? status : source;
+}
+
+/** Whether a change to the record, or a request for one, is still on this phone. */
+export function useHasUnsentChange(id: string): boolean {
+  const changes = [...useWaitingWrites(editRecord), ...useWaitingWrites(voidRecord)];
+  const requests = useWaitingWrites(requestCorrection);
+  return (
+    changes.some(({ request }) => request.params.id === id) ||
+    requests.some(({ request }) => request.body.attendanceId === id)
+  );
+}
+
+/** The one thing most worth knowing about a record. */
+export function RecordBadge({ record }: { record: ListedRecord }): ReactNode {
+  const { t } = useTranslation();
+  if (useHasUnsentChange(record.id)) return <Badge tone="amber" label={t("sync.badge")} />;
+  const label = labelOf(record);
+  return <Badge tone={TONES[label]} label={t(`attendance.badge.${label}`)} />;
+}

@@ -1,0 +1,31 @@
+import { type AttendanceRecord, voidRecord } from "@staff-payroll/api/attendance";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FormSheet, Text, TextEntry, useSchemaForm } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useWrite } from "@/hooks/useWrite";
+
+interface Props {
+  record: AttendanceRecord;
+  onClose: () => void;
+}
+
+export function VoidSheet({ record, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { send } = useWrite(voidRecord);
+  const [seen] = useState(record);
+  const label = `${t("attendance.void.title")} · ${useFormat().date(seen.workDate)}`;
+  const form = useSchemaForm({
+    schema: voidRecord.body,
+    initial: { reason: "" },
+    save: (body) => send({ params: { id: seen.id }, body }, { basedOn: seen, label }),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet title={label} form={form} action={t("attendance.void.action")} onClose={onClose}>
+      <Text colour="muted">{t("attendance.void.body")}</Text>
+      <TextEntry control={form.control} name="reason" label={t("attendance.reason")} multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { getClockState } from "@staff-payroll/api/attendance";
+import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { LinkRow, Loaded, Page, RowGroup, Section } from "@/components/kit";
+import { useRead } from "@/hooks/useRead";
+import { useSession } from "@/hooks/useSession";
+
+import { ClockPanel } from "./ClockPanel";
+import { DayRecord } from "./DayRecord";
+
+export function ClockPage(): ReactNode {
+  const { t } = useTranslation();
+  const { membership } = useSession();
+  // The work date and the buttons change with the time, though nothing is written.
+  const read = useRead(getClockState, undefined, { refreshEveryMs: MINUTE_MS });
+  const { records = [], missingClockOuts = [] } = read.data ?? {};
+
+  return (
+    <Page title={t("common.tabs.clock")} subtitle={membership?.storeName} read={read}>
+      <Loaded read={read}>{(state) => <ClockPanel state={state} />}</Loaded>
+      {records.length > 0 && (
+        <Section title={t("clock.dayRecords")}>
+          {records.map((record) => (
+            <DayRecord key={record.id} record={record} />
+          ))}
+        </Section>
+      )}
+      {missingClockOuts.length > 0 && (
+        <Section title={t("clock.missingClockOuts")}>
+          {missingClockOuts.map((record) => (
+            <DayRecord key={record.id} record={record} />
+          ))}
+        </Section>
+      )}
+      <RowGroup>
+        <LinkRow
+          icon="list-outline"
+          title={t("attendance.mine")}
+          onPress={() => router.push("/attendance")}
+        />
+        <LinkRow
+          icon="create-outline"
+          title={t("corrections.mine")}
+          onPress={() => router.push("/corrections")}
+        />
+      </RowGroup>
+    </Page>
+  );
+}

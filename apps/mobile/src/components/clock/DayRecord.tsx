@@ -1,0 +1,40 @@
+import type { ListedRecord } from "@staff-payroll/api/attendance";
+import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RecordBadge } from "@/components/attendance/RecordBadge";
+import { useTimesText } from "@/components/attendance/useTimesText";
+import { useCorrectionAction } from "@/components/corrections/useCorrectionAction";
+import { RecordCard, TextLink } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useServerNow } from "@/hooks/useServerNow";
+
+export function DayRecord({ record }: { record: ListedRecord }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const times = useTimesText();
+  const correction = useCorrectionAction(record);
+  const minutesIn = Math.ceil((useServerNow() - Date.parse(record.inAt)) / MINUTE_MS);
+
+  function summary(): string {
+    if (record.status === "missingClockOut") return t("attendance.missingHint");
+    if (record.status !== "atWork")
+      return t("clock.worked", { length: format.duration(record.workedMinutes) });
+    return minutesIn > 0
+      ? t("clock.soFar", { length: format.duration(minutesIn) })
+      : t("clock.justIn");
+  }
+
+  return (
+    <RecordCard
+      testID="day-record"
+      title={format.date(record.workDate)}
+      subtitle={summary()}
+      badge={<RecordBadge record={record} />}
+      figures={times.figures(record)}
+    >
+      {correction && <TextLink {...correction} />}
+    </RecordCard>
+  );
+}

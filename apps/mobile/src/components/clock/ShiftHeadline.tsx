@@ -1,0 +1,54 @@
+import type { ClockState } from "@staff-payroll/api/attendance";
+import type { FixVerdict } from "@staff-payroll/api/clock-rules";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTimesText } from "@/components/attendance/useTimesText";
+import { Badge, HeadlineCard } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+
+interface Props {
+  state: ClockState;
+  verdict: FixVerdict | undefined;
+  showsPosition: boolean;
+}
+
+const TONES = { notIn: "neutral", atWork: "green", left: "blue" } as const;
+
+function standingOf({ records, workDate }: ClockState): keyof typeof TONES {
+  if (records.some(({ status }) => status === "atWork")) return "atWork";
+  const last = records.at(-1);
+  return last?.status === "complete" && last.workDate === workDate ? "left" : "notIn";
+}
+
+export function ShiftHeadline({ state, verdict, showsPosition }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const times = useTimesText();
+  const { spans, workDate, area } = state;
+  const standing = standingOf(state);
+  const breakMin = spans.reduce((sum, span) => sum + span.breakMin, 0);
+  const source = t(spans[0]?.shiftId ? "clock.plan.shift" : "clock.plan.contract");
+  const plannedBreak = breakMin > 0 && t("clock.plan.break", { length: times.pause({ breakMin }) });
+  const hours = spans.map(({ startAt, endAt }) => times.range({ inAt: startAt, outAt: endAt }));
+
+  const figures = [
+    { label: t("clock.distance"), value: times.metres(verdict?.distanceM) },
+    { label: t("clock.accuracy"), value: times.metres(verdict?.accuracyM, "±") },
+    { label: t("clock.radius"), value: times.metres(area.radiusM) },
+  ];
+  return (
+    <HeadlineCard
+      testID="shift"
+      label={format.date(workDate)}
+      badge={<Badge tone={TONES[standing]} label={t(`clock.standing.${standing}`)} />}
+      value={hours.join("\n") || t("clock.plan.none")}
+      note={
+        spans.length > 0
+          ? [source, plannedBreak].filter(Boolean).join(" · ")
+          : t("clock.plan.noneHint")
+      }
+      figures={showsPosition ? figures : undefined}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { FixProblem, FixVerdict } from "@staff-payroll/api/clock-rules";
+
+import type { Whereabouts } from "@/application/position-tracker";
+
+/** What would stop a clock-in or clock-out right now. */
+export type Obstacle =
+  | { kind: "offline" | "denied" | "undetermined" | "noFix" }
+  | { kind: FixProblem; verdict: FixVerdict };
+
+export function obstacleOf(
+  isOnline: boolean,
+  { status }: Whereabouts,
+  verdict: FixVerdict | undefined,
+): Obstacle | undefined {
+  if (!isOnline) return { kind: "offline" };
+  if (verdict?.problem) return { kind: verdict.problem, verdict };
+  return status === "found" || status === "searching" ? undefined : { kind: status };
+}
+
+/** With no position there is nothing else on the screen to go by, so these need no tap to show. */
+export function speaksUnasked({ kind }: Obstacle): boolean {
+  return kind === "denied" || kind === "undetermined" || kind === "noFix";
+}
