@@ -18,6 +18,8 @@ import { serveLiveEvents } from "./live/socket";
 import { noticeRoutes } from "./notices/routes";
 import { estimateRoutes } from "./pay/routes";
 import { scheduleRoutes } from "./schedule/routes";
+import { payrollRoutes } from "./payroll/routes";
+import { payslipRoutes } from "./payslips/routes";
 import { serviceRoutes } from "./service/routes";
 import type { Services } from "./services";
 import { inviteRoutes } from "./staff/invites";
@@ -39,6 +41,8 @@ export const ROUTES: readonly Route[] = [
   ...noticeRoutes,
   ...figureRoutes,
   ...estimateRoutes,
+  ...payrollRoutes,
+  ...payslipRoutes,
 ];
 
 /** Generous, because a shop's staff share one address on its Wi-Fi. */

@@ -7,6 +7,7 @@ import {
 } from "@staff-payroll/labour-law/vocabulary";
 import { z } from "zod";
 
+import { recordedTimes } from "./attendance";
 import { endpoint } from "./endpoint";
 import { done, id, isoDate, month } from "./fields";
 import { finding } from "./findings";
@@ -113,13 +114,6 @@ export const getOwnPay = endpoint({
   reply: employeePay.extend({ month: z.string() }),
 });
 
-const recordTimes = z.object({
-  inAt: z.string(),
-  outAt: z.string(),
-  breakMin: z.number(),
-  breakAt: z.string().nullable(),
-});
-
 const outcome = z.object({
   changes: z
     .array(z.object({ month: z.string(), difference: z.number() }))
@@ -127,21 +121,13 @@ const outcome = z.object({
   verdict: z.enum(WEEK_VERDICTS).nullable().describe("What becomes of that week's holiday pay."),
 });
 
+const withTimes = outcome.extend({ times: recordedTimes });
+const ofVersion = { id: z.string(), version: z.number() };
+
 const dayChoice = z.discriminatedUnion("action", [
-  outcome.extend({ action: z.literal("addRecord"), times: recordTimes }),
-  outcome.extend({
-    action: z.literal("closeRecord"),
-    times: recordTimes,
-    attendanceId: z.string(),
-    version: z.number(),
-  }),
-  outcome.extend({
-    action: z.literal("approve"),
-    times: recordTimes.extend({ outAt: z.string().nullable() }),
-    reason: z.string(),
-    correctionId: z.string(),
-    version: z.number(),
-  }),
+  withTimes.extend({ action: z.literal("addRecord") }),
+  withTimes.extend({ action: z.literal("closeRecord"), ...ofVersion }),
+  withTimes.extend({ action: z.literal("approve"), ...ofVersion, reason: z.string() }),
   outcome.extend({ action: z.literal("mark"), mark: z.enum(MARK_KINDS).nullable() }),
 ]);
 export type DayChoice = z.infer<typeof dayChoice>;

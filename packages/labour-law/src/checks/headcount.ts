@@ -1,5 +1,7 @@
 import { HEADCOUNT_THRESHOLD } from "../figures";
+import { BAND_NAMES } from "../language";
 import type { Band } from "../vocabulary";
+import { type Finding, finding } from "./finding";
 
 export interface Headcount {
   band: Band;
@@ -22,4 +24,20 @@ export function countHeads(peopleEachDay: readonly number[]): Headcount | null {
     personDays: open.reduce((sum, people) => sum + people),
     daysUnderThreshold,
   };
+}
+
+/** The band is the owner's to set, so attendance that says otherwise only warns. */
+export function checkBand(band: Band, counted: Headcount | null): Finding[] {
+  if (!counted || counted.band === band) return [];
+  const [set, suggested] = [BAND_NAMES[band], BAND_NAMES[counted.band]];
+  const risk =
+    band === "under5"
+      ? { ko: " 그대로 두면 가산수당이 빠져요.", en: " Left as it is, premiums go unpaid." }
+      : { ko: "", en: "" };
+  return [
+    finding("bandContradicted", () => ({
+      ko: `출근 기록으로는 ${suggested.ko}인데 ${set.ko}으로 설정돼 있어요.${risk.ko}`,
+      en: `Attendance suggests “${suggested.en}” staff, but the store is set to “${set.en}”.${risk.en}`,
+    })),
+  ];
 }

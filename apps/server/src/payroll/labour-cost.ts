@@ -1,0 +1,67 @@
+import { type Month, plusMonths, yearOf } from "@staff-payroll/labour-law/calendar";
+import { TREND_MONTHS } from "@staff-payroll/api/payroll";
+
+import { isPremature } from "../payslips/drafts";
+import { findLatestPayslips, type PayslipHead, sumOf } from "../payslips/queries";
+import {
+  attempt,
+  expectedPay,
+  type PayrollContext,
+  payToDate,
+  type Pricing,
+  withFigures,
+} from "./pricing";
+import { findWorkHistories, isOnPayroll, type WorkHistory } from "./work-history";
+
+export interface LabourCost {
+  toDate: number;
+  expected: number;
+}
+
+/** Everyone's pay, with the lines added to their payslips. */
+export function storeTotal(
+  price: typeof payToDate,
+  pricing: Pricing,
+  histories: readonly WorkHistory[],
+  payslips: readonly PayslipHead[],
+  month: Month,
+): number {
+  const pay = histories
+    .filter((history) => isOnPayroll(history, month))
+    .reduce((sum, history) => sum + (attempt(price, pricing, history, month).pay?.total ?? 0), 0);
+  const added = payslips.filter(
+    (head) => head.month === month && !isPremature(head, pricing.today),
+  );
+  return pay + sumOf(added.flatMap(({ adjustments }) => adjustments));
+}
+
+/** Null in a year whose minimum wage is not on file. */
+export async function findLabourCost(
+  context: PayrollContext,
+  month: Month,
+): Promise<LabourCost | null> {
+  const pricing = await withFigures(context);
+  if (!pricing.figures.minimumWages.has(yearOf(month))) return null;
+  const scope = { storeId: context.store.id };
+  const histories = await findWorkHistories(context, scope, month);
+  const payslips = await findLatestPayslips(context.db, scope, month);
+  return {
+    toDate: storeTotal(payToDate, pricing, histories, payslips, month),
+    expected: storeTotal(expectedPay, pricing, histories, payslips, month),
+  };
+}
+
+/** Earliest first, leaving out any month whose minimum wage is not on file. */
+export async function findCostTrend(
+  context: PayrollContext,
+  last: Month,
+): Promise<{ month: Month; total: number }[]> {
+  const pricing = await withFigures(context);
+  const first = plusMonths(last, 1 - TREND_MONTHS);
+  const scope = { storeId: context.store.id };
+  const histories = await findWorkHistories(context, scope, first, last);
+  const payslips = await findLatestPayslips(context.db, scope, first, last);
+  return Array.from({ length: TREND_MONTHS }, (_, months) => plusMonths(first, months))
+    .filter((month) => pricing.figures.minimumWages.has(yearOf(month)))
+    .map((month) => ({ month, total: storeTotal(payToDate, pricing, histories, payslips, month) }));
+}

@@ -1,0 +1,76 @@
+import type { LooseEnd } from "@staff-payroll/api/payroll";
+import {
+  firstDayOf,
+  type IsoDate,
+  lastDayOf,
+  type Month,
+} from "@staff-payroll/labour-law/calendar";
+import { WARNING_TOPICS } from "@staff-payroll/labour-law/checks";
+import type { MonthPay } from "@staff-payroll/labour-law/pay";
+import { and, between, eq } from "drizzle-orm";
+
+import { type Db, groupByEmployee } from "../database/database";
+import { type CorrectionRow, corrections } from "../database/tables/attendance";
+import type { StaffScope } from "../staff/employee";
+import { daysBehind, within, type WorkHistory } from "./work-history";
+
+/** By employee id. */
+export async function findPendingCorrections(
+  db: Db,
+  scope: StaffScope,
+  month: Month,
+): Promise<Map<string, CorrectionRow[]>> {
+  return groupByEmployee(
+    await db
+      .select()
+      .from(corrections)
+      .where(
+        and(
+          eq(corrections.storeId, scope.storeId),
+          within(corrections, scope),
+          eq(corrections.status, "pending"),
+          between(corrections.workDate, ...daysBehind(month)),
+        ),
+      ),
+  );
+}
+
+/** All that one person's payslip waits for, earliest first. */
+export function looseEndsOf(
+  { employee, records }: WorkHistory,
+  pay: MonthPay,
+  pending: readonly CorrectionRow[] = [],
+): LooseEnd[] {
+  // The week that holds the 1st bears on the month from its own first day.
+  const [from = ""] = [firstDayOf(pay.month), ...pay.weeks.map((week) => week.from)].sort();
+  const bearsOnMonth = ({ workDate }: { workDate: IsoDate }): boolean =>
+    from <= workDate && workDate <= lastDayOf(pay.month);
+  const asked = new Set(pending.filter(bearsOnMonth).map(({ workDate }) => workDate));
+
+  const found = [
+    // The answer to a request usually settles its day's gap or missing clock-out too.
+    ...pay.issues.filter(({ kind, date }) => kind === "noContract" || !asked.has(date)),
+    ...[...asked].map((date) => ({ kind: "pendingCorrection" as const, date })),
+    ...records
+      .filter((record) => record.stillAtWork && bearsOnMonth(record))
+      .map(({ workDate }) => ({ kind: "stillAtWork" as const, date: workDate })),
+  ].sort((a, b) => a.date.localeCompare(b.date));
+
+  const looseEnds: LooseEnd[] = [];
+  for (const { kind, date } of found) {
+    const afterEndDate = date > (employee.endDate ?? date);
+    // One contract settles every day that lacked one.
+    const earlier =
+      kind === "noContract" &&
+      looseEnds.find((end) => end.kind === kind && end.afterEndDate === afterEndDate);
+    if (earlier) {
+      earlier.days++;
+      continue;
+    }
+    const waiting = kind === "pendingCorrection" || kind === "stillAtWork";
+    const topic = waiting ? "payslips" : WARNING_TOPICS[kind];
+    const { id: employeeId, name: employeeName } = employee;
+    looseEnds.push({ kind, date, days: 1, afterEndDate, topic, employeeId, employeeName });
+  }
+  return looseEnds;
+}

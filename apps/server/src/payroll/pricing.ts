@@ -1,0 +1,82 @@
+import { type IsoDate, lastDayOf, type Month, monthOf } from "@staff-payroll/labour-law/calendar";
+import { FigureMissingError, type YearlyFigures } from "@staff-payroll/labour-law/figures";
+import type { Localized } from "@staff-payroll/labour-law/language";
+import { calculatePay, type MonthPay, type PayInput } from "@staff-payroll/labour-law/pay";
+
+import type { EmployeeRow } from "../database/tables/staff";
+import { loadFigures } from "../figures/figures";
+import { safeToLog } from "../http/answer-error";
+import type { StoreContext } from "../http/route";
+import { completeAsPlanned } from "./as-planned";
+import type { WorkHistory } from "./work-history";
+
+export type PayrollContext = Pick<StoreContext, "db" | "now" | "today" | "store" | "log">;
+
+export interface Pricing extends PayrollContext {
+  figures: YearlyFigures;
+}
+
+export async function withFigures<Context extends PayrollContext>(
+  context: Context,
+): Promise<Context & Pricing> {
+  return { ...context, figures: await loadFigures(context.db) };
+}
+
+type Leaver = Pick<EmployeeRow, "endDate">;
+
+function hasReachedLastDay({ endDate }: Leaver, month: Month, today: IsoDate): boolean {
+  return endDate !== null && endDate <= today && monthOf(endDate) === month;
+}
+
+/** A payslip is due once its month is over, or from a leaver's last day. */
+export function isPayslipDue(employee: Leaver, month: Month, today: IsoDate): boolean {
+  return lastDayOf(month) < today || hasReachedLastDay(employee, month, today);
+}
+
+function inputOf({ figures, store }: Pricing, history: WorkHistory, month: Month): PayInput {
+  const { employee, terms, records, marks, shifts } = history;
+  const { birthDate, endDate } = employee;
+  const bands = store.bands;
+  return { month, figures, bands, birthDate, endDate, contracts: terms, records, marks, shifts };
+}
+
+/** What the payslip would say now. A leaver's last month is priced as finished. */
+export function payToDate(pricing: Pricing, history: WorkHistory, month: Month): MonthPay {
+  const finished = hasReachedLastDay(history.employee, month, pricing.today);
+  const progress = finished ? undefined : { now: pricing.now };
+  return calculatePay({ ...inputOf(pricing, history, month), progress });
+}
+
+/** The month's pay if the rest of it goes as published. */
+export function expectedPay(pricing: Pricing, history: WorkHistory, month: Month): MonthPay {
+  const { now } = pricing;
+  return calculatePay({
+    ...inputOf(pricing, history, month),
+    records: completeAsPlanned(history, now),
+    progress: { now, projected: true },
+  });
+}
+
+export type Attempt =
+  { pay: MonthPay; problem?: undefined } | { pay?: undefined; problem: Localized };
+
+const NOT_CALCULATED: Localized = {
+  ko: "이 직원의 급여를 계산하지 못했어요. 계약과 근무 기록을 확인해 주세요.",
+  en: "This person's pay could not be calculated. Check their contract and records.",
+};
+
+/** One person's missing figure or bad data must not stop anyone else's pay. */
+export function attempt(
+  price: typeof payToDate,
+  pricing: Pricing,
+  history: WorkHistory,
+  month: Month,
+): Attempt {
+  try {
+    return { pay: price(pricing, history, month) };
+  } catch (error) {
+    if (error instanceof FigureMissingError) return { problem: error.text };
+    pricing.log.error({ employeeId: history.employee.id, ...safeToLog(error) }, "Pay failed");
+    return { problem: NOT_CALCULATED };
+  }
+}

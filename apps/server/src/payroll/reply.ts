@@ -1,0 +1,31 @@
+import type { EmployeePay } from "@staff-payroll/api/payroll";
+import type { Month } from "@staff-payroll/labour-law/calendar";
+import type { Language } from "@staff-payroll/labour-law/language";
+import type { MonthPay } from "@staff-payroll/labour-law/pay";
+
+import { monthPayReply } from "../pay/reply";
+import type { Attempt } from "./pricing";
+import { termsDuring, type WorkHistory } from "./work-history";
+
+function nothingIn(month: Month): MonthPay {
+  const time = { workedMinutes: 0, unpricedMinutes: 0, daysWorked: 0 };
+  return { month, total: 0, ...time, lines: [], weeks: [], issues: [] };
+}
+
+export function employeePayReply(
+  history: WorkHistory,
+  month: Month,
+  { pay, problem }: Attempt,
+  language: Language,
+): EmployeePay {
+  const terms = termsDuring(history, month);
+  return {
+    ...monthPayReply(pay ?? nothingIn(month), language),
+    employeeId: history.employee.id,
+    name: history.employee.name,
+    total: pay && terms.length > 0 ? pay.total : null,
+    problem: problem?.[language] ?? null,
+    unsignedContractId: terms.find(({ signed }) => !signed)?.contract.id ?? null,
+    marks: history.marks.filter(({ date }) => date.startsWith(month)),
+  };
+}

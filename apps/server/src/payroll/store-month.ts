@@ -1,0 +1,94 @@
+import type { Payroll, PayrollRow } from "@staff-payroll/api/payroll";
+import {
+  firstDayOf,
+  type IsoDate,
+  type Month,
+  monthOf,
+  yearOf,
+} from "@staff-payroll/labour-law/calendar";
+import { checkBand } from "@staff-payroll/labour-law/checks";
+import { minimumWageIn } from "@staff-payroll/labour-law/figures";
+import type { Language } from "@staff-payroll/labour-law/language";
+import { bandIn } from "@staff-payroll/labour-law/pay";
+
+import { findingReply } from "../http/replies";
+import { openDrafts } from "../payslips/drafts";
+import { isOutdated } from "../payslips/frozen-pay";
+import { type PayslipHead, sumOf } from "../payslips/queries";
+import { findHeadcount } from "./headcount";
+import { storeTotal } from "./labour-cost";
+import { findPendingCorrections, looseEndsOf } from "./loose-ends";
+import { type Attempt, attempt, expectedPay, payToDate, type Pricing } from "./pricing";
+import { employeePayReply } from "./reply";
+import { findWorkHistories, isOnPayroll, type WorkHistory } from "./work-history";
+
+export type PricedMonth = Attempt & { history: WorkHistory; payslip?: PayslipHead };
+
+/** Someone on today's staff whom no terms cover belongs on the list, as "wage not set". */
+function awaitsTerms({ employee, terms }: WorkHistory, month: Month, today: IsoDate): boolean {
+  const employed = firstDayOf(month) <= (employee.endDate ?? firstDayOf(month));
+  const startsLater = terms.some(({ startDate }) => monthOf(startDate) > month);
+  return month >= monthOf(today) && employed && !startsLater && employee.archivedAt === null;
+}
+
+/**
+ * Everyone who belongs on a month's payroll, priced, with the drafts that are due made.
+ * @throws FigureMissingError where the year's minimum wage is not on file.
+ */
+export async function priceStoreMonth(pricing: Pricing, month: Month): Promise<PricedMonth[]> {
+  minimumWageIn(pricing.figures, yearOf(month));
+  const scope = { storeId: pricing.store.id };
+  const histories = await findWorkHistories(pricing, scope, month);
+  const payslips = await openDrafts(pricing, scope, month, histories);
+  return histories.flatMap((history) => {
+    const payslip = payslips.get(history.employee.id);
+    const listed =
+      payslip || isOnPayroll(history, month) || awaitsTerms(history, month, pricing.today);
+    return listed ? { history, payslip, ...attempt(payToDate, pricing, history, month) } : [];
+  });
+}
+
+function rowOf(priced: PricedMonth, month: Month, language: Language): PayrollRow {
+  const { history, payslip, pay } = priced;
+  return {
+    ...employeePayReply(history, month, priced, language),
+    added: sumOf(payslip?.adjustments ?? []),
+    payslipId: payslip?.id ?? null,
+    payslipStatus: payslip?.status ?? null,
+    payslipOutdated: Boolean(payslip && pay && isOutdated(payslip, pay)),
+    payslipSeen: Boolean(payslip?.seenAt),
+  };
+}
+
+export async function findPayroll(
+  pricing: Pricing,
+  month: Month,
+  language: Language,
+): Promise<Payroll> {
+  const { db, store } = pricing;
+  const staff = await priceStoreMonth(pricing, month);
+  const pending = await findPendingCorrections(db, { storeId: store.id }, month);
+  const heads = await findHeadcount(pricing, month);
+
+  const employees = staff.map((priced) => rowOf(priced, month, language));
+  const histories = staff.map(({ history }) => history);
+  const payslips = staff.flatMap(({ payslip }) => payslip ?? []);
+  const band = bandIn(store.bands, month);
+  return {
+    month,
+    total: employees.reduce((sum, { total, added }) => sum + (total ?? 0) + added, 0),
+    expected: storeTotal(expectedPay, pricing, histories, payslips, month),
+    employees,
+    looseEnds: staff
+      .flatMap(({ history, pay }) =>
+        pay ? looseEndsOf(history, pay, pending.get(history.employee.id)) : [],
+      )
+      .filter(({ kind }) => kind !== "stillAtWork")
+      .sort((a, b) => a.date.localeCompare(b.date)),
+    band,
+    headcount: heads && {
+      ...heads,
+      warnings: checkBand(band, heads).map((warning) => findingReply(warning, language)),
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { hash } from "node:crypto";
+
+import type { MonthPay } from "@staff-payroll/labour-law/pay";
+
+import type { PayslipRow } from "../database/tables/payslips";
+
+export function digestOf(value: unknown): string {
+  return hash("sha256", JSON.stringify(value)).slice(0, 16);
+}
+
+/**
+ * The amounts and hours that a payslip prints, and none of its wording. Digests are stored, so a
+ * change to what goes into one would mark every frozen payslip as outdated.
+ */
+export function frozenPayOf(pay: MonthPay): NonNullable<PayslipRow["frozenPay"]> {
+  const lines = pay.lines.map(({ kind, rate, minutes, amount }) =>
+    [kind, rate, minutes, amount].join(),
+  );
+  const time = [pay.daysWorked, pay.workedMinutes, pay.unpricedMinutes];
+  return { total: pay.total, digest: digestOf([time, lines.sort()]) };
+}
+
+export function isOutdated({ frozenPay }: Pick<PayslipRow, "frozenPay">, pay: MonthPay): boolean {
+  return frozenPay !== null && frozenPay.digest !== frozenPayOf(pay).digest;
+}

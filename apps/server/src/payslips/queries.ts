@@ -1,0 +1,117 @@
+import { MOST_PAYSLIPS_LISTED, type Statement } from "@staff-payroll/api/payslips";
+import type { Instant, IsoDate, Month } from "@staff-payroll/labour-law/calendar";
+import type { Language } from "@staff-payroll/labour-law/language";
+import { and, between, desc, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
+
+import { type Db, only } from "../database/database";
+import { notices } from "../database/tables/notices";
+import { type PayslipRow, payslips } from "../database/tables/payslips";
+import { employees } from "../database/tables/staff";
+import { within } from "../payroll/work-history";
+import type { StaffScope } from "../staff/employee";
+
+/** A payslip without its frozen words, and with what became of its notice. */
+export interface PayslipHead extends Omit<PayslipRow, "statement" | "document"> {
+  employeeName: string;
+  endDate: IsoDate | null;
+  noticeId: string | null;
+  seenAt: Instant | null;
+}
+
+const { statement, document, ...headColumns } = getTableColumns(payslips);
+
+export function sumOf(lines: readonly { amount: number }[]): number {
+  return lines.reduce((sum, { amount }) => sum + amount, 0);
+}
+
+function selectHeads(
+  db: Db,
+  where: SQL | undefined,
+): Promise<PayslipHead[]> & {
+  limit: (most: number) => Promise<PayslipHead[]>;
+} {
+  return db
+    .select({
+      ...headColumns,
+      employeeName: employees.name,
+      endDate: employees.endDate,
+      noticeId: notices.id,
+      seenAt: notices.seenAt,
+    })
+    .from(payslips)
+    .innerJoin(employees, eq(employees.id, payslips.employeeId))
+    .leftJoin(
+      notices,
+      and(
+        eq(notices.storeId, payslips.storeId),
+        eq(notices.subjectId, sql`${payslips.id}::text`),
+        eq(notices.employeeId, payslips.employeeId),
+      ),
+    )
+    .where(where)
+    .orderBy(desc(payslips.month), employees.name, desc(payslips.revision));
+}
+
+/** Newest first. */
+export function findPayslips(db: Db, ...where: (SQL | undefined)[]): Promise<PayslipHead[]> {
+  return selectHeads(db, and(...where)).limit(MOST_PAYSLIPS_LISTED);
+}
+
+export async function findPayslip(db: Db, id: string): Promise<PayslipHead> {
+  return only(await findPayslips(db, eq(payslips.id, id)));
+}
+
+/** The latest revision of each person's payslip for each of these months. */
+export async function findLatestPayslips(
+  db: Db,
+  scope: StaffScope,
+  first: Month,
+  last = first,
+): Promise<PayslipHead[]> {
+  const all = await selectHeads(
+    db,
+    and(within(payslips, scope), between(payslips.month, first, last)),
+  );
+  const latest = new Map(all.reverse().map((head) => [head.employeeId + head.month, head]));
+  return [...latest.values()];
+}
+
+export async function findFrozen(
+  db: Db,
+  id: string,
+): Promise<Pick<PayslipRow, "statement" | "document">> {
+  return only(await db.select({ statement, document }).from(payslips).where(eq(payslips.id, id)));
+}
+
+type FrozenStatement = Pick<PayslipRow, "status" | "revision"> & { statement: Statement };
+
+/** By employee id, the latest revision that is final or sent. */
+export async function findFrozenStatements(
+  db: Db,
+  storeId: string,
+  month: Month,
+  language: Language,
+): Promise<Map<string, FrozenStatement>> {
+  const { employeeId, status, revision } = payslips;
+  const rows = await db
+    .select({ employeeId, status, revision, statement })
+    .from(payslips)
+    .where(and(eq(payslips.storeId, storeId), eq(payslips.month, month), ne(status, "draft")))
+    .orderBy(revision);
+  return new Map(
+    rows.flatMap((row) =>
+      row.statement ? [[row.employeeId, { ...row, statement: row.statement[language] }]] : [],
+    ),
+  );
+}
+
+export async function changePayslip(
+  db: Db,
+  id: string,
+  changes: Partial<PayslipRow>,
+): Promise<void> {
+  await db
+    .update(payslips)
+    .set({ ...changes, id })
+    .where(eq(payslips.id, id));
+}

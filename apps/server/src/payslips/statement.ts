@@ -1,0 +1,92 @@
+import type { Statement } from "@staff-payroll/api/payslips";
+import {
+  DEDUCTION_NAMES,
+  durationText,
+  type Language,
+  wonText,
+} from "@staff-payroll/labour-law/language";
+import { bandIn, type MonthPay } from "@staff-payroll/labour-law/pay";
+import { type ContractTerms, weeklyMinutes } from "@staff-payroll/labour-law/terms";
+import { DEDUCTION_KINDS, type LineKind } from "@staff-payroll/labour-law/vocabulary";
+
+import type { PayslipRow } from "../database/tables/payslips";
+import type { StoreRow } from "../database/tables/stores";
+import { monthPayReply } from "../pay/reply";
+import { termsDuring, type WorkHistory } from "../payroll/work-history";
+import { usualPayDate } from "./pay-date";
+import { sumOf } from "./queries";
+
+/** What the owner enters on a payslip. */
+export type Details = Pick<PayslipRow, "adjustments" | "deductions" | "payDate">;
+
+export function detailsOf(payslip?: Details): Details {
+  const { adjustments = [], deductions = {}, payDate = null } = payslip ?? {};
+  return { adjustments, deductions, payDate };
+}
+
+function basisOf({ payType, wage, days }: ContractTerms, language: Language): string {
+  const [amount, week] = [wonText(wage, language), durationText(weeklyMinutes(days), language)];
+  const hourly = payType === "hourly";
+  return language === "ko"
+    ? `${hourly ? "시급" : "월급"} ${amount}, 주 ${week}`
+    : `${amount} ${hourly ? "an hour" : "a month"}, ${week} a week`;
+}
+
+function premiumMinutesOf({ lines }: MonthPay): Statement["premiumMinutes"] {
+  const minutesOf = (...kinds: LineKind[]): number =>
+    lines.reduce((sum, { kind, minutes }) => sum + (kinds.includes(kind) ? minutes : 0), 0);
+  return {
+    overtime: minutesOf("overtime", "partTimeExtra"),
+    night: minutesOf("night"),
+    holiday: minutesOf("holidayWork", "holidayOvertime"),
+  };
+}
+
+/** Starts with a letter that no spreadsheet reads as a number. */
+function staffNumberOf(employeeId: string): string {
+  return `S${employeeId.slice(0, 7).toUpperCase()}`;
+}
+
+export function statementOf(
+  store: StoreRow,
+  history: WorkHistory,
+  pay: MonthPay,
+  details: Details,
+  language: Language,
+): Statement {
+  const { employee } = history;
+  const terms = termsDuring(history, pay.month);
+  const { lines, weeks } = monthPayReply(pay, language);
+  const total = pay.total + sumOf(details.adjustments);
+  const deductions = DEDUCTION_KINDS.map((kind) => ({
+    kind,
+    label: DEDUCTION_NAMES[kind][language],
+    amount: details.deductions[kind] ?? 0,
+  })).filter(({ amount }) => amount > 0);
+  const deducted = sumOf(deductions);
+
+  return {
+    storeName: store.name,
+    ownerName: store.ownerName,
+    bizNumber: store.bizNumber,
+    employeeName: employee.name,
+    staffNumber: staffNumberOf(employee.id),
+    birthDate: employee.birthDate,
+    hiredOn: history.terms[0]?.startDate ?? null,
+    duties: terms.at(-1)?.contract.duties ?? "",
+    basis: [...new Set(terms.map((stretch) => basisOf(stretch, language)))].join(" → "),
+    payDate: details.payDate ?? usualPayDate(store, employee.endDate, pay.month),
+    daysWorked: pay.daysWorked,
+    workedMinutes: pay.workedMinutes,
+    unpricedMinutes: pay.unpricedMinutes,
+    premiumMinutes: bandIn(store.bands, pay.month) === "fivePlus" ? premiumMinutesOf(pay) : null,
+    lines,
+    weeks,
+    calculated: pay.total,
+    adjustments: details.adjustments.map(({ label, amount }) => ({ label, amount })),
+    total,
+    deductions,
+    deducted,
+    net: total - deducted,
+  };
+}
