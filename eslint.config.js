@@ -18,7 +18,7 @@ const anotherWorkspace = ban(
 );
 const io = ban("^node:", "Shared packages do no I/O.");
 const serverSide = ban(
-  "^@staff-payroll/(server|labour-law/(pay|checks|guide|figures))",
+  "^@staff-payroll/(server|labour-law/(pay|checks|guide|figures|calculators))",
   "Pay and the law are the server's to work out, so every device shows the same.",
 );
 const adapters = ban("(^|/)infrastructure/(?!wiring$)", "Reach adapters through the wiring.");

@@ -9,6 +9,8 @@ import { recordRoutes } from "./attendance/routes";
 import { correctionRoutes } from "./corrections/routes";
 import { contractRoutes } from "./contracts/routes";
 import { figureRoutes } from "./figures/routes";
+import { calculatorRoutes } from "./guide/calculators";
+import { guideRoutes } from "./guide/routes";
 import { answerError } from "./http/answer-error";
 import { mountRoutes } from "./http/mount";
 import { describeApi } from "./http/openapi";
@@ -40,6 +42,8 @@ export const ROUTES: readonly Route[] = [
   ...correctionRoutes,
   ...noticeRoutes,
   ...figureRoutes,
+  ...guideRoutes,
+  ...calculatorRoutes,
   ...estimateRoutes,
   ...payrollRoutes,
   ...payslipRoutes,

@@ -31,6 +31,9 @@ const headline = z.object({
 });
 export type GuideHeadline = z.infer<typeof headline>;
 
+/** One line of a sum's working. */
+export const step = z.object({ label: words, formula: words, result: words });
+
 const daySegment = z.object({
   from: z.string(),
   to: z.string(),
@@ -65,7 +68,7 @@ const block = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("sums"),
     title: words,
-    rows: z.array(z.object({ label: words, formula: words, result: words })),
+    rows: z.array(step),
   }),
   z.object({ kind: z.literal("pay"), title: words, lines: z.array(payLine), total: z.number() }),
   z.object({ kind: z.literal("dayBar"), title: words, segments: z.array(daySegment) }),
@@ -83,7 +86,8 @@ const question = z.object({
 const source = z.object({
   act: z.string().describe("Its Korean name, whatever the language."),
   article: z.string().describe("`55` or `27-2`; empty for an act that is a single sentence."),
-  label: words,
+  actTitle: words,
+  articleTitle: words,
   url: z.string(),
 });
 

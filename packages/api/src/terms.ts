@@ -34,6 +34,11 @@ export const hours = shiftHours
     ),
   );
 
+export const HOLIDAY_ON_WORKDAY = {
+  ko: "주휴일은 근무일이 아닌 요일로 골라 주세요.",
+  en: "The weekly holiday cannot be a workday.",
+};
+
 /** What pay is calculated from. Add to it with `safeExtend`. */
 export const contractTerms = z
   .object({
@@ -57,11 +62,5 @@ export const contractTerms = z
   )
   .refine(
     ({ days, weeklyHoliday }) => days.every((day) => day.weekday !== weeklyHoliday),
-    saying(
-      {
-        ko: "주휴일은 근무일이 아닌 요일로 골라 주세요.",
-        en: "The weekly holiday cannot be a workday.",
-      },
-      "weeklyHoliday",
-    ),
+    saying(HOLIDAY_ON_WORKDAY, "weeklyHoliday"),
   );

@@ -82,7 +82,8 @@ export interface Source {
   /** In Korean, whatever the language. */
   act: string;
   article: string;
-  label: string;
+  actTitle: Text;
+  articleTitle: Text;
   url: string;
 }
 

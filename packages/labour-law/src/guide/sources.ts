@@ -5,12 +5,12 @@ import type { Pen } from "./pen";
 function sourceOf({ t }: Pen, { act, article }: Article): Source {
   const { ko, en } = ACTS[act];
   const actUrl = `https://www.law.go.kr/법령/${ko.replaceAll(" ", "")}`;
-  if (!article) return { act: ko, article, label: t(ko, en), url: encodeURI(actUrl) };
+  const cited = { act: ko, article, actTitle: t(ko, en) };
+  if (!article) return { ...cited, articleTitle: t("전문", "Full text"), url: encodeURI(actUrl) };
   const numbered = `제${article.replace(/^\d+/, "$&조").replace("-", "의")}`;
   return {
-    act: ko,
-    article,
-    label: t(`${ko} ${numbered}`, `${en}, art. ${article}`),
+    ...cited,
+    articleTitle: t(numbered, `Art. ${article}`),
     url: encodeURI(`${actUrl}/${numbered}`),
   };
 }

@@ -1,0 +1,59 @@
+import {
+  calculateHeadcount,
+  calculateMinimumWage,
+  calculateMonthlyCost,
+} from "@staff-payroll/api/calculators";
+import type { ReplyOf } from "@staff-payroll/api/endpoint";
+import {
+  compareWithMinimum,
+  explainHeadcount,
+  type PricedPattern,
+  priceWeeklyPattern,
+} from "@staff-payroll/labour-law/calculators";
+import { datesFromTo, firstDayOf, lastDayOf, weekdayOf } from "@staff-payroll/labour-law/calendar";
+import { countHeads } from "@staff-payroll/labour-law/checks";
+import type { Language } from "@staff-payroll/labour-law/language";
+
+import { loadFigures } from "../figures/figures";
+import { badInput } from "../http/refusal";
+import { findingReply } from "../http/replies";
+import { route } from "../http/route";
+import { monthPayReply } from "../pay/reply";
+
+function costReply(
+  { pay, findings }: PricedPattern,
+  language: Language,
+): ReplyOf<typeof calculateMonthlyCost>["bands"]["under5"] {
+  return {
+    ...monthPayReply(pay, language),
+    findings: findings.map((found) => findingReply(found, language)),
+  };
+}
+
+export const calculatorRoutes = [
+  route(calculateMonthlyCost, async ({ db, language, body }) => {
+    const figures = await loadFigures(db);
+    const under5 = priceWeeklyPattern(body, figures, "under5");
+    const fivePlus = priceWeeklyPattern(body, figures, "fivePlus");
+    return {
+      bands: { under5: costReply(under5, language), fivePlus: costReply(fivePlus, language) },
+      holidays: under5.holidays.map(({ date, name }) => ({ date, name: name[language] })),
+    };
+  }),
+
+  route(calculateMinimumWage, async ({ db, language, body: { weeklyHours, ...offer } }) => {
+    const weeklyMinutes = Math.round((weeklyHours ?? 0) * 60);
+    return compareWithMinimum({ ...offer, weeklyMinutes }, await loadFigures(db), language);
+  }),
+
+  route(calculateHeadcount, ({ language, body: { month, people } }) => {
+    const dates = datesFromTo(firstDayOf(month), lastDayOf(month));
+    const count = countHeads(dates.map((date) => people[weekdayOf(date)]));
+    if (!count)
+      throw badInput("people", {
+        ko: "직원이 일하는 요일이 하루는 있어야 해요.",
+        en: "Someone must work on at least one day.",
+      });
+    return { band: count.band, ...explainHeadcount(count, language) };
+  }),
+];

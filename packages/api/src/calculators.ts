@@ -1,0 +1,94 @@
+import { BANDS, PAY_TYPES, WEEKDAYS } from "@staff-payroll/labour-law/vocabulary";
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { decimal, month, wholeNumber, won } from "./fields";
+import { finding } from "./findings";
+import { step } from "./guide";
+import { monthPay } from "./pay";
+import { saying } from "./problems";
+import { HOLIDAY_ON_WORKDAY, hours, weekday } from "./terms";
+
+export const MOST_PEOPLE_A_DAY = 99;
+/** Six whole days: the seventh is the weekly holiday. */
+export const MOST_WEEKLY_HOURS = 6 * 24;
+
+const wageTerms = { payType: z.enum(PAY_TYPES), wage: won(1) };
+
+const workdays = z
+  .array(weekday)
+  .max(WEEKDAYS.length)
+  .overwrite((chosen) => [...new Set(chosen)])
+  .refine(
+    ({ length }) => length > 0,
+    saying({ ko: "일하는 요일을 골라 주세요.", en: "Choose at least one workday." }),
+  )
+  .refine(
+    ({ length }) => length < WEEKDAYS.length,
+    saying({
+      ko: "하루는 주휴일로 비워 두세요.",
+      en: "Leave one day free as the weekly holiday.",
+    }),
+  );
+
+export const calculateMonthlyCost = endpoint({
+  method: "POST",
+  path: "/guide/calculators/monthly-cost",
+  summary: "What a weekly pattern costs in a month, in a shop of each band",
+  access: "account",
+  mode: "read",
+  body: hours
+    .safeExtend({
+      ...wageTerms,
+      month,
+      weekdays: workdays,
+      weeklyHoliday: weekday,
+      worksOnHolidays: z.boolean().describe("Otherwise a public holiday is an agreed day off."),
+    })
+    .refine(
+      ({ weekdays, weeklyHoliday }) => !weekdays.includes(weeklyHoliday),
+      saying(HOLIDAY_ON_WORKDAY, "weeklyHoliday"),
+    ),
+  reply: z.object({
+    bands: z.record(z.enum(BANDS), monthPay.extend({ findings: z.array(finding) })),
+    holidays: z
+      .array(z.object({ date: z.string(), name: z.string() }))
+      .describe("The month's public holidays that fall on a workday."),
+  }),
+});
+
+export const calculateMinimumWage = endpoint({
+  method: "POST",
+  path: "/guide/calculators/minimum-wage",
+  summary: "Whether a wage or salary meets a year's minimum",
+  access: "account",
+  mode: "read",
+  body: z
+    .object({
+      ...wageTerms,
+      year: wholeNumber(2000, 2099),
+      weeklyHours: decimal(1, MOST_WEEKLY_HOURS).nullish().describe("Needed for a salary."),
+    })
+    .refine(
+      ({ payType, weeklyHours }) => payType === "hourly" || typeof weeklyHours === "number",
+      saying(
+        { ko: "한 주 근무시간을 입력해 주세요.", en: "Enter the hours a week." },
+        "weeklyHours",
+      ),
+    ),
+  reply: z.object({
+    least: z.number().describe("The lowest lawful amount, in the unit that was given."),
+    shortfall: z.number().describe("0 if the minimum is met."),
+    steps: z.array(step),
+  }),
+});
+
+export const calculateHeadcount = endpoint({
+  method: "POST",
+  path: "/guide/calculators/headcount",
+  summary: "Whether a shop with this many people on each weekday counts as 5 or more",
+  access: "account",
+  mode: "read",
+  body: z.object({ month, people: z.record(weekday, wholeNumber(0, MOST_PEOPLE_A_DAY)) }),
+  reply: z.object({ band: z.enum(BANDS), reason: z.string(), steps: z.array(step) }),
+});

@@ -1,0 +1,3 @@
+export { explainHeadcount } from "./headcount";
+export { compareWithMinimum } from "./minimum-wage";
+export { type PricedPattern, priceWeeklyPattern } from "./weekly-pattern";
