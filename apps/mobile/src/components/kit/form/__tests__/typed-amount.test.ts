@@ -1,5 +1,5 @@
 import { won } from "@staff-payroll/api/fields";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { regroupAmount } from "../typed-amount";
 
