@@ -133,7 +133,8 @@ test("a source names its act in Korean and links to the article, a penalty's inc
     expect.objectContaining({
       act: "근로기준법",
       article: "116",
-      label: "Labour Standards Act, art. 116",
+      actTitle: "Labour Standards Act",
+      articleTitle: "Art. 116",
     }),
   );
 });
