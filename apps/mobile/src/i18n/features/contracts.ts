@@ -1,3 +1,152 @@
 import type { Wording } from "../wording";
 
-export const contracts = {} as const satisfies Wording;
+export const contracts = {
+  title: { ko: "근로계약서", en: "Employment contract" },
+  list: { ko: "근로계약서", en: "Contracts" },
+  none: { ko: "아직 계약서가 없어요", en: "No contract yet" },
+  noneForWorker: {
+    ko: "사장님이 계약서를 보내면 여기에서 읽고 서명할 수 있어요.",
+    en: "When your owner sends one, you can read and sign it here.",
+  },
+  noneForOwner: {
+    ko: "일을 시작하기 전에 써서 줘야 해요. 급여도 계약 조건으로 계산해요.",
+    en: "The law asks for one before work starts, and pay is calculated from it.",
+  },
+  toSign: {
+    ko: "서명을 기다리는 근로계약서가 있어요.",
+    en: "A contract is waiting for your signature.",
+  },
+  readAndSign: { ko: "읽고 서명하기", en: "Read and sign" },
+  payTypes: {
+    hourly: { ko: "시급", en: "Hourly wage" },
+    monthly: { ko: "월급", en: "Monthly salary" },
+  },
+  standing: {
+    draft: { ko: "초안", en: "Draft" },
+    sent: { ko: "서명 대기", en: "Awaiting signature" },
+    signed: { ko: "서명 완료", en: "Signed" },
+    expired: { ko: "기간 만료", en: "Ended" },
+    replaced: { ko: "이전 계약", en: "Replaced" },
+    withdrawn: { ko: "철회", en: "Withdrawn" },
+  },
+  from: { ko: "{{from}}부터", en: "From {{from}}" },
+  fromTo: { ko: "{{from}} ~ {{to}}", en: "{{from}} to {{to}}" },
+  workdays: { ko: "근무일", en: "Workdays" },
+  days_one: { ko: "주 {{count}}일", en: "{{count}} day" },
+  days_other: { ko: "주 {{count}}일", en: "{{count}} days" },
+  weeklyHours: { ko: "주 근로시간", en: "Hours a week" },
+  weeklyHoliday: { ko: "주휴일", en: "Weekly holiday" },
+  text: { ko: "계약 내용", en: "Terms" },
+  parties: { ko: "당사자와 서명", en: "Parties and signatures" },
+  awaitingWorker: {
+    ko: "직원의 서명을 기다리고 있어요. 아직 가입 전이라면 가입한 뒤에 서명할 수 있어요.",
+    en: "Waiting for their signature. If they have not joined yet, they can sign once they do.",
+  },
+  awaitingYou: {
+    ko: "끝까지 읽어 보고, 약속한 내용과 같으면 서명해 주세요.",
+    en: "Read it to the end, and sign if it is what you agreed.",
+  },
+  replacedFrom: {
+    ko: "{{date}}부터는 새 계약을 따라요. 그 전날까지의 급여는 이 계약으로 계산해요.",
+    en: "A newer contract applies from {{date}}. Days before that are still paid under this one.",
+  },
+  editDraft: { ko: "이어서 쓰고 보내기", en: "Edit and send" },
+  changeTerms: { ko: "조건 바꿔 새로 쓰기", en: "Write a new contract" },
+  pdf: { ko: "PDF 열기·공유", en: "Open or share PDF" },
+  pdfFailed: {
+    ko: "PDF를 만들지 못했어요. 다시 시도해 주세요.",
+    en: "The PDF could not be made. Try again.",
+  },
+  withdraw: {
+    action: { ko: "계약서 철회", en: "Withdraw contract" },
+    question: { ko: "이 계약서를 철회할까요?", en: "Withdraw this contract?" },
+    draft: {
+      ko: "더는 고치거나 보낼 수 없어요. 기록은 남아요.",
+      en: "It can no longer be edited or sent. It stays on record.",
+    },
+    sent: {
+      ko: "직원이 서명할 수 없게 되고, 급여 계산에도 쓰지 않아요. 기록은 남아요.",
+      en: "It can no longer be signed, and pay stops using it. It stays on record.",
+    },
+  },
+  sign: {
+    title: { ko: "서명", en: "Signature" },
+    pad: { ko: "서명 칸", en: "Signature pad" },
+    open: { ko: "서명하기", en: "Sign" },
+    agree: { ko: "동의하고 서명", en: "Agree and sign" },
+    asWorker: {
+      ko: "아래 칸에 서명해 주세요. 서명하면 계약이 맺어지고 내용은 바뀌지 않아요.",
+      en: "Sign in the box below. The contract is then made, and its text never changes.",
+    },
+    asOwner: {
+      ko: "아래 칸에 서명해 주세요. 보낸 뒤에는 내용을 고칠 수 없어요.",
+      en: "Sign in the box below. Once it is sent, the text cannot be edited.",
+    },
+    andSend: { ko: "서명하고 보내기", en: "Sign and send" },
+    waiting: { ko: "서명 전송 대기 중", en: "Signature waiting to send" },
+    change: { ko: "근로계약서 서명", en: "Signing a contract" },
+    notYet: { ko: "서명 전", en: "Not signed" },
+    at: { ko: "{{time}} 서명", en: "Signed {{time}}" },
+    of: { ko: "{{name}}의 서명", en: "Signature of {{name}}" },
+  },
+  editor: {
+    new: { ko: "새 계약서", en: "New contract" },
+    edit: { ko: "계약서 초안", en: "Draft contract" },
+    change: { ko: "{{name}} 님 근로계약서", en: "Contract for {{name}}" },
+    takesOver: {
+      ko: "지금 계약의 조건을 가져왔어요. 직원이 서명하면 시작일부터 새 계약을 따라요.",
+      en: "This starts from their current terms. Once signed, it takes over from its start date.",
+    },
+    pay: { ko: "임금", en: "Pay" },
+    payType: { ko: "임금 형태", en: "Paid by" },
+    byHour: { ko: "시급", en: "The hour" },
+    byMonth: { ko: "월급", en: "The month" },
+    minimum: {
+      ko: "{{year}}년 최저시급은 {{amount}}이에요. 주휴수당은 따로 계산해요.",
+      en: "The {{year}} minimum is {{amount}}. Weekly holiday pay comes on top.",
+    },
+    salaryHint: {
+      ko: "주휴수당과 매달 고정으로 주는 수당을 모두 넣은 세전 금액이에요.",
+      en: "Before tax, with weekly holiday pay and every fixed allowance included.",
+    },
+    hourlyRate: { ko: "시급으로 따지면", en: "By the hour" },
+    paymentMethod: { ko: "지급 방법", en: "Payment method" },
+    transfer: { ko: "계좌 이체", en: "Bank transfer" },
+    cash: { ko: "현금", en: "Cash" },
+    hours: { ko: "근무일과 시간", en: "Days and hours" },
+    start: { ko: "시작", en: "Start" },
+    end: { ko: "종료", en: "End" },
+    break: { ko: "휴게시간", en: "Break" },
+    breakStart: { ko: "휴게 시작", en: "Break starts" },
+    perDay: { ko: "요일마다 시간이 달라요", en: "Different times by day" },
+    holidayHint: {
+      ko: "근무일이 아닌 요일로 골라 주세요.",
+      en: "Choose a day that is not a workday.",
+    },
+    weekNote: {
+      ko: "주 {{days}}일, 휴게시간 제외",
+      en: "Days a week: {{days}}. Breaks are not counted.",
+    },
+    waiver: { ko: "직원이 휴게 없이 일하겠다고 요청했어요", en: "They asked to skip the break" },
+    waiverHint: {
+      ko: "법이 허용하는 날에만 적용되고, 계약서에 적혀요.",
+      en: "Only on the days that the law allows. The contract records it.",
+    },
+    term: { ko: "기간과 업무", en: "Term and duties" },
+    startDate: { ko: "시작일", en: "Start date" },
+    endDate: { ko: "종료일", en: "End date" },
+    endDateHint: {
+      ko: "비워 두면 기간을 정하지 않은 계약이 돼요.",
+      en: "Leave it blank for a contract with no fixed end.",
+    },
+    duties: { ko: "업무 내용", en: "Duties" },
+    dutiesExample: {
+      ko: "예: 계산, 상품 진열, 매장 청소",
+      en: "Such as till, shelves and cleaning",
+    },
+    address: { ko: "직원 주소", en: "Their address" },
+    preview: { ko: "미리 보기", en: "Preview" },
+    saveDraft: { ko: "초안 저장", en: "Save draft" },
+    send: { ko: "보내기", en: "Send" },
+  },
+} as const satisfies Wording;

@@ -1,3 +1,91 @@
 import type { Wording } from "../wording";
 
-export const staff = {} as const satisfies Wording;
+export const staff = {
+  add: { ko: "직원 추가", en: "Add employee" },
+  edit: { ko: "정보 수정", en: "Edit profile" },
+  rehire: { ko: "다시 채용하기", en: "Hire again" },
+  search: { ko: "이름이나 번호로 찾기", en: "Search by name or number" },
+  shown: { ko: "볼 목록", en: "Show" },
+  current: { ko: "직원 목록", en: "Staff" },
+  none: { ko: "첫 직원을 초대해 보세요", en: "Invite your first employee" },
+  noneBody: {
+    ko: "이름과 휴대폰 번호만 있으면 초대 코드를 만들 수 있어요.",
+    en: "A name and a phone number are all it takes.",
+  },
+  noneArchived: { ko: "보관한 직원이 없어요", en: "Nobody is archived" },
+  status: {
+    invited: { ko: "초대 중", en: "Invited" },
+    active: { ko: "재직", en: "Active" },
+    ended: { ko: "퇴사", en: "Left" },
+    archived: { ko: "보관됨", en: "Archived" },
+  },
+  name: { ko: "이름", en: "Name" },
+  nameHint: {
+    ko: "계약서와 급여명세서에 그대로 적혀요.",
+    en: "As it should appear on contracts and payslips.",
+  },
+  phone: { ko: "휴대폰 번호", en: "Phone number" },
+  phoneHint: {
+    ko: "초대 코드는 이 번호로만 쓸 수 있어요.",
+    en: "The invite code works only with this number.",
+  },
+  phoneFixed: {
+    ko: "가입한 뒤에는 바꿀 수 없어요.",
+    en: "This cannot change once they have joined.",
+  },
+  born: { ko: "생년월일", en: "Birth date" },
+  bornHint: {
+    ko: "청소년 근로 기준을 확인하는 데 써요.",
+    en: "Used to check the rules for young workers.",
+  },
+  managerHint: {
+    ko: "가게 현황을 보고 근무표를 고칠 수 있어요. 다른 사람의 급여는 볼 수 없어요.",
+    en: "Sees who is in and edits the schedule, but not other people's pay.",
+  },
+  attendance: { ko: "출퇴근 기록", en: "Attendance" },
+  payslips: { ko: "급여명세서", en: "Payslips" },
+  invite: {
+    action: { ko: "직원 초대하기", en: "Invite an employee" },
+    create: { ko: "초대 코드 만들기", en: "Create invite code" },
+    code: { ko: "초대 코드", en: "Invite code" },
+    until: { ko: "{{until}}까지 쓸 수 있어요.", en: "Valid until {{until}}." },
+    expired: { ko: "만료", en: "Expired" },
+    expiredNote: {
+      ko: "기간이 지났어요. 새 코드를 만들어 보내 주세요.",
+      en: "This has expired. Make a new code and share it.",
+    },
+    reissue: { ko: "새 코드 만들기", en: "New code" },
+    share: { ko: "코드 보내기", en: "Share code" },
+    copied: {
+      ko: "초대 문구를 복사했어요. 메시지에 붙여 넣어 보내 주세요.",
+      en: "The invitation is copied. Paste it into a message.",
+    },
+    notShared: {
+      ko: "공유하지 못했어요. 코드를 직접 알려 주세요.",
+      en: "It could not be shared. Tell them the code instead.",
+    },
+    message: {
+      ko: "{{store}}에서 초대했어요. {{app}} 앱에 내 번호로 로그인하고 초대 코드를 입력해 주세요: {{code}} ({{until}}까지)",
+      en: "{{store}} has invited you. Sign in to {{app}} with your own number and enter this code: {{code}} (valid until {{until}})",
+    },
+  },
+  leaving: {
+    title: { ko: "퇴사", en: "Leaving" },
+    date: { ko: "퇴사일", en: "End date" },
+    unset: { ko: "퇴사일을 정해야 보관할 수 있어요.", en: "Not set. Archiving needs one." },
+    lastDay: { ko: "마지막 재직일", en: "Last day of employment" },
+    hint: {
+      ko: "고용이 끝나는 날이에요. 마지막 출근일보다 뒤일 수 있어요. 비워 두면 계속 재직해요.",
+      en: "This may be later than their last shift. Leave it blank to keep them on.",
+    },
+    lastPayslip: { ko: "마지막 급여명세서 열기", en: "Open their last payslip" },
+  },
+  archive: {
+    action: { ko: "보관하기", en: "Archive" },
+    question: { ko: "{{name}} 님을 보관할까요?", en: "Archive {{name}}?" },
+    explanation: {
+      ko: "보관하면 직원 목록에서만 빠져요. 계약서, 출퇴근 기록, 급여명세서는 그대로 남아요.",
+      en: "Archiving takes someone off the staff list. Their contracts, attendance and payslips are kept.",
+    },
+  },
+} as const satisfies Wording;

@@ -1,0 +1,155 @@
+import {
+  type Contract,
+  type ContractDraft,
+  draftContract,
+  previewContract,
+  redraftContract,
+} from "@staff-payroll/api/contracts";
+import { getEmployee } from "@staff-payroll/api/staff";
+import { router } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Banner,
+  Button,
+  Columns,
+  DateEntry,
+  FormPage,
+  goBack,
+  Loaded,
+  Section,
+  Sheet,
+  TextEntry,
+  useSchemaForm,
+} from "@/components/kit";
+import type { WriteOutcome } from "@/application/write-queue";
+import { useOnline } from "@/hooks/useOnline";
+import { useRead, useReadOnDemand } from "@/hooks/useRead";
+import { useWrite } from "@/hooks/useWrite";
+import { contractForm, type ContractInput } from "@/schemas/contract-form";
+
+import { ContractClauses } from "./ContractClauses";
+import { blocksSending } from "./Findings";
+import { HoursFields } from "./HoursFields";
+import { SignatureSheet } from "./SignatureSheet";
+import { useLivePreview } from "./useLivePreview";
+import { WageFields } from "./WageFields";
+
+interface Props {
+  employeeId: string;
+  initial: ContractInput;
+  /** The draft being edited, if it is not a new one. */
+  draft?: Contract;
+  /** Shown above the fields. */
+  note?: string;
+}
+
+export function ContractEditor({ employeeId, initial, note, ...props }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [draft] = useState(props.draft);
+  const name = useRead(getEmployee, { params: { id: employeeId } }).data?.name;
+  const isOnline = useOnline();
+  const checking = useReadOnDemand(previewContract);
+  const drafting = useWrite(draftContract);
+  const redrafting = useWrite(redraftContract);
+  const [signing, setSigning] = useState<{ answer: (signature?: string) => void } | null>(null);
+  const [isPreviewOpen, setPreviewOpen] = useState(false);
+  const keepsAsDraft = useRef(false);
+
+  function write(terms: ContractDraft, signature?: string): Promise<WriteOutcome<Contract>> {
+    const label = name ? t("contracts.editor.change", { name }) : t("contracts.title");
+    const body = { ...terms, signature };
+    return draft
+      ? redrafting.send({ params: { id: draft.id }, body }, { basedOn: draft, label })
+      : drafting.send({ body: { ...body, employeeId } }, { label });
+  }
+
+  async function signAndSend(terms: ContractDraft): Promise<WriteOutcome<Contract> | undefined> {
+    // The live warnings may lag behind the last keystroke, and nobody should sign in vain.
+    const checked = isOnline ? await checking.read({ body: { ...terms, employeeId } }) : undefined;
+    const block = checked?.status === "done" && checked.reply.findings.find(blocksSending);
+    if (block) return { status: "refused", error: { ...block, code: block.kind, status: 0 } };
+    const signature = await new Promise<string | undefined>((answer) => setSigning({ answer }));
+    setSigning(null);
+    return signature ? write(terms, signature) : undefined;
+  }
+
+  const form = useSchemaForm({
+    schema: contractForm,
+    initial,
+    save: (terms) => (keepsAsDraft.current ? write(terms) : signAndSend(terms)),
+    onSaved: (outcome) =>
+      !draft && outcome.status === "done"
+        ? router.replace(`/contracts/${outcome.reply.id}`)
+        : goBack(),
+  });
+  const { control } = form;
+  const live = useLivePreview(form, employeeId);
+  const preview = live?.data;
+
+  async function saveDraft(): Promise<void> {
+    keepsAsDraft.current = true;
+    await form.submit();
+    keepsAsDraft.current = false;
+  }
+
+  return (
+    <FormPage
+      title={t(draft ? "contracts.editor.edit" : "contracts.editor.new")}
+      subtitle={name}
+      form={form}
+      action={t("contracts.editor.send")}
+      dimmed={preview?.findings.some(blocksSending)}
+    >
+      {note ? <Banner tone="blue" message={note} /> : null}
+      <WageFields form={form} preview={preview} />
+      {live?.error && <Banner tone="amber" message={live.error.message} />}
+      <HoursFields form={form} preview={preview} />
+      <Section title={t("contracts.editor.term")}>
+        <DateEntry control={control} name="startDate" label={t("contracts.editor.startDate")} />
+        <DateEntry
+          control={control}
+          name="endDate"
+          label={t("contracts.editor.endDate")}
+          hint={t("contracts.editor.endDateHint")}
+          optional
+        />
+        <TextEntry
+          control={control}
+          name="duties"
+          label={t("contracts.editor.duties")}
+          placeholder={t("contracts.editor.dutiesExample")}
+        />
+        <TextEntry
+          control={control}
+          name="workerAddress"
+          label={t("contracts.editor.address")}
+          optional
+        />
+      </Section>
+      <Columns>
+        <Button
+          variant="outline"
+          label={t("contracts.editor.preview")}
+          dimmed={!live}
+          onPress={() => (live ? setPreviewOpen(true) : form.trigger())}
+        />
+        <Button variant="outline" label={t("contracts.editor.saveDraft")} onPress={saveDraft} />
+      </Columns>
+      {isPreviewOpen && live && (
+        <Sheet title={t("contracts.editor.preview")} onClose={() => setPreviewOpen(false)}>
+          <Loaded read={live}>{({ text }) => <ContractClauses text={text} />}</Loaded>
+        </Sheet>
+      )}
+      {signing && (
+        <SignatureSheet
+          explanation={t("contracts.sign.asOwner")}
+          action={t("contracts.sign.andSend")}
+          onSign={signing.answer}
+          onClose={() => signing.answer()}
+        />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,80 @@
+import type { WholeContract } from "@staff-payroll/api/contracts";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner, Button, Card, HeadlineCard, Page, type Readable, Section } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useSession } from "@/hooks/useSession";
+
+import { ContractClauses } from "./ContractClauses";
+import { PartyCard } from "./PartyCard";
+import { SharePdfButton } from "./SharePdfButton";
+import { SignButton } from "./SignButton";
+import { useContractSummary } from "./useContractSummary";
+import { WithdrawButton } from "./WithdrawButton";
+
+export function ContractPage({
+  contract,
+  read,
+}: {
+  contract: WholeContract;
+  read: Readable;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isOwner = useSession().membership?.role === "owner";
+  const { payType, wage, period, badge, figures } = useContractSummary(contract);
+  const { id, employeeId, status, text, sentAt, signedAt, replacedFrom } = contract;
+
+  function mainAction(): ReactNode {
+    if (status === "draft")
+      return (
+        <Button
+          label={t("contracts.editDraft")}
+          onPress={() => router.push(`/contract-editor/${id}`)}
+        />
+      );
+    if (status === "sent" && !isOwner) return <SignButton contract={contract} />;
+    return status === "sent" || signedAt ? <SharePdfButton contract={contract} /> : null;
+  }
+
+  return (
+    <Page title={text.title} subtitle={text.worker.name} read={read} footer={mainAction()}>
+      <HeadlineCard label={payType} value={wage} note={period} badge={badge} figures={figures} />
+      {status === "sent" && (
+        <Banner
+          tone="amber"
+          icon="time"
+          message={t(isOwner ? "contracts.awaitingWorker" : "contracts.awaitingYou")}
+          topic="written-contract"
+        />
+      )}
+      {replacedFrom ? (
+        <Banner
+          tone="blue"
+          message={t("contracts.replacedFrom", { date: format.date(replacedFrom, "full") })}
+        />
+      ) : null}
+      <Section title={t("contracts.text")}>
+        <Card>
+          <ContractClauses text={text} />
+        </Card>
+      </Section>
+      <Section title={t("contracts.parties")}>
+        <PartyCard party={text.employer} signature={contract.ownerSignUrl} signedAt={sentAt} />
+        <PartyCard party={text.worker} signature={contract.empSignUrl} signedAt={signedAt} />
+      </Section>
+      {isOwner && (status === "signed" || status === "sent") && (
+        <Button
+          variant="outline"
+          label={t("contracts.changeTerms")}
+          onPress={() => router.push(`/contract-editor/new?employeeId=${employeeId}`)}
+        />
+      )}
+      {isOwner && (status === "draft" || status === "sent") && (
+        <WithdrawButton contract={contract} />
+      )}
+    </Page>
+  );
+}

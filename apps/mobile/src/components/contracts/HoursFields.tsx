@@ -1,0 +1,113 @@
+import { type Weekday, WEEKDAYS } from "@staff-payroll/labour-law/vocabulary";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import {
+  CalculatedValue,
+  Card,
+  ChipsEntry,
+  Columns,
+  NumberEntry,
+  Section,
+  Text,
+  TimeEntry,
+  ToggleEntry,
+  ToggleRow,
+} from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { everyDay } from "@/schemas/contract-form";
+
+import { Findings } from "./Findings";
+import type { FieldsProps } from "./WageFields";
+
+function Times({
+  form: { control },
+  of,
+}: FieldsProps & { of: "usual" | `byDay.${Weekday}` }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Columns>
+      <TimeEntry control={control} name={`${of}.start`} label={t("contracts.editor.start")} />
+      <TimeEntry control={control} name={`${of}.end`} label={t("contracts.editor.end")} />
+      <NumberEntry
+        control={control}
+        name={`${of}.breakMin`}
+        unit={t("common.units.minutes")}
+        label={t("contracts.editor.break")}
+      />
+      <TimeEntry
+        control={control}
+        name={`${of}.breakStart`}
+        label={t("contracts.editor.breakStart")}
+        optional
+      />
+    </Columns>
+  );
+}
+
+export function HoursFields({ form, preview }: FieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, getValues, setValue } = form;
+  const [weekdays, perDay] = useWatch({ control, name: ["weekdays", "perDay"] });
+  const week = WEEKDAYS.map((value) => ({ value, label: format.weekday(value) }));
+
+  function setPerDay(on: boolean): void {
+    // Days that have no times of their own yet start from the shared ones.
+    const own = new Set(Object.values(getValues("byDay")).map((day) => JSON.stringify(day)));
+    if (on && own.size === 1)
+      setValue(
+        "byDay",
+        everyDay(() => getValues("usual")),
+      );
+    setValue("perDay", on, { shouldDirty: true });
+  }
+
+  return (
+    <Section title={t("contracts.editor.hours")}>
+      <ChipsEntry
+        control={control}
+        name="weekdays"
+        label={t("contracts.workdays")}
+        choices={week}
+      />
+      <ToggleRow label={t("contracts.editor.perDay")} value={perDay} onChange={setPerDay} />
+      {perDay ? (
+        weekdays.map((weekday) => (
+          <Card key={weekday} aria-label={format.weekday(weekday)}>
+            <Text variant="heading" colour="brand">
+              {format.weekday(weekday)}
+            </Text>
+            <Times form={form} of={`byDay.${weekday}`} />
+          </Card>
+        ))
+      ) : (
+        <Times form={form} of="usual" />
+      )}
+      {preview && (
+        <CalculatedValue
+          label={t("contracts.weeklyHours")}
+          value={format.duration(preview.weeklyMinutes)}
+          note={t("contracts.editor.weekNote", { days: preview.weeklyDays })}
+        />
+      )}
+      <Findings findings={preview?.findings.filter(({ topic }) => topic !== "minimum-wage")} />
+      {preview?.breakWaivable && (
+        <ToggleEntry
+          control={control}
+          name="breakWaived"
+          label={t("contracts.editor.waiver")}
+          hint={t("contracts.editor.waiverHint")}
+        />
+      )}
+      <ChipsEntry
+        control={control}
+        name="weeklyHoliday"
+        label={t("contracts.weeklyHoliday")}
+        hint={t("contracts.editor.holidayHint")}
+        choices={week}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import { type Contract, withdrawContract } from "@staff-payroll/api/contracts";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner, Button, useConfirm } from "@/components/kit";
+import { useWaitingWrites } from "@/hooks/useQueue";
+import { useWrite } from "@/hooks/useWrite";
+
+export function WithdrawButton({ contract }: { contract: Contract }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { send, isSending } = useWrite(withdrawContract);
+  const [problem, setProblem] = useState<string>();
+  const { id, status } = contract;
+  const isWaiting = useWaitingWrites(withdrawContract).some(
+    ({ request }) => request.params.id === id,
+  );
+  const label = t("contracts.withdraw.action");
+
+  async function withdraw(): Promise<void> {
+    const body = t(status === "sent" ? "contracts.withdraw.sent" : "contracts.withdraw.draft");
+    if (
+      !(await confirm({
+        title: t("contracts.withdraw.question"),
+        body,
+        action: label,
+        destructive: true,
+      }))
+    )
+      return;
+    const outcome = await send({ params: { id } }, { basedOn: contract, label });
+    setProblem(outcome.status === "refused" ? outcome.error.message : undefined);
+  }
+
+  return (
+    <>
+      {problem ? <Banner tone="red" message={problem} /> : null}
+      <Button
+        variant="danger"
+        label={label}
+        busy={isSending}
+        disabled={isWaiting}
+        onPress={withdraw}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Contract } from "@staff-payroll/api/contracts";
+import { type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
+
+import type { Tone } from "@/theme";
+
+export const STANDING_TONES = {
+  draft: "neutral",
+  sent: "amber",
+  signed: "green",
+  expired: "neutral",
+  replaced: "neutral",
+  withdrawn: "neutral",
+} as const satisfies Record<string, Tone>;
+export type Standing = keyof typeof STANDING_TONES;
+
+/** A contract is void once its successor is signed, but binds until that one starts. */
+export function standingOf(
+  { status, signedAt, endDate, replacedFrom }: Contract,
+  today: IsoDate,
+): Standing {
+  if (!signedAt) return status === "void" ? "withdrawn" : status;
+  if (replacedFrom && replacedFrom <= today) return "replaced";
+  return endDate && endDate < today ? "expired" : "signed";
+}
+
+/** Awaiting a signature or signed, and with days of its own. */
+function pricesDays({ status, signedAt, startDate, replacedFrom }: Contract): boolean {
+  return (status === "sent" || signedAt !== null) && !(replacedFrom && replacedFrom <= startDate);
+}
+
+export interface Successor extends Pick<Contract, "startDate" | "endDate"> {
+  /** The contract whose terms it starts from. */
+  basis?: Contract;
+}
+
+/**
+ * Where a new contract starts off, given an employee's others, latest start first. It stops short
+ * of any that starts later, so that filling an earlier gap replaces nothing.
+ */
+export function successorTo(
+  contracts: readonly Contract[],
+  today: IsoDate,
+  from?: IsoDate,
+): Successor {
+  const standing = contracts.filter(pricesDays);
+  const [latest] = standing;
+  const redoesLatest = latest && (latest.status === "sent" || latest.startDate > today);
+  const startDate = from ?? (redoesLatest ? latest.startDate : today);
+  const next = standing.findLast((contract) => contract.startDate > startDate);
+  const basis = standing.find((contract) => contract.startDate <= startDate) ?? next;
+  if (next) return { basis, startDate, endDate: plusDays(next.startDate, -1) };
+  return {
+    basis,
+    startDate,
+    endDate: basis?.endDate && basis.endDate >= startDate ? basis.endDate : null,
+  };
+}

@@ -1,0 +1,40 @@
+import type { Contract } from "@staff-payroll/api/contracts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, type Figure } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useToday } from "@/hooks/useServerNow";
+
+import { STANDING_TONES, standingOf } from "./standing";
+
+interface Summary {
+  payType: string;
+  wage: string;
+  period: string;
+  badge: ReactNode;
+  figures: Figure[];
+}
+
+export function useContractSummary(contract: Contract): Summary {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const standing = standingOf(contract, useToday());
+  const from = format.date(contract.startDate, "full");
+  return {
+    payType: t(`contracts.payTypes.${contract.payType}`),
+    wage: format.won(contract.wage),
+    period: contract.endDate
+      ? t("contracts.fromTo", { from, to: format.date(contract.endDate, "full") })
+      : t("contracts.from", { from }),
+    badge: <Badge label={t(`contracts.standing.${standing}`)} tone={STANDING_TONES[standing]} />,
+    figures: [
+      {
+        label: t("contracts.workdays"),
+        value: t("contracts.days", { count: contract.weeklyDays }),
+      },
+      { label: t("contracts.weeklyHours"), value: format.duration(contract.weeklyMinutes) },
+      { label: t("contracts.weeklyHoliday"), value: format.weekday(contract.weeklyHoliday) },
+    ],
+  };
+}

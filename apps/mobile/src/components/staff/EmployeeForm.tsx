@@ -1,0 +1,89 @@
+import { phoneText } from "@staff-payroll/api/fields";
+import { addEmployee, type Employee, updateEmployee } from "@staff-payroll/api/staff";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  DateEntry,
+  FormPage,
+  goBack,
+  TextEntry,
+  ToggleEntry,
+  useSchemaForm,
+} from "@/components/kit";
+import { useWrite } from "@/hooks/useWrite";
+
+interface Props {
+  /** Whose details fill the form. */
+  from?: Employee;
+  /** Saves over `from`, rather than starting a new employment. */
+  edits?: boolean;
+}
+
+export function EmployeeForm({ edits, ...props }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [from] = useState(props.from);
+  const adding = useWrite(addEmployee);
+  const updating = useWrite(updateEmployee);
+  const edited = edits ? from : undefined;
+  const title = t(edited ? "staff.edit" : "staff.add");
+  const hasJoined = edited?.inviteCode === null;
+
+  const form = useSchemaForm({
+    schema: addEmployee.body,
+    initial: {
+      name: from?.name ?? "",
+      phone: phoneText(from?.phone ?? ""),
+      isManager: edited?.isManager ?? false,
+      birthDate: from?.birthDate ?? null,
+    },
+    save(body) {
+      const label = `${title}: ${body.name}`;
+      return edited
+        ? updating.send({ params: { id: edited.id }, body }, { basedOn: edited, label })
+        : adding.send({ body }, { label });
+    },
+    onSaved: (outcome) =>
+      !edited && outcome.status === "done"
+        ? router.replace(`/employees/${outcome.reply.id}`)
+        : goBack(),
+  });
+  const { control } = form;
+
+  return (
+    <FormPage title={title} form={form} action={t(edited ? "common.save" : "staff.invite.create")}>
+      <TextEntry
+        control={control}
+        name="name"
+        label={t("staff.name")}
+        hint={t("staff.nameHint")}
+        autoComplete="off"
+      />
+      <TextEntry
+        control={control}
+        name="phone"
+        label={t("staff.phone")}
+        hint={t(hasJoined ? "staff.phoneFixed" : "staff.phoneHint")}
+        readOnly={hasJoined}
+        placeholder="010-0000-0000"
+        keyboardType="phone-pad"
+        autoComplete="off"
+      />
+      <DateEntry
+        control={control}
+        name="birthDate"
+        label={t("staff.born")}
+        hint={t("staff.bornHint")}
+        optional
+        yearFirst
+      />
+      <ToggleEntry
+        control={control}
+        name="isManager"
+        label={t("common.roles.manager")}
+        hint={t("staff.managerHint")}
+      />
+    </FormPage>
+  );
+}

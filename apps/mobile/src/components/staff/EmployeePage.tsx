@@ -1,0 +1,116 @@
+import { phoneText } from "@staff-payroll/api/fields";
+import { type Employee, updateEmployee } from "@staff-payroll/api/staff";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ContractCards } from "@/components/contracts/ContractCards";
+import {
+  Banner,
+  FactRow,
+  HeadlineCard,
+  IconButton,
+  LinkRow,
+  Page,
+  type Readable,
+  RowGroup,
+  Section,
+  ToggleRow,
+} from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useWrite } from "@/hooks/useWrite";
+
+import { EmploymentBadge } from "./EmploymentBadge";
+import { InviteCard } from "./InviteCard";
+import { Leaving } from "./Leaving";
+
+export function EmployeePage({
+  employee,
+  read,
+}: {
+  employee: Employee;
+  read: Readable;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { send } = useWrite(updateEmployee);
+  const [problem, setProblem] = useState<string>();
+  const { id, name, phone, birthDate, isManager, status, inviteCode, inviteExpires } = employee;
+
+  async function setManager(value: boolean): Promise<void> {
+    const outcome = await send(
+      { params: { id }, body: { isManager: value } },
+      { basedOn: employee, label: `${t("staff.edit")}: ${name}` },
+    );
+    setProblem(outcome.status === "refused" ? outcome.error.message : undefined);
+  }
+
+  return (
+    <Page
+      title={name}
+      read={read}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t("staff.edit")}
+          onPress={() => router.push(`/employees/edit?id=${id}`)}
+        />
+      }
+    >
+      {status === "invited" && inviteCode && inviteExpires ? (
+        <InviteCard employee={employee} code={inviteCode} expires={inviteExpires} />
+      ) : (
+        <HeadlineCard
+          label={t(isManager ? "common.roles.manager" : "common.roles.employee")}
+          value={name}
+          badge={<EmploymentBadge employee={employee} />}
+        />
+      )}
+      <FactRow label={t("staff.phone")} value={phoneText(phone)} />
+      {birthDate ? (
+        <FactRow label={t("staff.born")} value={format.date(birthDate, "full")} />
+      ) : null}
+      <RowGroup>
+        {status !== "ended" && (
+          <ToggleRow
+            label={t("common.roles.manager")}
+            hint={t("staff.managerHint")}
+            value={isManager}
+            onChange={setManager}
+          />
+        )}
+        <LinkRow
+          icon="time-outline"
+          title={t("staff.attendance")}
+          onPress={() => router.push(`/attendance?employeeId=${id}`)}
+        />
+        <LinkRow
+          icon="wallet-outline"
+          title={t("staff.payslips")}
+          onPress={() => router.push(`/payslips?employeeId=${id}`)}
+        />
+      </RowGroup>
+      {problem ? <Banner tone="red" message={problem} /> : null}
+      <Section
+        title={t("contracts.list")}
+        action={{
+          label: t("contracts.editor.new"),
+          onPress: () => router.push(`/contract-editor/new?employeeId=${id}`),
+        }}
+      >
+        <ContractCards
+          employeeId={id}
+          empty={
+            <Banner
+              tone="amber"
+              title={t("contracts.none")}
+              message={t("contracts.noneForOwner")}
+              topic="written-contract"
+            />
+          }
+        />
+      </Section>
+      <Leaving employee={employee} />
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import { type Employee, updateEmployee } from "@staff-payroll/api/staff";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DateEntry, FormSheet, useSchemaForm } from "@/components/kit";
+import { useWrite } from "@/hooks/useWrite";
+
+const END_DATE = updateEmployee.body.pick({ endDate: true });
+
+export function EndDateSheet({
+  employee,
+  onClose,
+}: {
+  employee: Employee;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { send } = useWrite(updateEmployee);
+  const title = t("staff.leaving.date");
+  const form = useSchemaForm({
+    schema: END_DATE,
+    initial: { endDate: employee.endDate },
+    save: (body) =>
+      send(
+        { params: { id: employee.id }, body },
+        { basedOn: employee, label: `${title}: ${employee.name}` },
+      ),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet title={title} form={form} action={t("common.save")} onClose={onClose}>
+      <DateEntry
+        control={form.control}
+        name="endDate"
+        label={t("staff.leaving.lastDay")}
+        hint={t("staff.leaving.hint")}
+        optional
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { getLeaving } from "@staff-payroll/api/payslips";
+import { archiveEmployee, type Employee } from "@staff-payroll/api/staff";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Findings } from "@/components/contracts/Findings";
+import {
+  Banner,
+  Button,
+  goBack,
+  LinkRow,
+  Loaded,
+  RowGroup,
+  Section,
+  useConfirm,
+} from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useRead } from "@/hooks/useRead";
+import { useWrite } from "@/hooks/useWrite";
+
+import { EndDateSheet } from "./EndDateSheet";
+
+function FinalPay({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Loaded read={useRead(getLeaving, { params: { id } })} cards={1}>
+      {({ warnings, payslipId }) => (
+        <>
+          <Findings findings={warnings} />
+          {payslipId ? (
+            <Button
+              variant="outline"
+              label={t("staff.leaving.lastPayslip")}
+              onPress={() => router.push(`/payslips/${payslipId}`)}
+            />
+          ) : null}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export function Leaving({ employee }: { employee: Employee }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const { send, isSending } = useWrite(archiveEmployee);
+  const [isChoosing, setChoosing] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const { id, name, endDate, status, archived } = employee;
+
+  async function archive(): Promise<void> {
+    const action = t("staff.archive.action");
+    if (
+      !(await confirm({
+        title: t("staff.archive.question", { name }),
+        body: t("staff.archive.explanation"),
+        action,
+        destructive: true,
+      }))
+    )
+      return;
+    const outcome = await send(
+      { params: { id } },
+      { basedOn: employee, label: `${action}: ${name}` },
+    );
+    if (outcome.status === "refused") setProblem(outcome.error.message);
+    else goBack();
+  }
+
+  return (
+    <Section title={t("staff.leaving.title")}>
+      <RowGroup>
+        <LinkRow
+          icon="exit-outline"
+          title={t("staff.leaving.date")}
+          subtitle={endDate ? format.date(endDate, "full") : t("staff.leaving.unset")}
+          onPress={() => setChoosing(true)}
+        />
+        {status === "ended" && (
+          <LinkRow
+            icon="person-add-outline"
+            title={t("staff.rehire")}
+            onPress={() => router.push(`/employees/rehire?id=${id}`)}
+          />
+        )}
+      </RowGroup>
+      {endDate ? <FinalPay id={id} /> : null}
+      {problem ? <Banner tone="red" message={problem} /> : null}
+      {!archived && (
+        <Button
+          variant="danger"
+          label={t("staff.archive.action")}
+          disabled={!endDate}
+          busy={isSending}
+          onPress={archive}
+        />
+      )}
+      {isChoosing && <EndDateSheet employee={employee} onClose={() => setChoosing(false)} />}
+    </Section>
+  );
+}

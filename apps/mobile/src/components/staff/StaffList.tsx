@@ -1,0 +1,105 @@
+import { phoneText } from "@staff-payroll/api/fields";
+import { addEmployee, type Employee, listEmployees } from "@staff-payroll/api/staff";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Badge,
+  Chips,
+  ListPage,
+  MessageCard,
+  NoMatchCard,
+  RecordCard,
+  SearchBox,
+} from "@/components/kit";
+import { useWaitingWrites } from "@/hooks/useQueue";
+import { useRead } from "@/hooks/useRead";
+
+import { EmploymentBadge } from "./EmploymentBadge";
+
+const searchable = (words: string): string =>
+  words.normalize("NFKC").toLowerCase().replace(/[\s-]/g, "");
+
+function EmployeeCard({ employee }: { employee: Employee }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RecordCard
+      title={employee.name}
+      subtitle={phoneText(employee.phone)}
+      onPress={() => router.push(`/employees/${employee.id}`)}
+      badge={
+        <>
+          {employee.isManager && <Badge label={t("common.roles.manager")} tone="blue" />}
+          <EmploymentBadge employee={employee} />
+        </>
+      }
+    />
+  );
+}
+
+export function StaffList(): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const [archived, setArchived] = useState(false);
+  const read = useRead(listEmployees, { query: archived ? { archived: "true" } : {} });
+  const waiting = useWaitingWrites(addEmployee);
+  const add = { label: t("staff.add"), onPress: () => router.push("/employees/new") };
+  const matching = read.data
+    ?.filter(({ name, phone }) => searchable(name + phone).includes(searchable(search)))
+    .sort((a, b) => Number(a.status === "ended") - Number(b.status === "ended"));
+
+  function empty(): ReactNode {
+    if (read.data?.length) return <NoMatchCard onClear={() => setSearch("")} />;
+    if (archived)
+      return (
+        <MessageCard
+          icon="archive-outline"
+          title={t("staff.noneArchived")}
+          body={t("staff.archive.explanation")}
+        />
+      );
+    return (
+      <MessageCard
+        icon="people-outline"
+        title={t("staff.none")}
+        body={t("staff.noneBody")}
+        action={{ ...add, label: t("staff.invite.action") }}
+      />
+    );
+  }
+
+  return (
+    <ListPage
+      title={t("common.tabs.staff")}
+      read={read}
+      add={add}
+      items={matching}
+      keyOf={({ id }) => id}
+      renderItem={(employee) => <EmployeeCard employee={employee} />}
+      empty={empty()}
+      above={
+        <>
+          <SearchBox label={t("staff.search")} value={search} onChange={setSearch} />
+          <Chips<boolean>
+            label={t("staff.shown")}
+            value={archived}
+            onChange={setArchived}
+            choices={[
+              { value: false, label: t("staff.current") },
+              { value: true, label: t("staff.status.archived") },
+            ]}
+          />
+          {waiting.map(({ key, request: { body } }) => (
+            <RecordCard
+              key={key}
+              title={body.name}
+              subtitle={phoneText(body.phone)}
+              badge={<Badge label={t("sync.badge")} tone="amber" />}
+            />
+          ))}
+        </>
+      }
+    />
+  );
+}
