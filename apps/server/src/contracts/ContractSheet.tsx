@@ -14,7 +14,7 @@ const STYLE = `
 .pair:has([lang="en"]), .pair:has([lang="en"]) table { font-size: 8.5pt; }
 .pair table { margin-bottom: 5pt; }
 .pair th, .pair td { padding: 2.5pt 5pt; }
-.parties { margin-top: 14pt; break-inside: avoid; }
+.parties { margin-top: 14pt; break-before: avoid; break-inside: avoid; }
 .parties h2 { margin-top: 0; }
 .parties .boxes > * { display: flex; flex-direction: column; }
 .signature { height: 56pt; margin: auto 0 3pt; border-bottom: 1px solid #17212b; }

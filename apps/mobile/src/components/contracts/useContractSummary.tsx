@@ -1,4 +1,5 @@
 import type { Contract } from "@staff-payroll/api/contracts";
+import { WEEKDAY_FULL_NAMES } from "@staff-payroll/labour-law/language";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -34,7 +35,10 @@ export function useContractSummary(contract: Contract): Summary {
         value: t("contracts.days", { count: contract.weeklyDays }),
       },
       { label: t("contracts.weeklyHours"), value: format.duration(contract.weeklyMinutes) },
-      { label: t("contracts.weeklyHoliday"), value: format.weekday(contract.weeklyHoliday) },
+      {
+        label: t("contracts.weeklyHoliday"),
+        value: WEEKDAY_FULL_NAMES[contract.weeklyHoliday][format.language],
+      },
     ],
   };
 }

@@ -1,13 +1,154 @@
+import * as api from "@staff-payroll/api/contracts";
+import { updateStore } from "@staff-payroll/api/stores";
+import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 
-import { putUnderContract } from "../../__tests__/support/contracts";
+import {
+  draftFor,
+  offerContract,
+  OWNER_SIGNATURE,
+  putUnderContract,
+  signAs,
+  signatureOf,
+  WORKER_SIGNATURE,
+} from "../../__tests__/support/contracts";
 import { openShop, termsFrom } from "../../__tests__/support/shop";
 import { serverForFile } from "../../__tests__/support/use-server";
+import { contracts } from "../../database/tables/contracts";
+import { findTermsInForce } from "../terms-in-force";
 
 const server = await serverForFile();
+const JANUARY = termsFrom("2027-01-01");
+const on = ({ id }, signature = OWNER_SIGNATURE) => ({ params: { id }, body: { signature } });
 
-test("a draft is sent and signed", async () => {
-  const { owner, hire } = await openShop(server);
-  const signed = await putUnderContract(owner, await hire(), termsFrom("2027-01-01"));
-  expect(signed).toMatchObject({ status: "signed", weeklyDays: 5, dailyHours: 8 });
+async function shop(profile?) {
+  const { owner, store, hire } = await openShop(server);
+  const worker = await hire(profile);
+  return {
+    owner,
+    store,
+    hire,
+    worker,
+    offer: (start, terms?) => offerContract(owner, worker, termsFrom(start, terms)),
+    agree: (start, terms?) => putUnderContract(owner, worker, termsFrom(start, terms)),
+    priced: async () =>
+      (await findTermsInForce(server.db, { storeId: store.id }))
+        .get(worker.id)!
+        .map(({ startDate, endDate, wage, signed }) => [startDate, endDate, wage, signed]),
+  };
+}
+
+test("a draft may be under the minimum wage, but is neither sent nor shown to the worker", async () => {
+  const { owner, worker } = await shop();
+  const draft = await draftFor(owner, worker, { ...JANUARY, wage: 10_699 });
+  const params = { id: draft.id };
+  expect(await owner.ask(api.sendContract, on(draft))).toMatchObject({
+    status: 409,
+    body: { topic: "minimum-wage" },
+  });
+  expect(await worker.call(api.listContracts)).toEqual([]);
+  expect((await worker.ask(api.getContractDocument, { params })).status).toBe(404);
+  const body = { ...JANUARY, wage: "₩10,700", duties: "계산", signature: OWNER_SIGNATURE };
+  expect((await owner.call(api.redraftContract, { params, body })).status).toBe("sent");
+  expect((await owner.ask(api.redraftContract, { params, body })).status).toBe(409);
+});
+
+test("only its worker signs, once, and the document then never changes", async () => {
+  const { owner, store, hire, worker, offer } = await shop({ name: "金하나 <img src=x>" });
+  const sent = await offer("2027-01-01");
+  const params = { id: sent.id };
+  expect((await owner.ask(api.signContract, on(sent))).status).toBe(403);
+  expect((await (await hire()).ask(api.signContract, on(sent))).status).toBe(404);
+  await signAs(worker, sent);
+  expect((await worker.ask(api.signContract, on(sent))).status).toBe(409);
+  expect((await owner.ask(api.withdrawContract, { params })).status).toBe(409);
+  const html = await owner.call(api.getContractDocument, { params });
+  for (const part of [OWNER_SIGNATURE, WORKER_SIGNATURE, "金하나 &lt;img src=x", "근로계약기간"])
+    expect(html).toContain(part);
+  await owner.call(updateStore, { params: { id: store.id }, body: { name: "새 이름" } });
+  expect(await worker.call(api.getContractDocument, { params })).toBe(html);
+});
+
+test.each([
+  ["another format", "data:image/svg+xml;base64,PHN2Zy8+"],
+  ["text called a PNG", `${api.PNG_URL_PREFIX}aGVsbG8=`],
+  ["a cut-off PNG", OWNER_SIGNATURE.slice(0, api.PNG_URL_PREFIX.length + 60)],
+  ["too many pixels", signatureOf(2001, 2000)],
+])("refuses %s as a signature", async (_, signature) => {
+  const { owner, worker } = await shop();
+  const draft = await draftFor(owner, worker, JANUARY);
+  expect(await owner.ask(api.sendContract, on(draft, signature))).toMatchObject({
+    status: 400,
+    body: { fields: [{ field: "signature" }] },
+  });
+});
+
+test("the text holds the minors' clause and the break waiver only where they apply", async () => {
+  const { owner, worker, hire } = await shop({ birthDate: "2010-03-01" });
+  const textFor = async ({ id }, breakWaived) => {
+    const terms = termsFrom("2027-01-01", { end: "13:00", breakMin: 0, breakWaived, duties: "" });
+    return JSON.stringify(
+      (await owner.call(api.previewContract, { body: { ...terms, employeeId: id } })).text,
+    );
+  };
+  expect(await textFor(worker, true)).toMatch(/expressly asked.*under 18/);
+  expect(await textFor(await hire(), false)).not.toMatch(/expressly asked|under 18/);
+});
+
+test("a replaced contract prices the days before, and filling an earlier gap replaces nothing", async () => {
+  const { owner, agree, priced } = await shop();
+  await agree("2026-11-01");
+  await agree("2027-01-01", { wage: 13_000 });
+  await agree("2026-10-01", { endDate: "2026-10-31", wage: 11_000 });
+  expect((await owner.call(api.listContracts)).map(({ status }) => status)).toEqual([
+    "signed",
+    "void",
+    "signed",
+  ]);
+  expect(await priced()).toEqual([
+    ["2026-10-01", "2026-10-31", 11_000, true],
+    ["2026-11-01", "2026-12-31", 12_000, true],
+    ["2027-01-01", null, 13_000, true],
+  ]);
+});
+
+test("a contract that would take the terms away from covered days is not sent", async () => {
+  const { agree, offer } = await shop();
+  await agree("2026-11-01");
+  await expect(offer("2026-12-01", { endDate: "2026-12-15" })).rejects.toThrow("uncoversDays");
+  await expect(offer("2026-10-01", { endDate: "2027-03-01" })).rejects.toThrow("uncoversDays");
+});
+
+test("a second offer for the same days withdraws the first", async () => {
+  const { worker, offer, priced } = await shop();
+  const older = await offer("2027-01-01");
+  await offer("2027-01-01", { wage: 13_000 });
+  await expect(signAs(worker, older)).rejects.toThrow("contractWithdrawn");
+  expect(await priced()).toEqual([["2027-01-01", null, 13_000, false]]);
+});
+
+test.each([
+  [0, 1],
+  [1, 0],
+])("the newer offer stands when offer %i is signed before %i", async (...order) => {
+  const { worker, offer, priced } = await shop();
+  const offers = [await offer("2026-12-01"), await offer("2027-01-01", { wage: 13_000 })];
+  for (const place of order) await signAs(worker, offers[place]);
+  expect(await priced()).toEqual([
+    ["2026-12-01", "2026-12-31", 12_000, true],
+    ["2027-01-01", null, 13_000, true],
+  ]);
+});
+
+test("the database itself refuses two signed contracts on one date", async () => {
+  const { agree, offer } = await shop();
+  await agree("2026-12-01", { endDate: "2027-02-01" });
+  const { id } = await offer("2027-02-01");
+  const forced = server.db
+    .update(contracts)
+    .set({ status: "signed", signedAt: 1 })
+    .where(eq(contracts.id, id));
+  await expect(forced).rejects.toMatchObject({
+    cause: { constraint: "one_signed_contract_a_date" },
+  });
 });
