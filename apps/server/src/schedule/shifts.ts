@@ -13,7 +13,7 @@ import { isoOf } from "../http/replies";
 
 /** The ids go as one parameter, so there can be any number of them. */
 export function isAmong(column: Column, ids: readonly string[]): SQL {
-  return sql`${column} = any(${`{${ids.join()}}`}::text::uuid[])`;
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
 /** The same for two shifts exactly when they ask the same of the same person. */
