@@ -1,0 +1,50 @@
+import { listNotices } from "@staff-payroll/api/notices";
+import { deleteShift, listShifts, publishShifts, saveShifts } from "@staff-payroll/api/shifts";
+import { expect, test } from "vitest";
+
+import { iso } from "../../__tests__/support/server";
+import { putOnSchedule, shiftFor } from "../../__tests__/support/shifts";
+import { openShop } from "../../__tests__/support/shop";
+import { serverForFile } from "../../__tests__/support/use-server";
+
+const server = await serverForFile();
+const WEEK = { body: { from: "2027-01-11", to: "2027-01-17" } };
+const seenBy = (person) =>
+  person.call(listShifts, { query: { from: "2027-01-01", to: "2027-01-31" } });
+
+test("a handed-over shift reaches its two people on Publish, and leaves the rest alone", async () => {
+  const { owner, hire } = await openShop(server);
+  const [giver, taker, other] = [await hire(), await hire(), await hire()];
+  const [handed, kept] = [shiftFor(giver, "2027-01-11"), shiftFor(other, "2027-01-11")];
+  await putOnSchedule(owner, handed, kept);
+  server.setNow("2027-01-07T09:00");
+
+  await owner.call(saveShifts, { body: { shifts: [{ ...handed, employeeId: taker.id }, kept] } });
+  expect(await seenBy(giver)).toMatchObject([handed]);
+  expect(await seenBy(taker)).toEqual([]);
+  await owner.call(publishShifts, WEEK);
+
+  expect(await seenBy(giver)).toEqual([]);
+  expect(await seenBy(taker)).toMatchObject([{ id: handed.id }]);
+  expect(await seenBy(other)).toMatchObject([{ publishedAt: iso("2027-01-06T09:00") }]);
+  expect((await giver.call(listNotices))[0].body).toBe("Mon 11 Jan 09:00–18:00 cancelled");
+  expect(await taker.call(listNotices)).toMatchObject([
+    { subject: "schedule", subjectId: "2027-01-11" },
+  ]);
+  expect(await other.call(listNotices)).toHaveLength(1);
+});
+
+test("a shift moved out of the range is published once, with the deletion that made room", async () => {
+  const { owner, hire } = await openShop(server);
+  const person = await hire();
+  const [moved, deleted] = [shiftFor(person, "2027-01-17"), shiftFor(person, "2027-01-19")];
+  await putOnSchedule(owner, moved, deleted);
+  await owner.call(deleteShift, { params: deleted });
+  const shifts = [{ ...moved, date: deleted.date }, shiftFor(person, "2027-01-20")];
+  await owner.call(saveShifts, { body: { shifts } });
+  expect(await seenBy(person)).toMatchObject([moved, deleted]);
+
+  await owner.call(publishShifts, WEEK);
+
+  expect(await seenBy(person)).toMatchObject([{ id: moved.id, date: "2027-01-19" }]);
+});
