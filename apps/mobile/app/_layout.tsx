@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { GuidePrefetch } from "@/components/guide/GuidePrefetch";
 import { ConfirmHost } from "@/components/kit";
 import { NoticeHost } from "@/components/notices/NoticeHost";
 import { Appearance } from "@/components/shell/Appearance";
@@ -15,6 +16,7 @@ export default function AppLayout(): ReactNode {
         <GuardedStack />
         <NoticeHost />
         <ConfirmHost />
+        <GuidePrefetch />
       </Appearance>
     </DataProvider>
   );

@@ -1,8 +1,1 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-
-import { Page } from "@/components/kit";
-
-export default function GuideRoute(): ReactNode {
-  return <Page title={useTranslation().t("common.tabs.guide")} />;
-}
+export { GuideIndex as default } from "@/components/guide/GuideIndex";

@@ -15,6 +15,7 @@ export { HeadlineCard } from "./HeadlineCard";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconSquare } from "./IconSquare";
+export { InputBox } from "./InputBox";
 export { LinkRow } from "./LinkRow";
 export { Loaded, type Readable } from "./Loaded";
 export { MessageCard } from "./MessageCard";

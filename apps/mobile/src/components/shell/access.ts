@@ -20,6 +20,7 @@ const ADMITTED: Readonly<Record<string, readonly Standing[]>> = {
   stores: ["owner"],
   employees: ["owner"],
   "contract-editor": ["owner"],
+  "guide/findings": ["owner"],
   records: ["owner"],
   "corrections/new": ["manager", "employee", "leaver"],
   payroll: ["owner"],

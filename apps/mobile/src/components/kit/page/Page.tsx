@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView } from "react-native";
 
 import { type FrameProps, PageFrame } from "./PageFrame";
@@ -7,14 +7,15 @@ export interface PageProps extends FrameProps {
   children?: ReactNode;
   /** Turn off while a finger drags or signs. */
   scrollEnabled?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Every screen's root: a header over a scrolling column whose children sit 12 apart. */
-export function Page({ children, scrollEnabled, ...frame }: PageProps): ReactNode {
+export function Page({ children, scrollEnabled, scrollRef, ...frame }: PageProps): ReactNode {
   return (
     <PageFrame {...frame}>
       {(scroller) => (
-        <ScrollView {...scroller} scrollEnabled={scrollEnabled}>
+        <ScrollView {...scroller} ref={scrollRef} scrollEnabled={scrollEnabled}>
           {children}
         </ScrollView>
       )}

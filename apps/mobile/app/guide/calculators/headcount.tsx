@@ -1,0 +1,1 @@
+export { HeadcountCalculator as default } from "@/components/guide/calculators/HeadcountCalculator";

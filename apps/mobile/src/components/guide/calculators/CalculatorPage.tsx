@@ -1,0 +1,79 @@
+import type { Calculator, TopicId } from "@staff-payroll/labour-law/vocabulary";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type Figure, GuideLink, Loaded, Page, Text } from "@/components/kit";
+import { corner, space, themedStyles } from "@/theme";
+
+import type { Calculation } from "./useCalculator";
+
+interface Props<Reply> extends Calculation<Reply> {
+  calculator: Calculator;
+  topic: TopicId;
+  /** Stays in view, above the keyboard, while the fields are typed in. */
+  answer: (reply: Reply) => Figure[];
+  working: (reply: Reply) => ReactNode;
+  children: ReactNode;
+}
+
+export function CalculatorPage<Reply>({
+  calculator,
+  topic,
+  read,
+  isValid,
+  answer,
+  working,
+  children,
+}: Props<Reply>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { data, error } = read;
+  const problem = isValid ? error?.message : t("common.form.checkFields");
+  const footer = (
+    <View role="status" testID="calculator-answer" style={styles.answer}>
+      {isValid && data !== undefined ? (
+        answer(data).map(({ label, value }) => (
+          <View key={label} style={styles.figure}>
+            <Text variant="caption" colour="onHeadlineMuted" align="center">
+              {label}
+            </Text>
+            <Text variant="figure" colour="onHeadline" align="center">
+              {value}
+            </Text>
+          </View>
+        ))
+      ) : (
+        <Text variant="note" colour="onHeadline" align="center" style={styles.figure}>
+          {problem ?? t("guide.calculators.waiting")}
+        </Text>
+      )}
+    </View>
+  );
+  return (
+    <Page title={t(`guide.calculators.${calculator}.title`)} footer={footer}>
+      {children}
+      {isValid && (
+        <Loaded read={read} cards={1}>
+          {working}
+        </Loaded>
+      )}
+      <GuideLink topic={topic} />
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  answer: {
+    minHeight: 66,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: space.xs,
+    padding: space.gap,
+    borderRadius: corner.card,
+    backgroundColor: palette.headline,
+  },
+  figure: { flexGrow: 1, maxWidth: "100%", gap: 2 },
+}));

@@ -1,0 +1,40 @@
+import type { Role } from "@staff-payroll/api/accounts";
+import type { Remedy } from "@staff-payroll/api/store-findings";
+import type { GuideScreen } from "@staff-payroll/labour-law/vocabulary";
+import { router } from "expo-router";
+
+import { mayOpen, TABS, TABS_OF } from "@/components/shell/access";
+
+/** Goes back to the tabs rather than stack a second set of them. */
+function openTab(href: string): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
+const STACK_ROUTES = { storeSettings: "stores/edit", settings: "settings" };
+
+/** What opens a topic's screen, or nothing for a role that may not see it. */
+export function openerOf(screen: GuideScreen, role: Role): (() => void) | undefined {
+  if (screen === "storeSettings" || screen === "settings") {
+    const route = STACK_ROUTES[screen];
+    return mayOpen(route, role) ? () => router.push(`/${route}`) : undefined;
+  }
+  return TABS_OF[role].includes(screen) ? () => openTab(TABS[screen].href) : undefined;
+}
+
+export function openRemedy(remedy: Remedy): void {
+  switch (remedy.screen) {
+    case "newContract":
+      return router.push(
+        `/contract-editor/new?employeeId=${remedy.employeeId}&startDate=${remedy.startDate}`,
+      );
+    case "contract":
+      return router.push(`/contracts/${remedy.id}`);
+    case "schedule":
+      return openTab(`/schedule?date=${remedy.date}`);
+    case "payroll":
+      return openTab(`/payroll?month=${remedy.month}`);
+    case "storeSettings":
+      return router.push("/stores/edit");
+  }
+}
