@@ -53,7 +53,7 @@ test("without permission the screen says why it is needed, and recovers once it 
 }) => {
   const { hire } = await openShop(server);
   const phone = await phoneOf(await hire(), { permissions: [] });
-  await expect(phone.getByRole("alert")).toContainText("shows that you clocked at the shop");
+  await expect(phone.getByRole("alert")).toContainText("confirm that you clocked at the shop");
   await expect(button(phone, "Request a missing record")).toBeVisible();
 
   await phone.context().grantPermissions(["geolocation"]);

@@ -32,7 +32,7 @@ test("the owner adds a night's record, edits it and voids it, and the employee r
   await type("Clock-out", "5");
   await press("Save");
 
-  await phone.getByRole("button", { name: /22:00–05:00 next day/ }).click();
+  await phone.getByRole("button", { name: /22:00–05:00 next\sday/ }).click();
   const [night] = await owner.call(listRecords);
   expect(night).toMatchObject({ workedMinutes: 360, breakAt: iso("2027-01-05T02:00") });
 

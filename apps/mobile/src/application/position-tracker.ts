@@ -1,3 +1,4 @@
+import { OLDEST_FIX_MS } from "@staff-payroll/api/clock-rules";
 import { createStore } from "zustand/vanilla";
 
 import type { Fix, LocationPermission, LocationPort } from "@/domain/location";
@@ -24,19 +25,19 @@ export class PositionTracker {
     if (this.run !== run) return;
     if (permission !== "granted") return this.state.setState({ status: permission }, true);
 
-    const awaitNextFix = (): void => {
+    const awaitNextFix = (withinMs: number): void => {
       clearTimeout(run.timer);
-      run.timer = setTimeout(() => this.state.setState({ status: "noFix" }, true), PATIENCE_MS);
+      run.timer = setTimeout(() => this.state.setState({ status: "noFix" }, true), withinMs);
     };
     const checkStillAllowed = async (): Promise<void> => {
       if ((await this.location.permission()) !== "denied" || this.run !== run) return;
       this.stop();
       this.state.setState({ status: "denied" }, true);
     };
-    awaitNextFix();
+    awaitNextFix(PATIENCE_MS);
     run.unwatch = this.location.watch(
       (fix) => {
-        awaitNextFix();
+        awaitNextFix(OLDEST_FIX_MS);
         this.state.setState({ status: "found", fix }, true);
       },
       () => void checkStillAllowed(),

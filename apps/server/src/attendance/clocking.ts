@@ -38,9 +38,8 @@ interface Standing {
 
 async function findStanding(context: StoreContext): Promise<Standing> {
   const { db, now, today, employeeIds } = context;
-  const [plan, unclosed] = await Promise.all([
-    findPlanAround(db, workerOf(context), now),
-    db
+  const plan = await findPlanAround(db, workerOf(context), now);
+ const unclosed = await db
       .select()
       .from(attendance)
       .where(
@@ -51,8 +50,7 @@ async function findStanding(context: StoreContext): Promise<Standing> {
           isNull(attendance.voidedAt),
         ),
       )
-      .orderBy(desc(attendance.inAt)),
-  ]);
+      .orderBy(desc(attendance.inAt));
   return { plan, unclosed: unclosed[0], inProgress: unclosed.find((open) => isAtWork(open, now)) };
 }
 

@@ -34,12 +34,11 @@ function RecordLine({ record, isNamed }: { record: ListedRecord; isNamed: boolea
   const format = useFormat();
   const range = useTimesText().range(record);
   const date = format.date(record.workDate);
+  const worked = format.duration(record.workedMinutes).replaceAll(" ", "\u00a0");
   return (
     <RecordCard
-      title={isNamed ? `${date} · ${record.employeeName}` : date}
-      subtitle={
-        record.status === "complete" ? `${range} · ${format.duration(record.workedMinutes)}` : range
-      }
+      title={record.status === "complete" ? `${date} · ${worked}` : date}
+      subtitle={isNamed ? `${record.employeeName} · ${range}` : range}
       badge={<RecordBadge record={record} />}
       onPress={() => router.push(`/attendance/${record.id}`)}
     />

@@ -65,7 +65,7 @@ function Actions({ record }: { record: ListedRecord }): ReactNode {
             onPress={() => setVoiding(true)}
           />
           <Button
-            variant="outline"
+            variant={record.status === "missingClockOut" && !correction ? "solid" : "outline"}
             label={t("common.edit")}
             onPress={() => router.push(`/records/${record.id}`)}
           />

@@ -29,7 +29,9 @@ export function TimesComparison({ before, after, headings }: Props): ReactNode {
     const worked = workedMinutesOf(times);
     return [
       { label: t("attendance.date"), value: format.day(times.inAt) },
-      ...text.figures(times),
+      { label: t("attendance.in"), value: format.time(times.inAt) },
+      { label: t("attendance.out"), value: text.out(times) },
+      { label: t("attendance.break"), value: times.outAt ? text.pause(times) : NO_VALUE },
       {
         label: t("attendance.worked"),
         value: worked === null ? NO_VALUE : format.duration(worked),

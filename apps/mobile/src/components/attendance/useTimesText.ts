@@ -22,10 +22,11 @@ export function useTimesText(): TimesText {
   const { t } = useTranslation();
   const format = useFormat();
 
+  const isOvernight = ({ inAt, outAt }: Ends): boolean => outAt !== null && format.day(outAt) !== format.day(inAt);
   const out: TimesText["out"] = ({ inAt, outAt }) => {
     if (outAt === null) return NO_VALUE;
     const time = format.time(outAt);
-    return format.day(outAt) === format.day(inAt) ? time : t("attendance.nextDay", { time });
+    return isOvernight({ inAt, outAt }) ? t("attendance.nextDay", { time }) : time;
   };
   const pause: TimesText["pause"] = ({ breakMin, breakAt }) => {
     if (breakMin === 0) return t("attendance.noBreak");
@@ -37,10 +38,16 @@ export function useTimesText(): TimesText {
     out,
     pause,
     range: (times) => `${format.time(times.inAt)}–${times.outAt ? out(times) : ""}`,
-    figures: (times) => [
-      { label: t("attendance.in"), value: format.time(times.inAt) },
-      { label: t("attendance.out"), value: out(times) },
-      { label: t("attendance.break"), value: times.outAt ? pause(times) : NO_VALUE },
+    figures: ({ inAt, outAt, breakMin, breakAt }) => [
+      { label: t("attendance.in"), value: format.time(inAt) },
+      {
+        label: t(isOvernight({ inAt, outAt }) ? "attendance.outNextDay" : "attendance.out"),
+        value: outAt ? format.time(outAt) : NO_VALUE,
+      },
+      {
+        label: breakAt ? t("attendance.breakAt", { time: format.time(breakAt) }) : t("attendance.break"),
+        value: outAt ? pause({ breakMin }) : NO_VALUE,
+      },
     ],
     metres: (metres, sign = "") =>
       typeof metres === "number"

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { type Action, Icon, type IconName, Row, Tappable, Text } from "@/components/kit";
-import { corner, space, themedStyles, usePalette } from "@/theme";
+import { FLOATING_SHADOW, space, themedStyles, usePalette } from "@/theme";
 
 interface Props extends Action {
   icon: IconName;
@@ -13,9 +13,9 @@ interface Props extends Action {
   dimmed: boolean;
 }
 
-const HEIGHT = 112;
+const HEIGHT = 96;
 
-/** Large enough to hit at the door with one hand, without looking. */
+/** Large enough to hit at the door with one hand, and round so as not to read as a card. */
 export function BigButton({ label, icon, hint, busy, dimmed, onPress }: Props): ReactNode {
   const styles = useStyles();
   const ink = dimmed ? "muted" : "onBrand";
@@ -53,10 +53,11 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
     gap: space.xxs,
     padding: space.margin,
-    borderRadius: corner.large,
+    borderRadius: HEIGHT / 2,
+    boxShadow: FLOATING_SHADOW,
     borderWidth: 1,
     borderColor: palette.brand,
     backgroundColor: palette.brand,
   },
-  dimmed: { borderColor: palette.line, backgroundColor: palette.sunken },
+  dimmed: { boxShadow: "none", borderColor: palette.line, backgroundColor: palette.sunken },
 }));

@@ -1,4 +1,5 @@
-import type { ClockState } from "@staff-payroll/api/attendance";
+import type { AttendanceRecord, ClockState } from "@staff-payroll/api/attendance";
+import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +25,31 @@ interface Props {
 
 const ICONS = { in: "log-in-outline", out: "log-out-outline" } as const;
 
+/** An app left open must not greet the next shift with the last one's news. */
+const CONFIRMED_FOR_MS = 5 * MINUTE_MS;
+
+function Confirmation({ record: { inAt, outAt } }: { record: AttendanceRecord }): ReactNode {
+  const { t } = useTranslation();
+  const time = useFormat().time(outAt ?? inAt);
+  if (useServerNow() - Date.parse(outAt ?? inAt) > CONFIRMED_FOR_MS) return null;
+  return <Banner tone="green" message={t(outAt ? "clock.clockedOut" : "clock.clockedIn", { time })} />;
+}
+
+/** For when clocking cannot work: the hours are owed all the same. */
+function RequestInstead({ state: { records, directions } }: { state: ClockState }): ReactNode {
+  const { t } = useTranslation();
+  const start = useFormat().time(useServerNow());
+  const toClose = directions[0] === "out" && records.find(({ status }) => status === "atWork");
+  const params = toClose ? { attendanceId: toClose.id } : { start };
+  return (
+    <Button
+      variant="outline"
+      label={t(toClose ? "clock.requestClockOut" : "corrections.requestMissing")}
+      onPress={() => router.push({ pathname: "/corrections/new", params })}
+    />
+  );
+}
+
 /** The button, what came of pressing it, and the way forward when it cannot work. */
 export function ClockControls({
   state,
@@ -33,14 +59,11 @@ export function ClockControls({
   obstacle,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const now = useServerNow();
   const { press, underWay, outcome } = useClockButton(state, tracker);
   const [direction, otherDirection] = state.directions;
 
   const explained = obstacle && (speaksUnasked(obstacle) || outcome?.status === "held") && obstacle;
   const readiness = t(isSearching ? "clock.searching" : "clock.ready");
-  const unclosed = state.records.find(({ status }) => status === "atWork");
 
   return (
     <>
@@ -64,14 +87,7 @@ export function ClockControls({
           onPress={() => press(otherDirection)}
         />
       )}
-      {outcome?.status === "clocked" && (
-        <Banner
-          tone="green"
-          message={t(outcome.record.outAt ? "clock.clockedOut" : "clock.clockedIn", {
-            time: format.time(outcome.record.outAt ?? outcome.record.inAt),
-          })}
-        />
-      )}
+      {outcome?.status === "clocked" && <Confirmation record={outcome.record} />}
       {explained ? (
         <ObstacleBanner
           obstacle={explained}
@@ -83,22 +99,7 @@ export function ClockControls({
           <Banner tone="red" message={outcome.error.message} topic={outcome.error.topic} />
         )
       )}
-      {(explained || outcome?.status === "refused") &&
-        (unclosed && direction === "out" ? (
-          <Button
-            variant="outline"
-            label={t("clock.requestClockOut")}
-            onPress={() => router.push(`/corrections/new?attendanceId=${unclosed.id}`)}
-          />
-        ) : (
-          <Button
-            variant="outline"
-            label={t("corrections.requestMissing")}
-            onPress={() =>
-              router.push({ pathname: "/corrections/new", params: { start: format.time(now) } })
-            }
-          />
-        ))}
+      {(explained || outcome?.status === "refused") && <RequestInstead state={state} />}
     </>
   );
 }

@@ -11,8 +11,8 @@ export const clock = {
     left: { ko: "퇴근함", en: "Clocked out" },
   },
   plan: {
-    shift: { ko: "근무표의 근무", en: "Your shift" },
-    contract: { ko: "계약서의 근무시간", en: "Your contract hours" },
+    shift: { ko: "근무표 기준", en: "Your shift" },
+    contract: { ko: "근로계약서 기준", en: "Your contract hours" },
     break: { ko: "휴게 {{length}}", en: "{{length}} break" },
     none: { ko: "예정된 근무 없음", en: "No shift planned" },
     noneHint: {
@@ -43,7 +43,7 @@ export const clock = {
     },
     permission: {
       ko: "가게에서 찍었는지 확인하려면 위치가 필요해요. 이 화면에서만 확인해요.",
-      en: "Your location shows that you clocked at the shop. It is read only on this screen.",
+      en: "Location is needed to confirm that you clocked at the shop. It is read only on this screen.",
     },
     inSettings: { ko: "설정에서 위치를 허용해 주세요.", en: "Allow it in your phone's settings." },
     inBrowser: {

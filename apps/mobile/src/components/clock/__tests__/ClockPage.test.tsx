@@ -102,7 +102,7 @@ beforeEach(async () => {
 test("with location denied it says why, opens the settings, and clocks nothing", async () => {
   systemAnswers(false);
   await show();
-  expect(screen.getByText(/shows that you clocked at the shop/)).toBeTruthy();
+  expect(screen.getByText(/confirm that you clocked at the shop/)).toBeTruthy();
 
   await press("Clock in");
   expect(clockCalls()).toEqual([]);
