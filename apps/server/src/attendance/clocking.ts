@@ -39,18 +39,18 @@ interface Standing {
 async function findStanding(context: StoreContext): Promise<Standing> {
   const { db, now, today, employeeIds } = context;
   const plan = await findPlanAround(db, workerOf(context), now);
- const unclosed = await db
-      .select()
-      .from(attendance)
-      .where(
-        and(
-          inArray(attendance.employeeId, employeeIds),
-          gte(attendance.workDate, plusDays(today, OLDEST_OPEN_WORK_DATE)),
-          isNull(attendance.outAt),
-          isNull(attendance.voidedAt),
-        ),
-      )
-      .orderBy(desc(attendance.inAt));
+  const unclosed = await db
+    .select()
+    .from(attendance)
+    .where(
+      and(
+        inArray(attendance.employeeId, employeeIds),
+        gte(attendance.workDate, plusDays(today, OLDEST_OPEN_WORK_DATE)),
+        isNull(attendance.outAt),
+        isNull(attendance.voidedAt),
+      ),
+    )
+    .orderBy(desc(attendance.inAt));
   return { plan, unclosed: unclosed[0], inProgress: unclosed.find((open) => isAtWork(open, now)) };
 }
 

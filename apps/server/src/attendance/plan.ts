@@ -55,11 +55,11 @@ export async function findPlanAround(db: Db, employee: EmployeeRow, at: Instant)
   const { id, storeId, endDate } = employee;
   const date = seoulDateOf(at);
   const nearby = between(publishedShifts.date, plusDays(date, -2), plusDays(date, 1));
-  const shifts = await     db
-      .select()
-      .from(publishedShifts)
-      .where(and(eq(publishedShifts.employeeId, id), nearby));
- const terms = await findTermsInForce(db, { storeId, employeeId: id });
+  const shifts = await db
+    .select()
+    .from(publishedShifts)
+    .where(and(eq(publishedShifts.employeeId, id), nearby));
+  const terms = await findTermsInForce(db, { storeId, employeeId: id });
   return { shifts, contracts: terms.get(id) ?? [], endDate };
 }
 

@@ -22,7 +22,8 @@ export function useTimesText(): TimesText {
   const { t } = useTranslation();
   const format = useFormat();
 
-  const isOvernight = ({ inAt, outAt }: Ends): boolean => outAt !== null && format.day(outAt) !== format.day(inAt);
+  const isOvernight = ({ inAt, outAt }: Ends): boolean =>
+    outAt !== null && format.day(outAt) !== format.day(inAt);
   const out: TimesText["out"] = ({ inAt, outAt }) => {
     if (outAt === null) return NO_VALUE;
     const time = format.time(outAt);
@@ -45,7 +46,9 @@ export function useTimesText(): TimesText {
         value: outAt ? format.time(outAt) : NO_VALUE,
       },
       {
-        label: breakAt ? t("attendance.breakAt", { time: format.time(breakAt) }) : t("attendance.break"),
+        label: breakAt
+          ? t("attendance.breakAt", { time: format.time(breakAt) })
+          : t("attendance.break"),
         value: outAt ? pause({ breakMin }) : NO_VALUE,
       },
     ],

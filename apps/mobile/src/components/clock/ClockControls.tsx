@@ -32,7 +32,9 @@ function Confirmation({ record: { inAt, outAt } }: { record: AttendanceRecord })
   const { t } = useTranslation();
   const time = useFormat().time(outAt ?? inAt);
   if (useServerNow() - Date.parse(outAt ?? inAt) > CONFIRMED_FOR_MS) return null;
-  return <Banner tone="green" message={t(outAt ? "clock.clockedOut" : "clock.clockedIn", { time })} />;
+  return (
+    <Banner tone="green" message={t(outAt ? "clock.clockedOut" : "clock.clockedIn", { time })} />
+  );
 }
 
 /** For when clocking cannot work: the hours are owed all the same. */

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ContractToSignBanner } from "@/components/contracts/ContractToSignBanner";
 import { LinkRow, Loaded, Page, RowGroup, Section } from "@/components/kit";
 import { useRead } from "@/hooks/useRead";
 import { useSession } from "@/hooks/useSession";
@@ -21,6 +22,7 @@ export function ClockPage(): ReactNode {
   return (
     <Page title={t("common.tabs.clock")} subtitle={membership?.storeName} read={read}>
       <Loaded read={read}>{(state) => <ClockPanel state={state} />}</Loaded>
+      <ContractToSignBanner />
       {records.length > 0 && (
         <Section title={t("clock.dayRecords")}>
           {records.map((record) => (
