@@ -23,7 +23,7 @@ export const notice = z.object({
   storeId: z.string(),
   group: z.enum(NOTICE_GROUPS),
   subject: z.enum(NOTICE_SUBJECTS),
-  subjectId: z.string().describe("The record's id; a date for a schedule, a topic for the guide."),
+  subjectId: z.string().describe("The record's id; a date for a schedule, a page for the guide."),
   title: z.string(),
   body: z.string(),
   createdAt: z.string(),

@@ -99,7 +99,10 @@ export async function findWorkHistories(
 }
 
 /** The terms that price at least one day of the month. */
-export function termsDuring({ employee, terms }: WorkHistory, month: Month): TermsInForce[] {
+export function termsDuring(
+  { employee, terms }: Pick<WorkHistory, "employee" | "terms">,
+  month: Month,
+): TermsInForce[] {
   const [first, last] = [firstDayOf(month), lastDayOf(month)];
   const employedUntil = employee.endDate ?? last;
   return terms.filter(

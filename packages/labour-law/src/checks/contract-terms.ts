@@ -40,16 +40,13 @@ export function mayWaiveBreak(terms: ContractTerms, today: IsoDate): boolean {
   );
 }
 
-/** Every legal warning on a contract's terms. */
-export function checkContractTerms(terms: ContractTerms, context: TermsContext): Finding[] {
-  const { figures, band, today, birthDate, breakWaived = false } = context;
-  const { startDate, days } = terms;
+export function checkContractHours(terms: ContractTerms, context: TermsContext): Finding[] {
+  const { band, today, birthDate, breakWaived = false } = context;
+  const { days } = terms;
   const on = judgedOn(terms, today);
   const week = weeklyMinutes(days);
-  const belowMinimum = checkMinimumWage(terms, figures, yearOf(startDate));
 
   const findings = [
-    ...(belowMinimum.length > 0 ? belowMinimum : checkLaterMinimumWage(terms, figures)),
     ...days.flatMap((day) =>
       checkBreak({ workMinutes: workMinutes(day), breakMin: day.breakMin }, on, breakWaived),
     ),
@@ -64,4 +61,13 @@ export function checkContractTerms(terms: ContractTerms, context: TermsContext):
     );
   }
   return withoutRepeats(findings);
+}
+
+/** Every legal warning on a contract's terms. */
+export function checkContractTerms(terms: ContractTerms, context: TermsContext): Finding[] {
+  const belowMinimum = checkMinimumWage(terms, context.figures, yearOf(terms.startDate));
+  return [
+    ...(belowMinimum.length > 0 ? belowMinimum : checkLaterMinimumWage(terms, context.figures)),
+    ...checkContractHours(terms, context),
+  ];
 }

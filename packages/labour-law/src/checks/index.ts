@@ -6,4 +6,5 @@ export * from "./headcount";
 export * from "./leaving";
 export * from "./minimum-wage";
 export * from "./minors";
+export * from "./running-store";
 export * from "./weekly-cap";

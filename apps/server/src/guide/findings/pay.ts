@@ -1,0 +1,79 @@
+import { monthOf, plusMonths, seoulDateOf } from "@staff-payroll/labour-law/calendar";
+import { checkLeaving, checkPayslipSent, finalPayDeadline } from "@staff-payroll/labour-law/checks";
+import { and, eq, gte, isNull, sql } from "drizzle-orm";
+
+import { attendance } from "../../database/tables/attendance";
+import { payslips } from "../../database/tables/payslips";
+import { employees } from "../../database/tables/staff";
+import type { PayrollContext } from "../../payroll/pricing";
+import { termsDuring } from "../../payroll/work-history";
+import { findUnsentPayslips } from "../../payslips/drafts";
+import { payDayFor, usualPayDate } from "../../payslips/pay-date";
+import { findPayslips } from "../../payslips/queries";
+import { type Person, placed, type StoreFinding } from "./store-finding";
+
+/** The payslips of the last pay day, and any draft left over from an earlier one. */
+export async function findPayslipFindings(context: PayrollContext): Promise<StoreFinding[]> {
+  const { db, store, today } = context;
+  const lastMonth = plusMonths(monthOf(today), -1);
+  const paid = payDayFor(store, lastMonth) <= today ? lastMonth : plusMonths(lastMonth, -1);
+  const others = await findPayslips(
+    db,
+    eq(payslips.storeId, store.id),
+    gte(payslips.month, monthOf(seoulDateOf(store.createdAt))),
+    sql`${payslips.month} <> ${paid} and ${payslips.status} <> 'sent'`,
+  );
+  return (
+    [...(await findUnsentPayslips(context, paid)), ...others]
+      // A revision follows a payslip that was sent, and a leaver's last has a finding of its own.
+      .filter(({ revision, endDate, month }) => revision === 1 && !endDate?.startsWith(month))
+      .flatMap(({ employeeName, endDate, month, payDate }) =>
+        placed(checkPayslipSent(month, payDate ?? usualPayDate(store, endDate, month), today), {
+          employeeName,
+          urgent: true,
+          remedy: { screen: "payroll", month },
+        }),
+      )
+  );
+}
+
+/** From the day that an end date is set until the last payslip is sent. */
+export async function findLeaverFindings(
+  { db, store, today }: PayrollContext,
+  people: readonly Person[],
+): Promise<StoreFinding[]> {
+  const lastMonth = sql`to_char(${employees.endDate}, 'YYYY-MM')`;
+  const ofStore = eq(employees.storeId, store.id);
+  const settled = await db
+    .select({ id: employees.id })
+    .from(employees)
+    .innerJoin(payslips, eq(payslips.employeeId, employees.id))
+    .where(and(ofStore, eq(payslips.month, lastMonth), eq(payslips.status, "sent")));
+  const worked = await db
+    .selectDistinct({ id: employees.id })
+    .from(employees)
+    .innerJoin(attendance, eq(attendance.employeeId, employees.id))
+    .where(
+      and(
+        ofStore,
+        sql`${employees.endDate} is not null`,
+        sql`to_char(${attendance.workDate}, 'YYYY-MM') = ${lastMonth}`,
+        isNull(attendance.voidedAt),
+      ),
+    );
+
+  return people.flatMap((person) => {
+    const { id, name: employeeName, endDate } = person.employee;
+    const isAmong = (rows: { id: string }[]): boolean => rows.some((row) => row.id === id);
+    if (!endDate || isAmong(settled)) return [];
+    const month = monthOf(endDate);
+    if (termsDuring(person, month).length === 0 && !isAmong(worked)) return [];
+    return checkLeaving(person.terms, endDate).flatMap((found) =>
+      placed([found], {
+        employeeName,
+        urgent: found.kind === "finalPayDue" && finalPayDeadline(endDate) <= today,
+        remedy: { screen: "payroll", month },
+      }),
+    );
+  });
+}
