@@ -15,11 +15,14 @@ function sourceOf({ t }: Pen, { act, article }: Article): Source {
   };
 }
 
-/** Each article once, with an act's articles together. */
+/** Each article once, with an act's articles together and in order. */
 export function sourcesOf(pen: Pen, articles: readonly Article[]): Source[] {
   const acts = articles.map(({ act }) => act);
   const sources = articles
-    .toSorted((a, b) => acts.indexOf(a.act) - acts.indexOf(b.act))
+    .toSorted(
+      (a, b) =>
+        acts.indexOf(a.act) - acts.indexOf(b.act) || parseInt(a.article) - parseInt(b.article),
+    )
     .map((article) => sourceOf(pen, article));
   return [...new Map(sources.map((source) => [source.url, source])).values()];
 }

@@ -26,8 +26,8 @@ function Contents({ guide }: { guide: Guide }): ReactNode {
           headline={glance.headline}
           onPress={() => router.push("/guide/minimum-wage")}
         />
-        <YearChanges changes={glance.changes} />
         {isOwner && <FindingsSummary />}
+        <YearChanges changes={glance.changes} />
       </Section>
       <Section title={t("guide.commonQuestions")}>
         <QuestionRows questions={questionsOf(topics).filter(({ featured }) => featured)} />

@@ -6,7 +6,7 @@ export const guide = {
   topics: { ko: "주제", en: "Topics" },
   commonQuestions: { ko: "자주 묻는 질문", en: "Common questions" },
   topic: {
-    forYourShop: { ko: "우리 가게는요", en: "For your shop" },
+    forYourShop: { ko: "우리 가게라면", en: "For your shop" },
     shopSize: { ko: "가게 규모", en: "Size of shop" },
     ownBand: { ko: "{{band}} · 우리 가게", en: "{{band}} · your shop" },
     rules: { ko: "지켜야 할 것", en: "The rules" },
@@ -26,7 +26,6 @@ export const guide = {
     times: { ko: "{{multiple}}배", en: "{{multiple}}×" },
     unpaid: { ko: "무급", en: "Unpaid" },
     holidayPay: { ko: "주휴수당", en: "Weekly holiday pay" },
-    holidaysOf: { ko: "{{year}}년 공휴일", en: "Public holidays, {{year}}" },
     everyShop: { ko: "모든 가게 유급", en: "Paid in every shop" },
   },
   reach: {
@@ -38,8 +37,8 @@ export const guide = {
     ourReading: {
       label: { ko: "앱의 해석", en: "Our reading" },
       meaning: {
-        ko: "법에 분명한 답이 없어서, 직원에게 불리하지 않은 쪽으로 읽은 내용이에요.",
-        en: "The law is unsettled here, so we take the reading that does not underpay.",
+        ko: "법에 분명한 답이 없어서 앱이 기준을 정한 내용이에요.",
+        en: "The law is unsettled here, and this is how the app reads it.",
       },
     },
     provisional: {
@@ -113,7 +112,7 @@ export const guide = {
       summary: { ko: "우리 가게는 몇 명으로 칠까요", en: "How the law counts your staff" },
       people: { ko: "요일마다 일하는 직원 수", en: "People who work each day" },
       hint: {
-        ko: "사장님은 빼고, 잠깐 일하는 알바도 한 명으로 세요. 문 닫는 날은 0이에요.",
+        ko: "사장님은 빼고, 잠깐 일하는 알바도 한 명으로 세어 주세요. 문 닫는 날은 0이에요.",
         en: "Leave out the owner. A short shift counts as one person. A closed day is 0.",
       },
       fewer: { ko: "{{day}}요일 한 명 빼기", en: "One fewer on {{day}}" },

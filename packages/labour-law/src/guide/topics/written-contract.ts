@@ -62,7 +62,7 @@ export const writtenContractTopic: TopicWriter = (pen) => {
           t("근무 요일과 요일별 시간", "Each workday, with its hours"),
         ],
       ),
-      heading(t("적어도 효력이 없는 것", "What is void even if signed")),
+      heading(t("적어 넣어도 무효인 것", "What is void even if signed")),
       list(
         t(
           "갑자기 그만두면 얼마를 물어낸다는 약속. 적기만 해도 처벌받아요.",
@@ -159,7 +159,7 @@ export const writtenContractTopic: TopicWriter = (pen) => {
     ],
     penalties: [
       [
-        t("쓰지 않거나 주지 않으면, 위약금을 정하면", "No contract, no copy, or a penalty clause"),
+        t("쓰지 않거나, 주지 않거나, 위약금을 정하면", "No contract, no copy, or a penalty clause"),
         PENALTIES.contract,
       ],
       [

@@ -9,12 +9,11 @@ import type { BlockOf } from "./block-of";
 
 /** The height of an hour at the plain wage. Premiums stack on it to scale. */
 const PLAIN_HEIGHT = 36;
-/** A narrower stretch has no room for its start time. */
-const LABELLED_SHARE = 0.06;
+/** After a narrower stretch there is no room for another time. */
+const LABELLED_SHARE = 0.1;
 
 function Hour({ time, atEnd }: { time: string; atEnd?: boolean }): ReactNode {
   const styles = useStyles();
-  if (!time.endsWith(":00")) return null;
   return (
     <Text
       variant="caption"
@@ -23,7 +22,7 @@ function Hour({ time, atEnd }: { time: string; atEnd?: boolean }): ReactNode {
       maxFontSizeMultiplier={1.2}
       style={[styles.hour, atEnd ? styles.endHour : styles.startHour]}
     >
-      {Number(time.slice(0, 2))}
+      {time.replace(/^0|:00$/g, "")}
     </Text>
   );
 }
@@ -33,6 +32,8 @@ export function DayBar({ title, segments }: BlockOf<"dayBar">): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const whole = segments.reduce((sum, { minutes }) => sum + minutes, 0);
+  const hasRoom = (time: string, place: number): boolean =>
+    time.endsWith(":00") || (segments[place - 1]?.minutes ?? whole) / whole >= LABELLED_SHARE;
   return (
     <Card>
       <Text variant="label" colour="muted">
@@ -47,7 +48,7 @@ export function DayBar({ title, segments }: BlockOf<"dayBar">): ReactNode {
               />
             )}
             <View style={[styles.fill, multiple > 0 ? styles.plain : styles.rest]} />
-            {minutes / whole >= LABELLED_SHARE && <Hour time={from} />}
+            {hasRoom(from, place) && <Hour time={from} />}
             {place === segments.length - 1 && <Hour time={to} atEnd />}
           </View>
         ))}
@@ -78,7 +79,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: "row",
     alignItems: "flex-end",
     gap: 2,
-    marginHorizontal: space.xxs,
+    marginHorizontal: space.sm,
     marginBottom: space.xl,
   },
   stretch: { flexBasis: 0, gap: 2 },
@@ -86,9 +87,9 @@ const useStyles = themedStyles((palette) => ({
   plain: { backgroundColor: palette.brand },
   premium: { backgroundColor: palette.amber },
   rest: { borderWidth: 1, borderStyle: "dashed", borderColor: palette.inputLine },
-  hour: { position: "absolute", bottom: -20, width: 24 },
-  startHour: { left: -13 },
-  endHour: { right: -12 },
+  hour: { position: "absolute", bottom: -20, width: 40 },
+  startHour: { left: -21 },
+  endHour: { right: -20 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   times: { fontVariant: ["tabular-nums"] },
   name: { flex: 1 },

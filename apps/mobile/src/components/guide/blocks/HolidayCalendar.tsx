@@ -10,16 +10,13 @@ import { corner, space, themedStyles } from "@/theme";
 import type { BlockOf } from "./block-of";
 
 /** The year's holidays by month, each date drawn as a calendar leaf. */
-export function HolidayCalendar({ year, holidays }: BlockOf<"calendar">): ReactNode {
+export function HolidayCalendar({ holidays }: BlockOf<"calendar">): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const months = [...new Set(holidays.map(({ date }) => monthOf(date)))];
   return (
     <RowGroup>
-      <Text variant="label" colour="muted" style={styles.title}>
-        {t("guide.topic.holidaysOf", { year })}
-      </Text>
       {months.map((month) => (
         <View key={month} style={styles.month}>
           <Text variant="heading" style={styles.monthName}>
@@ -57,7 +54,6 @@ export function HolidayCalendar({ year, holidays }: BlockOf<"calendar">): ReactN
 }
 
 const useStyles = themedStyles((palette) => ({
-  title: { paddingVertical: space.sm },
   month: { flexDirection: "row", gap: space.xs, paddingVertical: space.sm },
   monthName: { minWidth: 36, paddingTop: 3 },
   days: { flex: 1, gap: space.xxs },

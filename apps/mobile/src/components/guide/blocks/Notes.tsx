@@ -18,9 +18,16 @@ export function MarkerBadge({ marker }: { marker: GuideMarker }): ReactNode {
 
 export function NoteText({ note }: { note: GuideNote }): ReactNode {
   const linked = use(LinkedTopicsContext).find(({ id }) => id === note.topic);
+  // A mistake opens with what owners tend to say, which heads the correction.
+  const [, saying, rest = note.text] = /^(“[^”]+”) (.+)/.exec(note.text) ?? [];
   return (
     <View style={styles.note}>
-      <Text style={styles.prose}>{note.text}</Text>
+      {saying && (
+        <Text variant="heading" style={styles.prose}>
+          {saying}
+        </Text>
+      )}
+      <Text style={styles.prose}>{rest}</Text>
       {(note.marker ?? linked) && (
         <Row wrap>
           {note.marker && <MarkerBadge marker={note.marker} />}

@@ -106,9 +106,11 @@ export function HeadcountCalculator(): ReactNode {
       <MonthSelector value={month.value} onChange={month.onChange} />
       <Labelled
         label={t("guide.calculators.headcount.people")}
-        hint={t("guide.calculators.headcount.hint")}
         error={calculation.read.error?.fields?.[0]?.message}
       >
+        <Text variant="note" colour="muted">
+          {t("guide.calculators.headcount.hint")}
+        </Text>
         <RowGroup>
           {WEEKDAYS.map((weekday) => (
             <PeopleRow key={weekday} control={control} weekday={weekday} />
@@ -122,5 +124,5 @@ export function HeadcountCalculator(): ReactNode {
 const styles = StyleSheet.create({
   day: { paddingVertical: space.xxs },
   name: { flex: 1 },
-  count: { width: 64 },
+  count: { width: 56 },
 });
