@@ -1,0 +1,153 @@
+import { getGuide } from "@staff-payroll/api/guide";
+import { getPayroll } from "@staff-payroll/api/payroll";
+import { datesFromTo, weekdayOf } from "@staff-payroll/labour-law/calendar";
+
+import { enterRecord } from "../apps/server/src/__tests__/support/attendance";
+import { putUnderContract } from "../apps/server/src/__tests__/support/contracts";
+import { openShop, termsFrom } from "../apps/server/src/__tests__/support/shop";
+import { expect, test } from "./support/fixtures";
+
+const titled = (page, name) => page.getByRole("heading", { level: 1, name });
+const button = (page, name) => page.getByRole("button", { name });
+const field = (page, name) => page.getByRole("textbox", { name, exact: true });
+
+test("a wage of 9,000 leads from the warning to its topic", async ({ server, phoneOf }) => {
+  const { owner, invite } = await openShop(server);
+  const { id } = await invite();
+  const page = await phoneOf(owner, { path: `/contract-editor/new?employeeId=${id}` });
+
+  await field(page, "Hourly wage").fill("9000");
+  const warning = page.getByRole("alert").filter({ hasText: "under the 2027 minimum wage" });
+  await warning.getByRole("link", { name: "Read the guide" }).first().click();
+
+  await expect(titled(page, "Minimum wage")).toBeVisible();
+  await expect(
+    page.getByText("₩10,700", { exact: true }).filter({ visible: true }).first(),
+  ).toBeInViewport();
+});
+
+test("search finds a topic by either language's words", async ({ server, phoneOf }) => {
+  const { owner } = await openShop(server);
+  const page = await phoneOf(owner, { path: "/guide" });
+
+  for (const word of ["주휴", "late"]) {
+    await page.getByRole("searchbox").fill("xylophone");
+    await expect(page.getByText("Nothing matches")).toBeVisible();
+    await page.getByRole("searchbox").fill(word);
+    await expect(button(page, /^Weekly holiday pay/)).toBeInViewport();
+    await expect(button(page, /^Severance/)).toBeHidden();
+  }
+});
+
+test("an employee opens a topic offline, having never opened the guide", async ({
+  server,
+  phoneOf,
+}) => {
+  const { hire } = await openShop(server, { headcountBand: "fivePlus" });
+  const page = await phoneOf(await hire());
+  await page.waitForFunction(() =>
+    ["GET /guide", "GET /stores/:id"].every((read) =>
+      Object.keys(localStorage).some((key) => key.includes(read)),
+    ),
+  );
+  await page.context().setOffline(true);
+
+  await page.getByRole("tab", { name: "Guide" }).click();
+  await expect(page.getByTestId("findings-summary")).toBeHidden();
+  await button(page, /^Weekly holiday pay/).click();
+
+  await expect(page.getByRole("radio", { name: "5 or more · your shop" })).toBeChecked();
+  await page.getByRole("radio", { name: "Under 5" }).click();
+  await expect(page.getByTestId("for-your-shop")).toContainText("even with one employee");
+  await expect(button(page, "Open Payroll")).toBeHidden();
+});
+
+test("the cost calculator agrees with Payroll", async ({ server, phoneOf }) => {
+  const { owner, hire } = await openShop(server, { headcountBand: "fivePlus" });
+  const worker = await hire();
+  const hours = { start: "17:00", end: "23:00", breakMin: 30 };
+  await putUnderContract(
+    owner,
+    worker,
+    termsFrom("2026-11-02", { ...hours, weekdays: "wed thu fri" }),
+  );
+  for (const date of datesFromTo("2026-11-23", "2027-01-03")) {
+    if (["wed", "thu", "fri"].includes(weekdayOf(date)))
+      await enterRecord(owner, worker, `${date}T17:00`, `${date}T23:00`, { breakMin: 30 });
+  }
+  const page = await phoneOf(owner, { path: "/guide" });
+  await button(page, /^A month's cost/).click();
+
+  await button(page, "Previous month").click();
+  await field(page, "Hourly wage").fill("12000");
+  for (const name of ["Mon", "Tue"]) await page.getByRole("checkbox", { name }).click();
+  await field(page, "Start").fill(hours.start);
+  await field(page, "End").fill(hours.end);
+  await field(page, "Break each day").fill("600");
+  await expect(page.getByText("The break must be shorter than the hours.")).toBeVisible();
+  await field(page, "Break each day").fill("30");
+
+  // 14 days of 5.5 h, 4 weekly holidays of 3.3 h, 14 night hours, and Christmas worked and paid.
+  await expect(page.getByTestId("calculator-answer")).toContainText("₩1,265,400");
+  const payroll = await owner.call(getPayroll, { query: { month: "2026-12" } });
+  expect(payroll.total).toBe(1_265_400);
+  for (const { kind, explanation } of payroll.employees[0].lines) {
+    await expect(page.getByTestId(`line-${kind}`)).toContainText(explanation);
+  }
+});
+
+test("the other calculators answer as the owner types", async ({ server, phoneOf }) => {
+  const { owner } = await openShop(server);
+  const page = await phoneOf(owner, { path: "/guide/calculators/minimum-wage" });
+  const answer = page.getByTestId("calculator-answer");
+  await page.getByRole("radio", { name: "Monthly salary" }).click();
+  await field(page, "Monthly salary").fill("2200000");
+  await expect(answer).toContainText("₩36,300 short");
+
+  await page.goto("/guide/calculators/headcount");
+  await expect(answer).toContainText("Under 5");
+  for (const day of ["Fri", "Sat", "Sun"]) await field(page, day).fill("5");
+  await expect(page.getByText("117 person-days ÷ 31 open days")).toBeVisible();
+  await expect(answer).toContainText("Under 5");
+  await field(page, "Mon").fill("many");
+  await expect(page.getByText("Enter a number.")).toBeVisible();
+  await field(page, "Mon").fill("4");
+  await button(page, "One more on Mon").click();
+  await expect(answer).toContainText("5 or more");
+});
+
+test("a new owner's five questions are each one tap from their answer", async ({
+  server,
+  phoneOf,
+}) => {
+  const { owner } = await openShop(server);
+  const page = await phoneOf(owner, { path: "/guide" });
+  const { topics } = await owner.call(getGuide);
+
+  for (const asked of [
+    "She was late twice; do I still owe weekly holiday pay?",
+    "I have seven part-timers; am I 5 or more?",
+    "Can I take a till shortage out of his pay?",
+    "Can my 17-year-old close at 23:00?",
+    "He quit on Friday; what do I owe, and by when?",
+  ]) {
+    const { answer } = topics
+      .flatMap(({ questions }) => questions)
+      .find(({ question }) => question === asked);
+    await button(page, asked).click();
+    await expect(page.getByText(answer)).toBeInViewport({ ratio: 1 });
+    await button(page, /^Back$/).click();
+  }
+});
+
+test("a finding leads to the screen that fixes it", async ({ server, phoneOf }) => {
+  const { owner, hire } = await openShop(server);
+  await putUnderContract(owner, await hire(), termsFrom("2026-12-01", { wage: 10_320 }));
+  const page = await phoneOf(owner, { path: "/guide" });
+
+  await button(page, "1 to check in your shop").click();
+  await expect(page.getByTestId("finding-belowMinimumWage")).toContainText("₩10,700");
+  await button(page, "Write a new contract").click();
+
+  await expect(field(page, "Hourly wage")).toBeVisible();
+});
