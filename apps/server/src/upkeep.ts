@@ -3,6 +3,7 @@ import { lte } from "drizzle-orm";
 import type { FastifyBaseLogger } from "fastify";
 
 import { answeredWrites, attempts, signInCodes } from "./database/tables/accounts";
+import { prepareForNewYear } from "./guide/new-year";
 import { safeToLog } from "./http/answer-error";
 import type { Moment } from "./http/route";
 import type { Services } from "./services";
@@ -21,6 +22,7 @@ export async function runUpkeep(
   const now = clock();
   const moment = { db: database.db, now, today: seoulDateOf(now), log };
   await forgetExpired(moment);
+  await prepareForNewYear(moment);
   await database.tidy?.();
 }
 
