@@ -26,6 +26,7 @@ import { serviceRoutes } from "./service/routes";
 import type { Services } from "./services";
 import { inviteRoutes } from "./staff/invites";
 import { staffRoutes } from "./staff/routes";
+import { statusRoutes } from "./status/routes";
 import { storeRoutes } from "./stores/routes";
 
 export const ROUTES: readonly Route[] = [
@@ -47,6 +48,7 @@ export const ROUTES: readonly Route[] = [
   ...estimateRoutes,
   ...payrollRoutes,
   ...payslipRoutes,
+  ...statusRoutes,
 ];
 
 /** Generous, because a shop's staff share one address on its Wi-Fi. */

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Page } from "@/components/kit";
+import { StoreToday } from "@/components/home/StoreToday";
 
 export default function HomeRoute(): ReactNode {
-  return <Page title={useTranslation().t("common.tabs.home")} />;
+  return <StoreToday />;
 }

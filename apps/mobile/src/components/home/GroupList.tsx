@@ -1,0 +1,61 @@
+import type { PersonToday, TodayGroup } from "@staff-payroll/api/status";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, ListPage, MessageCard, RecordCard } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useSession } from "@/hooks/useSession";
+
+import { useStoreStatus } from "./useStoreStatus";
+
+function PersonCard({ person }: { person: PersonToday }): ReactNode {
+  const { t } = useTranslation();
+  const { time, duration } = useFormat();
+  const isOwner = useSession().membership?.role === "owner";
+  const { employeeId, name, planned, record, lateMin } = person;
+  const destination = record
+    ? (`/attendance/${record.id}` as const)
+    : (`/employees/${employeeId}` as const);
+  return (
+    <RecordCard
+      title={name}
+      subtitle={
+        planned
+          ? t("home.planned", { start: time(planned.startAt), end: time(planned.endAt) })
+          : undefined
+      }
+      badge={
+        lateMin > 0 && (
+          <Badge label={t("home.lateBy", { duration: duration(lateMin) })} tone="red" />
+        )
+      }
+      figures={
+        record
+          ? [
+              { label: t("home.inAt"), value: time(record.inAt) },
+              { label: t("home.outAt"), value: record.outAt ? time(record.outAt) : "–" },
+            ]
+          : undefined
+      }
+      onPress={isOwner ? () => router.push(destination) : undefined}
+    />
+  );
+}
+
+export function GroupList({ group }: { group: TodayGroup }): ReactNode {
+  const { t } = useTranslation();
+  const read = useStoreStatus();
+  return (
+    <ListPage
+      title={t(`home.groups.${group}`)}
+      read={read}
+      items={read.data?.[group]}
+      keyOf={({ employeeId }) => employeeId}
+      renderItem={(person) => <PersonCard person={person} />}
+      empty={
+        <MessageCard icon="people-outline" title={t("home.nobody")} body={t("home.nobodyBody")} />
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { getStatus, TODAY_GROUPS } from "@staff-payroll/api/status";
+import { beforeEach, expect, test } from "vitest";
+
+import { clockBetween } from "../../__tests__/support/attendance";
+import { putUnderContract } from "../../__tests__/support/contracts";
+import { putOnSchedule, shiftFor } from "../../__tests__/support/shifts";
+import { openShop, termsFrom } from "../../__tests__/support/shop";
+import { serverForFile } from "../../__tests__/support/use-server";
+
+const server = await serverForFile();
+let owner, worker, hire;
+beforeEach(async () => {
+  ({ owner, hire } = await openShop(server));
+  worker = await hire();
+});
+
+async function groupsAt(time) {
+  server.setNow(time);
+  const status = await owner.call(getStatus);
+  return TODAY_GROUPS.filter((group) =>
+    status[group].some(({ employeeId }) => employeeId === worker.id),
+  );
+}
+
+test("follows a contract day from expected to finished, and then a day off", async () => {
+  await putUnderContract(owner, worker, termsFrom("2027-01-06", { weekdays: "wed" }));
+  expect(await groupsAt("2027-01-06T09:05")).toEqual(["notYetIn"]);
+  await clockBetween(server, worker, "2027-01-06T09:05", "2027-01-06T11:00");
+  expect(await groupsAt("2027-01-06T11:10")).toEqual(["finished"]);
+  await clockBetween(server, worker, "2027-01-06T11:30");
+  expect(await groupsAt("2027-01-06T12:00")).toEqual(["clockedIn"]);
+  // The clock-out was forgotten.
+  expect(await groupsAt("2027-01-07T09:00")).toEqual(["off"]);
+});
+
+test("is late from the sixth minute, before and after clocking in", async () => {
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-07"));
+  expect(await groupsAt("2027-01-07T09:06")).toEqual(["late", "notYetIn"]);
+  await clockBetween(server, worker, "2027-01-07T09:06");
+  expect(await groupsAt("2027-01-07T12:00")).toEqual(["clockedIn", "late"]);
+  expect((await owner.call(getStatus)).late).toMatchObject([{ lateMin: 6 }]);
+});
+
+test("carries an overnight shift past midnight", async () => {
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-06", "22:00", "06:00"));
+  expect(await groupsAt("2027-01-07T00:10")).toEqual(["late", "notYetIn"]);
+  await clockBetween(server, worker, "2027-01-07T00:20", "2027-01-07T06:00");
+  expect(await groupsAt("2027-01-07T07:00")).toEqual(["late", "finished"]);
+  expect(await groupsAt("2027-01-08T07:00")).toEqual(["off"]);
+});
+
+test("gives cost and corrections to the owner alone, and nothing to an employee", async () => {
+  const manager = await hire({ isManager: true });
+  await putUnderContract(owner, worker, termsFrom("2027-01-06"));
+  await clockBetween(server, worker, "2027-01-06T09:00", "2027-01-06T11:00");
+  const status = await owner.call(getStatus);
+  expect(status).toMatchObject({ pendingCorrections: 0, labourCost: { toDate: 24_000 } });
+  expect(status.labourCost.expected).toBeGreaterThan(24_000);
+  expect(Object.keys(await manager.call(getStatus))).toEqual([
+    "date",
+    "staffCount",
+    ...TODAY_GROUPS,
+  ]);
+  expect((await worker.ask(getStatus)).status).toBe(403);
+});
+
+test("still answers in a year with no minimum wage on file", async () => {
+  server.setNow("2031-01-06T09:00");
+  const shop = await openShop(server);
+  await shop.invite();
+  expect(await shop.owner.call(getStatus)).toMatchObject({ staffCount: 1, labourCost: null });
+});

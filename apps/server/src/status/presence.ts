@@ -1,0 +1,70 @@
+import { LATE_AFTER_MIN, type PersonToday, type TodayGroup } from "@staff-payroll/api/status";
+import {
+  type Instant,
+  type IsoDate,
+  MINUTE_MS,
+  plusDays,
+  seoulDateOf,
+} from "@staff-payroll/labour-law/calendar";
+
+import { type Plan, plannedSpansOn, spanOfClockIn, type WorkSpan } from "../attendance/plan";
+import type { AttendanceRow } from "../database/tables/attendance";
+import { isoOf } from "../http/replies";
+
+interface RecentDays {
+  plan: Plan;
+  /** Earliest first. */
+  records: readonly AttendanceRow[];
+  /** Days of leave, absence or closure, on which nobody waits for this person. */
+  markedDates: readonly IsoDate[];
+}
+
+export interface Presence extends Omit<PersonToday, "employeeId" | "name"> {
+  group: Exclude<TodayGroup, "late">;
+}
+
+function covers({ inAt, outAt, workDate }: AttendanceRow, span: WorkSpan): boolean {
+  return inAt < span.endAt && (outAt === null ? workDate === span.date : outAt > span.startAt);
+}
+
+function minutesLate({ startAt }: WorkSpan, arrivedAt: Instant): number {
+  const minutes = Math.floor((arrivedAt - startAt) / MINUTE_MS);
+  return minutes > LATE_AFTER_MIN ? minutes : 0;
+}
+
+function plannedOf(span: WorkSpan): Presence["planned"] {
+  return { startAt: isoOf(span.startAt), endAt: isoOf(span.endAt) };
+}
+
+/** Where one person stands now. Last night's shift counts for as long as it reaches into today. */
+export function presenceOf({ plan, records, markedDates }: RecentDays, now: Instant): Presence {
+  const today = seoulDateOf(now);
+
+  function came(group: Presence["group"], { id, inAt, outAt }: AttendanceRow): Presence {
+    const record = { id, inAt: isoOf(inAt), outAt: isoOf(outAt) };
+    const span = spanOfClockIn(plan, inAt);
+    if (!span) return { group, record, planned: null, lateMin: 0 };
+    // Coming back from an errand is not arriving late.
+    const arrivedAt = records.find((each) => covers(each, span))?.inAt ?? inAt;
+    return { group, record, planned: plannedOf(span), lateMin: minutesLate(span, arrivedAt) };
+  }
+
+  const open = records.find(({ outAt, overdueAt }) => outAt === null && now < overdueAt);
+  if (open) return came("clockedIn", open);
+
+  const unattended = [plusDays(today, -1), today]
+    .filter((date) => !markedDates.includes(date))
+    .flatMap((date) => plannedSpansOn(plan, date))
+    .filter((span) => !records.some((record) => covers(record, span)));
+  const last = records.findLast(
+    ({ workDate, outAt }) => workDate === today || (outAt !== null && seoulDateOf(outAt) === today),
+  );
+  const awaited =
+    unattended.find(({ endAt }) => now < endAt) ??
+    unattended.find(({ date }) => date === today && last?.workDate !== today);
+  if (awaited) {
+    const lateMin = now < awaited.endAt ? minutesLate(awaited, now) : 0;
+    return { group: "notYetIn", record: null, planned: plannedOf(awaited), lateMin };
+  }
+  return last ? came("finished", last) : { group: "off", record: null, planned: null, lateMin: 0 };
+}
