@@ -32,6 +32,7 @@ export async function startServer(services = {}) {
 
   return {
     url,
+    database,
     db: database.db,
     guest,
     codes,
