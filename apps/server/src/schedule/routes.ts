@@ -1,4 +1,10 @@
-import { deleteShift, listShifts, publishShifts, saveShifts } from "@staff-payroll/api/shifts";
+import {
+  deleteShift,
+  getScheduleWeek,
+  listShifts,
+  publishShifts,
+  saveShifts,
+} from "@staff-payroll/api/shifts";
 import { and, eq } from "drizzle-orm";
 
 import { publishedShifts, shifts } from "../database/tables/schedule";
@@ -7,6 +13,7 @@ import { route } from "../http/route";
 import { putShifts } from "./edit";
 import { publishRange } from "./publish";
 import { findPublishedShifts, findWorkingShifts, isAmong, shiftsWithin } from "./shifts";
+import { findScheduleWeek } from "./week";
 
 export const scheduleRoutes = [
   route(listShifts, ({ db, store, role, employeeIds, query }) => {
@@ -14,6 +21,8 @@ export const scheduleRoutes = [
     const own = isAmong(publishedShifts.employeeId, employeeIds);
     return findPublishedShifts(db, and(shiftsWithin(publishedShifts, store.id, query), own));
   }),
+
+  route(getScheduleWeek, (context) => findScheduleWeek(context, context.query.date)),
 
   route(saveShifts, async (context) => {
     const { db, store, body } = context;

@@ -7,4 +7,5 @@ export * from "./leaving";
 export * from "./minimum-wage";
 export * from "./minors";
 export * from "./running-store";
+export * from "./shifts";
 export * from "./weekly-cap";

@@ -59,8 +59,8 @@ export const guide = {
     watch: { ko: "살펴볼 일", en: "Keep an eye on" },
     none: { ko: "지금은 고칠 일이 없어요", en: "Nothing to fix right now" },
     scope: {
-      ko: "계약서, 출퇴근 기록, 명세서를 보고 알려 드려요.",
-      en: "From your contracts, attendance and payslips.",
+      ko: "계약서, 근무표, 출퇴근 기록, 명세서를 보고 알려 드려요.",
+      en: "From your contracts, schedule, attendance and payslips.",
     },
     remedies: {
       newContract: { ko: "계약서 새로 쓰기", en: "Write a new contract" },

@@ -6,6 +6,7 @@ import { findHeadcount } from "../../payroll/headcount";
 import type { Pricing } from "../../payroll/pricing";
 import { findContractFindings } from "./contracts";
 import { findLeaverFindings, findPayslipFindings } from "./pay";
+import { findShiftFindings } from "./shifts";
 import { findPeople, placed, type StoreFinding } from "./store-finding";
 
 async function findBandFindings(pricing: Pricing): Promise<StoreFinding[]> {
@@ -24,6 +25,7 @@ export async function findStoreFindings(pricing: Pricing): Promise<StoreFinding[
   const people = await findPeople(pricing.db, pricing.store.id);
   const findings = [
     ...(await findContractFindings(pricing, people)),
+    ...(await findShiftFindings(pricing, people)),
     ...(await findBandFindings(pricing)),
     ...(await findPayslipFindings(pricing)),
     ...(await findLeaverFindings(pricing, people)),

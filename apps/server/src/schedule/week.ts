@@ -1,0 +1,89 @@
+import type { ScheduledPerson, ScheduleWeek, Shift } from "@staff-payroll/api/shifts";
+import { datesFromTo, type IsoDate, mondayOf, plusDays } from "@staff-payroll/labour-law/calendar";
+import { contractDayOn } from "@staff-payroll/labour-law/terms";
+import { and, eq, isNull } from "drizzle-orm";
+
+import { groupByEmployee } from "../database/database";
+import { notices } from "../database/tables/notices";
+import { publishedShifts, shifts } from "../database/tables/schedule";
+import { findPeople, type Person } from "../guide/findings/store-finding";
+import { findingReply, isoOf } from "../http/replies";
+import type { StoreContext } from "../http/route";
+import { withFigures } from "../payroll/pricing";
+import { hasLeft } from "../staff/employee";
+import { findPublishedShifts, findWorkingShifts, shiftsWithin } from "./shifts";
+import { warningsOn } from "./warnings";
+
+/** A notice names only its first date, so one that spans weeks is also matched by when it was sent. */
+async function findUnaware(
+  { db, store }: StoreContext,
+  dates: readonly IsoDate[],
+  published: readonly Shift[],
+): Promise<Set<string | null>> {
+  const { employeeId, subjectId, createdAt, storeId, subject, seenAt } = notices;
+  const unseen = await db
+    .select({ employeeId, subjectId, createdAt })
+    .from(notices)
+    .where(and(eq(storeId, store.id), eq(subject, "schedule"), isNull(seenAt)));
+  const sendings = new Set(published.map((shift) => [shift.employeeId, shift.publishedAt].join()));
+  const ofThisWeek = unseen.filter(
+    (notice) =>
+      dates.includes(notice.subjectId) ||
+      sendings.has([notice.employeeId, isoOf(notice.createdAt)].join()),
+  );
+  return new Set(ofThisWeek.map((notice) => notice.employeeId));
+}
+
+function contractDaysOf(
+  { employee, terms }: Person,
+  dates: readonly IsoDate[],
+): ScheduledPerson["contractDays"] {
+  return dates.flatMap((date) => {
+    const day = contractDayOn(terms, date);
+    return day && !hasLeft(employee, date) ? [{ ...day, date }] : [];
+  });
+}
+
+export async function findScheduleWeek(
+  context: StoreContext,
+  date: IsoDate,
+): Promise<ScheduleWeek> {
+  const { db, store, language } = context;
+  const monday = mondayOf(date);
+  const range = { from: monday, to: plusDays(monday, 6) };
+  const dates = datesFromTo(range.from, range.to);
+  const pricing = await withFigures(context);
+  const working = await findWorkingShifts(db, shiftsWithin(shifts, store.id, range));
+  const published = await findPublishedShifts(db, shiftsWithin(publishedShifts, store.id, range));
+  const unaware = await findUnaware(context, dates, published);
+
+  const kept = new Set(working.map(({ id }) => id));
+  const scheduled = new Set([...working, ...published].map(({ employeeId }) => employeeId));
+  const people = (await findPeople(db, store.id)).filter(
+    ({ employee }) =>
+      scheduled.has(employee.id) || (!hasLeft(employee, monday) && !employee.archivedAt),
+  );
+  const shiftsOf = groupByEmployee(working);
+  return {
+    monday,
+    people: people.map((person) => {
+      const { id, name, endDate } = person.employee;
+      const contractDays = contractDaysOf(person, dates);
+      return { id, name, endDate, contractDays, unseen: unaware.has(id) };
+    }),
+    shifts: working,
+    withdrawn: published.filter(({ id }) => !kept.has(id)),
+    holidays: dates.flatMap((day) => {
+      const holiday = pricing.figures.holidays.get(day);
+      return holiday ? [{ date: day, name: holiday.name[language] }] : [];
+    }),
+    warnings: people.flatMap((person) => {
+      const employeeId = person.employee.id;
+      return warningsOn(pricing, person, shiftsOf.get(employeeId) ?? []).map((found) => ({
+        ...findingReply(found, language),
+        employeeId,
+        date: found.date,
+      }));
+    }),
+  };
+}
