@@ -28,12 +28,14 @@ import { inviteRoutes } from "./staff/invites";
 import { staffRoutes } from "./staff/routes";
 import { statusRoutes } from "./status/routes";
 import { storeRoutes } from "./stores/routes";
+import { weatherRoutes } from "./weather/routes";
 
 export const ROUTES: readonly Route[] = [
   ...serviceRoutes,
   ...signInRoutes,
   ...accountRoutes,
   ...storeRoutes,
+  ...weatherRoutes,
   ...staffRoutes,
   ...inviteRoutes,
   ...contractRoutes,

@@ -4,12 +4,14 @@ import type { Instant } from "@staff-payroll/labour-law/calendar";
 
 import type { Database } from "./database/database";
 import type { CodeSender } from "./gateways/code-sender";
+import type { WeatherSource } from "./gateways/open-meteo";
 
 /** All that the server takes from outside. Tests and the demo differ from real use only here. */
 export interface Services {
   database: Database;
   clock: () => Instant;
   sendCode: CodeSender;
+  weather?: WeatherSource;
   /** Multiplies the caps on each client address. */
   rateLimitFactor: number;
   /** The addresses of proxies whose `X-Forwarded-For` is believed. */

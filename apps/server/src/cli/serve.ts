@@ -3,6 +3,7 @@ import type { z } from "zod";
 
 import { buildApp } from "../app";
 import { codeWebhook } from "../gateways/code-sender";
+import { openMeteo } from "../gateways/open-meteo";
 import { OperatorError } from "../operator/operator-error";
 import { openStorage } from "../operator/storage";
 import { WEB_APP_FOLDER } from "../paths";
@@ -26,6 +27,7 @@ export async function listen(settings: Settings, own: OwnServices): Promise<stri
     clock: Date.now,
     rateLimitFactor: settings.RATE_LIMIT_FACTOR,
     trustProxy: settings.TRUST_PROXY,
+    weather: settings.WEATHER_URL ? openMeteo(settings.WEATHER_URL) : undefined,
     webRoot: WEB_APP_FOLDER,
     ...own,
   };
