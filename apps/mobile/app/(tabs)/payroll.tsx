@@ -1,8 +1,19 @@
+import { month } from "@staff-payroll/api/fields";
+import { monthOf } from "@staff-payroll/labour-law/calendar";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Page } from "@/components/kit";
+import { PayrollPage } from "@/components/payroll/PayrollPage";
+import { useToday } from "@/hooks/useServerNow";
 
 export default function PayrollRoute(): ReactNode {
-  return <Page title={useTranslation().t("common.tabs.payroll")} />;
+  const params = useLocalSearchParams<{ month?: string }>();
+  const thisMonth = monthOf(useToday());
+  return (
+    <PayrollPage
+      month={month.safeParse(params.month).data ?? thisMonth}
+      thisMonth={thisMonth}
+      onMonth={(chosen) => router.setParams({ month: chosen })}
+    />
+  );
 }

@@ -1,3 +1,182 @@
 import type { Wording } from "../wording";
 
-export const payroll = {} as const satisfies Wording;
+export const payroll = {
+  soFar: { ko: "오늘까지 인건비", en: "Labour cost so far" },
+  monthTotal: { ko: "인건비 합계", en: "Labour cost" },
+  expected: { ko: "월말 예상", en: "Expected" },
+  expectedNote: {
+    ko: "월말 예상은 공개한 근무표대로 일했을 때의 금액이에요.",
+    en: "Expected is the whole month, if published shifts are worked.",
+  },
+  incomplete: {
+    ko: "임금이 정해지지 않았거나 계산하지 못한 근무는 빠져 있어요.",
+    en: "This leaves out work that has no wage set or could not be calculated.",
+  },
+  hours: { ko: "근무 시간", en: "Hours" },
+  people: { ko: "직원", en: "Staff" },
+  peopleCount: { ko: "{{count}}명", en: "{{count}}" },
+  days_one: { ko: "{{count}}일", en: "{{count}} day" },
+  days_other: { ko: "{{count}}일", en: "{{count}} days" },
+  byEmployee: { ko: "직원별 급여", en: "Pay by employee" },
+  empty: {
+    title: { ko: "이 달에는 급여가 없어요", en: "No pay in this month" },
+    body: {
+      ko: "직원과 계약을 맺으면 출퇴근 기록으로 급여를 계산해 드려요.",
+      en: "Once someone has a contract, their pay is worked out from their records.",
+    },
+    action: { ko: "직원 보기", en: "Go to staff" },
+  },
+  unsent: {
+    title_one: {
+      ko: "{{month}} 명세서 {{count}}건을 아직 안 보냈어요",
+      en: "{{count}} payslip for {{month}} is not sent",
+    },
+    title_other: {
+      ko: "{{month}} 명세서 {{count}}건을 아직 안 보냈어요",
+      en: "{{count}} payslips for {{month}} are not sent",
+    },
+    body: {
+      ko: "급여일은 {{date}}이에요. 급여를 줄 때 명세서도 꼭 함께 줘야 해요.",
+      en: "Pay day is {{date}}. The law asks for a payslip with each payment.",
+    },
+    action: { ko: "마감하러 가기", en: "Close the month" },
+  },
+  columns: {
+    basePay: { ko: "기본급", en: "Base" },
+    holidayPay: { ko: "주휴", en: "Weekly holiday" },
+    overtimePay: { ko: "연장", en: "Overtime" },
+    nightPay: { ko: "야간", en: "Night" },
+    holidayAndLeavePay: { ko: "휴일·휴가", en: "Holiday, leave" },
+  },
+  added: { ko: "명세서 추가 항목", en: "Added on the payslip" },
+  total: { ko: "합계", en: "Total" },
+  wageNotSet: { ko: "임금 미정", en: "Wage not set" },
+  notCalculated: { ko: "계산 불가", en: "Not calculated" },
+  noTerms: {
+    ko: "이 달에 맞는 근로계약이 없어서 급여를 계산할 수 없어요.",
+    en: "No contract covers this month, so pay cannot be calculated.",
+  },
+  unpriced: {
+    ko: "계약이 없는 날에 일한 {{time}}은 임금이 정해지지 않아 아직 빠져 있어요.",
+    en: "{{time}} worked with no contract is owed, but left out until a wage is set.",
+  },
+  draftContract: { ko: "계약서 쓰기", en: "Draft a contract" },
+  unsigned: {
+    badge: { ko: "서명 전", en: "Unsigned" },
+    body: {
+      ko: "아직 서명하지 않은 계약서로 계산했어요.",
+      en: "This is calculated from a contract that is not signed yet.",
+    },
+    action: { ko: "계약서 보기", en: "Open the contract" },
+  },
+  weeks: { ko: "주별 주휴수당", en: "Weekly holiday pay, week by week" },
+  verdicts: {
+    earned: { ko: "지급", en: "Earned" },
+    inSalary: { ko: "월급에 포함", en: "In salary" },
+    inProgress: { ko: "진행 중", en: "In progress" },
+    nextMonth: { ko: "다음 달", en: "Next month" },
+    under15Hours: { ko: "해당 없음", en: "Not due" },
+    notWhole: { ko: "해당 없음", en: "Not due" },
+    absent: { ko: "미지급", en: "Lost" },
+    unexplained: { ko: "확인 필요", en: "On hold" },
+    noWork: { ko: "미지급", en: "Not earned" },
+  },
+  markedDays: { ko: "표시한 날", en: "Marked days" },
+  markDay: { ko: "휴가·결근 표시", en: "Mark a day" },
+  records: { ko: "근무 기록", en: "Records" },
+  openPayslip: { ko: "명세서 열기", en: "Open payslip" },
+  looseEnds: {
+    title: { ko: "확인이 필요해요", en: "Needs you" },
+    hint: {
+      ko: "모두 정리해야 명세서를 확정할 수 있어요.",
+      en: "A payslip can be finalized once its days are settled.",
+    },
+    showAll: { ko: "{{count}}건 모두 보기", en: "Show all {{count}}" },
+    missingClockOut: { ko: "퇴근 기록 없음", en: "Missing clock-out" },
+    unexplainedDay: { ko: "근무일인데 기록 없음", en: "Workday with no record" },
+    pendingCorrection: { ko: "정정 요청", en: "Correction to decide" },
+    noContract: { ko: "계약 없이 근무", en: "Work with no contract" },
+    afterEndDate: { ko: "퇴사일 뒤에 근무", en: "Work after their end date" },
+    stillAtWork: { ko: "아직 근무 중", en: "Still clocked in" },
+  },
+  marks: {
+    absent: { ko: "결근", en: "Absent" },
+    excused: { ko: "합의한 휴무", en: "Agreed day off" },
+    paidLeave: { ko: "유급휴가", en: "Paid leave" },
+    closed: { ko: "가게 사정으로 쉼", en: "Shop cancelled" },
+  },
+  day: {
+    question: {
+      ko: "이날은 어떻게 처리할까요? 고르면 급여가 오른쪽 금액만큼 달라져요.",
+      en: "How should this day count? Each choice shows what it does to pay.",
+    },
+    markedAs: { ko: "지금은 ‘{{mark}}’ 표시가 있어요.", en: "It is now marked “{{mark}}”." },
+    nothingToMark: {
+      ko: "계약상 근무일이 아니거나 퇴근 전이라 표시할 것이 없어요.",
+      en: "There is nothing to mark: it is not a contract workday, or not clocked out.",
+    },
+    addRecord: { ko: "예정대로 일했어요", en: "Worked as planned" },
+    closeRecord: { ko: "예정대로 퇴근했어요", en: "Left as planned" },
+    approve: { ko: "요청 승인", en: "Approve the request" },
+    unmark: { ko: "표시 지우기", en: "Remove the mark" },
+    reason: { ko: "예정 시간대로 근무했음을 확인", en: "Confirmed as worked to plan" },
+    noChange: { ko: "변동 없음", en: "No change" },
+    otherMonth: { ko: "{{month}} 급여 {{amount}}", en: "{{amount}} in {{month}}" },
+    holidayKept: { ko: "주휴수당 지급", en: "Keeps weekly holiday pay" },
+    holidayLost: { ko: "그 주 주휴수당 없음", en: "No weekly holiday pay that week" },
+    holidayHeld: {
+      ko: "주휴수당은 기록 없는 날을 모두 정리하면 정해져요",
+      en: "Weekly holiday pay waits until the week is settled",
+    },
+    otherTimes: { ko: "근무 시간 직접 입력", en: "Enter other times" },
+    editRecord: { ko: "{{times}} 기록 고치기", en: "Edit the record {{times}}" },
+    review: { ko: "요청을 자세히 보거나 반려", en: "Review or reject the request" },
+  },
+  closure: {
+    title: { ko: "가게 쉬는 날 표시", en: "Shop closed for a day" },
+    hint: { ko: "모든 직원에게 한 번에 표시해요", en: "Marks the day for everyone at once" },
+    date: { ko: "쉬는 날", en: "Day closed" },
+    explanation: {
+      ko: "그날 근무할 직원 모두에게 표시해요. 주휴수당은 그대로이고, 5인 이상이면 못 한 시간을 휴업수당으로 줘요.",
+      en: "Everyone due to work that day keeps their weekly holiday pay. With 5 or more staff, the hours lost are paid too.",
+    },
+    action: { ko: "모든 직원에게 가게 쉼으로 표시", en: "Shop closed: mark everyone" },
+    undo: { ko: "모든 직원의 가게 쉼 지우기", en: "Shop was open: unmark everyone" },
+  },
+  band: {
+    title: { ko: "상시 근로자 수", en: "Headcount" },
+    counted: {
+      ko: "{{from}}~{{to}}에 문 연 {{openDays}}일 중 {{daysUnderThreshold}}일이 {{under}}이라, 출근 기록으로는 {{band}}이에요.",
+      en: "Attendance suggests “{{band}}”: {{daysUnderThreshold}} of {{openDays}} open days from {{from}} to {{to}} had too few people for the higher band.",
+    },
+    action: { ko: "바꾸기", en: "Change" },
+  },
+  trend: {
+    title: { ko: "최근 6개월", en: "Last six months" },
+    unit: { ko: "단위: 만 원", en: "In millions of won" },
+  },
+  tools: { ko: "관리", en: "Manage" },
+  ledger: {
+    title: { ko: "임금대장 내보내기", en: "Export the wage ledger" },
+    hint: {
+      ko: "세무사나 근로감독관에게 줄 CSV 파일",
+      en: "A CSV for your accountant or an inspector",
+    },
+    failed: {
+      ko: "파일을 만들지 못했어요. 다시 시도해 주세요.",
+      en: "The file could not be made. Try again.",
+    },
+    file: { ko: "임금대장 {{month}}", en: "Wage ledger {{month}}" },
+  },
+  own: {
+    soFar: { ko: "{{month}} 오늘까지 급여", en: "Pay so far in {{month}}" },
+    breakdown: { ko: "계산 내역", en: "How it adds up" },
+    daysWorked: { ko: "근무일", en: "Days worked" },
+    unsettled: {
+      ko: "{{dates}} 기록이 빠져 있어요. 일한 날이라면 정정을 요청해 주세요.",
+      en: "Something is missing on {{dates}}. If you worked, ask for a correction.",
+    },
+    records: { ko: "내 근무 기록", en: "My records" },
+    requests: { ko: "내 정정 요청", en: "My correction requests" },
+  },
+} as const satisfies Wording;

@@ -1,0 +1,71 @@
+import type { DayChoice } from "@staff-payroll/api/payroll";
+import type { Month } from "@staff-payroll/labour-law/calendar";
+import type { WeekVerdict } from "@staff-payroll/labour-law/vocabulary";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTimesText } from "@/components/attendance/useTimesText";
+import { LinkRow, Text } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+
+import { useSignedWon } from "./useSignedWon";
+
+const HOLIDAY_PAY: Partial<Record<WeekVerdict, "holidayKept" | "holidayLost" | "holidayHeld">> = {
+  earned: "holidayKept",
+  inSalary: "holidayKept",
+  absent: "holidayLost",
+  noWork: "holidayLost",
+  unexplained: "holidayHeld",
+};
+
+interface Props {
+  choice: DayChoice;
+  /** The day's own month. What falls in another is spelt out. */
+  month: Month;
+  onPress: () => unknown;
+}
+
+export function DayChoiceRow({ choice, month, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const times = useTimesText();
+  const signed = useSignedWon();
+  const difference = choice.changes.reduce((sum, change) => sum + change.difference, 0);
+  const holidayPay = choice.verdict && HOLIDAY_PAY[choice.verdict];
+
+  function title(): string {
+    if (choice.action !== "mark") return t(`payroll.day.${choice.action}`);
+    return choice.mark ? t(`payroll.marks.${choice.mark}`) : t("payroll.day.unmark");
+  }
+  const notes = [
+    choice.action !== "mark" &&
+      `${times.range(choice.times)} · ${t("attendance.break")} ${times.pause(choice.times)}`,
+    choice.action === "approve" && `“${choice.reason}”`,
+    holidayPay && t(`payroll.day.${holidayPay}`),
+    ...choice.changes
+      .filter((change) => change.month !== month)
+      .map((change) =>
+        t("payroll.day.otherMonth", {
+          month: format.month(change.month),
+          amount: signed(change.difference),
+        }),
+      ),
+  ];
+
+  return (
+    <LinkRow
+      title={title()}
+      subtitle={notes.filter(Boolean).join("\n")}
+      onPress={onPress}
+      trailing={
+        difference === 0 ? (
+          <Text variant="note" colour="muted">
+            {t("payroll.day.noChange")}
+          </Text>
+        ) : (
+          <Text variant="amount">{signed(difference)}</Text>
+        )
+      }
+    />
+  );
+}

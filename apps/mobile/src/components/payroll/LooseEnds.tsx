@@ -1,0 +1,78 @@
+import { type LooseEnd, markDay, markShopClosed } from "@staff-payroll/api/payroll";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, type IconName, LinkRow, RowGroup, Section } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+import { useWaitingWrites } from "@/hooks/useQueue";
+
+import { DaySheet } from "./DaySheet";
+
+const SHOWN_AT_FIRST = 4;
+
+const ICONS: Record<LooseEnd["kind"], IconName> = {
+  missingClockOut: "log-out-outline",
+  unexplainedDay: "help-outline",
+  pendingCorrection: "create-outline",
+  noContract: "document-text-outline",
+  stillAtWork: "time-outline",
+};
+
+/** What must be settled before a month can close, each a tap from its remedies. */
+export function LooseEnds({ looseEnds }: { looseEnds: readonly LooseEnd[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [showsAll, setShowsAll] = useState(false);
+  const [settling, setSettling] = useState<LooseEnd>();
+  const marks = useWaitingWrites(markDay);
+  const closures = useWaitingWrites(markShopClosed);
+
+  const isWaiting = ({ employeeId, date }: LooseEnd): boolean =>
+    closures.some(({ request }) => request.body.date === date) ||
+    marks.some(({ request: { body } }) => body.date === date && body.employeeId === employeeId);
+
+  function settle(end: LooseEnd): void {
+    const { kind, employeeId, date, afterEndDate } = end;
+    if (kind !== "noContract") setSettling(end);
+    else if (afterEndDate) router.push(`/employees/${employeeId}`);
+    else router.push({ pathname: "/contract-editor/new", params: { employeeId, startDate: date } });
+  }
+
+  const count = looseEnds.length;
+  const shown = showsAll ? looseEnds : looseEnds.slice(0, SHOWN_AT_FIRST);
+  const showAll = {
+    label: t("payroll.looseEnds.showAll", { count }),
+    onPress: () => setShowsAll(true),
+  };
+  return (
+    <>
+      {count > 0 && (
+        <Section
+          title={t("payroll.looseEnds.title")}
+          hint={t("payroll.looseEnds.hint")}
+          action={shown.length < count ? showAll : undefined}
+        >
+          <RowGroup>
+            {shown.map((end) => {
+              const { kind, employeeId, employeeName, date, days, afterEndDate } = end;
+              const name = kind === "noContract" && afterEndDate ? "afterEndDate" : kind;
+              const extent = days > 1 ? [t("payroll.days", { count: days })] : [];
+              return (
+                <LinkRow
+                  key={`${employeeId} ${kind} ${date}`}
+                  icon={ICONS[kind]}
+                  title={t(`payroll.looseEnds.${name}`)}
+                  subtitle={[employeeName, format.date(date), ...extent].join(" · ")}
+                  trailing={isWaiting(end) && <Badge tone="amber" label={t("sync.badge")} />}
+                  onPress={() => settle(end)}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+      )}
+      {settling && <DaySheet {...settling} onClose={() => setSettling(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { getWageLedger } from "@staff-payroll/api/payroll";
+import type { Month } from "@staff-payroll/labour-law/calendar";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner, LinkRow, RowGroup, Section } from "@/components/kit";
+import { useReadOnDemand } from "@/hooks/useRead";
+import { ports } from "@/infrastructure/wiring";
+
+import { ClosureSheet } from "./ClosureSheet";
+
+export function PayrollTools({ month }: { month: Month }): ReactNode {
+  const { t } = useTranslation();
+  const ledger = useReadOnDemand(getWageLedger);
+  const [isClosing, setClosing] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  async function exportLedger(): Promise<void> {
+    if (ledger.isReading) return;
+    setProblem(undefined);
+    const answer = await ledger.read({ query: { month } });
+    if (answer.status === "refused") return setProblem(answer.error.message);
+    await ports.documents
+      .shareCsv(answer.reply, t("payroll.ledger.file", { month }))
+      .catch(() => setProblem(t("payroll.ledger.failed")));
+  }
+
+  return (
+    <Section title={t("payroll.tools")}>
+      {problem ? <Banner tone="red" message={problem} /> : null}
+      <RowGroup>
+        <LinkRow
+          icon="calendar-outline"
+          title={t("payroll.closure.title")}
+          subtitle={t("payroll.closure.hint")}
+          onPress={() => setClosing(true)}
+        />
+        <LinkRow
+          icon="download-outline"
+          title={t("payroll.ledger.title")}
+          subtitle={t("payroll.ledger.hint")}
+          onPress={exportLedger}
+        />
+      </RowGroup>
+      {isClosing && <ClosureSheet onClose={() => setClosing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { addRecord, editRecord } from "@staff-payroll/api/attendance";
+import { decideCorrection } from "@staff-payroll/api/corrections";
+import { type DayChoice, markDay, markShopClosed } from "@staff-payroll/api/payroll";
+import type { IsoDate } from "@staff-payroll/labour-law/calendar";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { WriteOutcome } from "@/application/write-queue";
+import type { RequestError } from "@/domain/request-error";
+import { useWrite } from "@/hooks/useWrite";
+
+interface Settling {
+  choose: (choice: DayChoice) => Promise<void>;
+  setShopClosed: (closed: boolean) => Promise<void>;
+  refusal?: RequestError;
+}
+
+/** Carries out one of a day's choices. `label` names the write while it waits in the queue. */
+export function useSettleDay(
+  { employeeId, date, label }: { employeeId: string; date: IsoDate; label: string },
+  onSettled: () => void,
+): Settling {
+  const reason = useTranslation().t("payroll.day.reason");
+  const [refusal, setRefusal] = useState<RequestError>();
+  const add = useWrite(addRecord);
+  const edit = useWrite(editRecord);
+  const decide = useWrite(decideCorrection);
+  const mark = useWrite(markDay);
+  const close = useWrite(markShopClosed);
+
+  function write(choice: DayChoice): Promise<WriteOutcome> {
+    if (choice.action === "mark")
+      return mark.send({ body: { employeeId, date, kind: choice.mark } }, { label });
+    if (choice.action === "addRecord")
+      return add.send(
+        { body: { ...choice.times, outAt: choice.times.outAt ?? "", employeeId, reason } },
+        { label },
+      );
+    const [params, options] = [{ id: choice.id }, { label, basedOn: choice }];
+    return choice.action === "approve"
+      ? decide.send({ params, body: { decision: "approve" } }, options)
+      : edit.send({ params, body: { outAt: choice.times.outAt, reason } }, options);
+  }
+
+  async function settle(written: Promise<WriteOutcome>): Promise<void> {
+    const outcome = await written;
+    if (outcome.status === "refused") setRefusal(outcome.error);
+    else onSettled();
+  }
+
+  return {
+    refusal,
+    choose: (choice) => settle(write(choice)),
+    setShopClosed: (closed) => settle(close.send({ body: { date, closed } }, { label })),
+  };
+}
