@@ -1,8 +1,31 @@
+import { getOwnPay } from "@staff-payroll/api/payroll";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Page } from "@/components/kit";
+import { OwnContracts } from "@/components/contracts/OwnContracts";
+import { LinkRow, Loaded, Page, RowGroup } from "@/components/kit";
+import { OwnPayslips } from "@/components/payslips/OwnPayslips";
+import { PaySoFar } from "@/components/payslips/PaySoFar";
+import { useRead } from "@/hooks/useRead";
 
 export default function PayRoute(): ReactNode {
-  return <Page title={useTranslation().t("common.tabs.pay")} />;
+  const { t } = useTranslation();
+  const read = useRead(getOwnPay);
+  return (
+    <Page title={t("common.tabs.pay")} read={read}>
+      <Loaded read={read} cards={2}>
+        {(pay) => <PaySoFar pay={pay} />}
+      </Loaded>
+      <RowGroup>
+        <LinkRow
+          icon="time-outline"
+          title={t("payslips.records")}
+          onPress={() => router.push("/attendance")}
+        />
+      </RowGroup>
+      <OwnPayslips />
+      <OwnContracts />
+    </Page>
+  );
 }

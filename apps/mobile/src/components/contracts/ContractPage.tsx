@@ -1,4 +1,4 @@
-import type { WholeContract } from "@staff-payroll/api/contracts";
+import { getContractDocument, type WholeContract } from "@staff-payroll/api/contracts";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,7 +36,13 @@ export function ContractPage({
         />
       );
     if (status === "sent" && !isOwner) return <SignButton contract={contract} />;
-    return status === "sent" || signedAt ? <SharePdfButton contract={contract} /> : null;
+    return status === "sent" || signedAt ? (
+      <SharePdfButton
+        source={getContractDocument}
+        id={id}
+        fileName={`${text.title} ${text.worker.name} ${contract.startDate}`}
+      />
+    ) : null;
   }
 
   return (

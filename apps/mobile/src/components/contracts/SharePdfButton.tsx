@@ -1,4 +1,5 @@
-import { getContractDocument, type WholeContract } from "@staff-payroll/api/contracts";
+import type { getContractDocument } from "@staff-payroll/api/contracts";
+import type { getPayslipDocument } from "@staff-payroll/api/payslips";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,13 +7,15 @@ import { Banner, Button } from "@/components/kit";
 import { useReadOnDemand } from "@/hooks/useRead";
 import { ports } from "@/infrastructure/wiring";
 
-export function SharePdfButton({
-  contract: { id, text, startDate },
-}: {
-  contract: WholeContract;
-}): ReactNode {
+interface Props {
+  source: typeof getContractDocument | typeof getPayslipDocument;
+  id: string;
+  fileName: string;
+}
+
+export function SharePdfButton({ source, id, fileName }: Props): ReactNode {
   const { t } = useTranslation();
-  const { read, isReading } = useReadOnDemand(getContractDocument);
+  const { read, isReading } = useReadOnDemand(source);
   const [problem, setProblem] = useState<string>();
 
   async function share(): Promise<void> {
@@ -20,7 +23,7 @@ export function SharePdfButton({
     const answer = await read({ params: { id } });
     if (answer.status === "refused") return setProblem(answer.error.message);
     await ports.documents
-      .sharePdf(answer.reply, `${text.title} ${text.worker.name} ${startDate}`)
+      .sharePdf(answer.reply, fileName)
       .catch(() => setProblem(t("contracts.pdfFailed")));
   }
 

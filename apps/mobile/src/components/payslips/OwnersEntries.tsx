@@ -1,0 +1,93 @@
+import { MOST_ADDED_LINES, type Payslip } from "@staff-payroll/api/payslips";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Card, IconButton, Row, Section, Text, ValueLine } from "@/components/kit";
+import { useSignedWon } from "@/components/payroll/useSignedWon";
+import { useFormat } from "@/hooks/useFormat";
+
+import { AddedLineSheet } from "./AddedLineSheet";
+import { DeductionsSheet } from "./DeductionsSheet";
+import { PayDateSheet } from "./PayDateSheet";
+
+/** What the owner puts on a payslip, down to net pay. Only a draft can be edited. */
+export function OwnersEntries({
+  payslip,
+  isWaiting,
+}: {
+  payslip: Payslip;
+  isWaiting: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const signedWon = useSignedWon();
+  const [editing, setEditing] = useState<number | "deductions" | "payDate">();
+  const { adjustments, deductions } = payslip;
+  const isDraft = payslip.status === "draft";
+  const sheet = { payslip, onClose: () => setEditing(undefined) };
+  const opener = (label: string, part: typeof editing): ReactNode =>
+    isDraft && (
+      <Button
+        variant="outline"
+        label={label}
+        disabled={isWaiting}
+        onPress={() => setEditing(part)}
+      />
+    );
+
+  return (
+    <>
+      {(isDraft || adjustments.length > 0) && (
+        <Section
+          title={t("payslips.lines.title")}
+          hint={isDraft ? t("payslips.lines.hint") : undefined}
+        >
+          {adjustments.length > 0 && (
+            <Card testID="added-lines">
+              {adjustments.map(({ label, amount }, place) => (
+                <Row key={place}>
+                  <View style={styles.fill}>
+                    <ValueLine label={label} value={signedWon(amount)} />
+                  </View>
+                  {isDraft && (
+                    <IconButton
+                      icon="create-outline"
+                      label={`${t("payslips.lines.edit")}: ${label}`}
+                      disabled={isWaiting}
+                      onPress={() => setEditing(place)}
+                    />
+                  )}
+                </Row>
+              ))}
+            </Card>
+          )}
+          {adjustments.length < MOST_ADDED_LINES &&
+            opener(t("payslips.lines.add"), adjustments.length)}
+        </Section>
+      )}
+      <Section title={t("payslips.payment")}>
+        <Card testID="payment">
+          <ValueLine label={t("payslips.total")} value={format.won(payslip.total)} />
+          {deductions.map(({ kind, label, amount }) => (
+            <ValueLine key={kind} quiet label={label} value={format.won(amount)} />
+          ))}
+          <ValueLine label={t("payslips.deductions.sum")} value={format.won(payslip.deducted)} />
+          <ValueLine total label={t("payslips.net")} value={format.won(payslip.net)} />
+          {deductions.length === 0 && (
+            <Text variant="note" colour="muted">
+              {t("payslips.beforeTax")}
+            </Text>
+          )}
+        </Card>
+        {opener(t("payslips.deductions.enter"), "deductions")}
+        {opener(t("payslips.changePayDate"), "payDate")}
+      </Section>
+      {typeof editing === "number" && <AddedLineSheet {...sheet} place={editing} />}
+      {editing === "deductions" && <DeductionsSheet {...sheet} />}
+      {editing === "payDate" && <PayDateSheet {...sheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

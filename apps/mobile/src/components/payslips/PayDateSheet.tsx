@@ -1,0 +1,30 @@
+import { updatePayslip } from "@staff-payroll/api/payslips";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DateEntry, FormSheet, useSchemaForm } from "@/components/kit";
+
+import { type DraftSheetProps, useDraftChange } from "./useDraftChange";
+
+const PAY_DATE = updatePayslip.body.pick({ payDate: true }).required();
+
+export function PayDateSheet({ payslip, onClose }: DraftSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const save = useDraftChange(payslip);
+  const form = useSchemaForm({
+    schema: PAY_DATE,
+    initial: { payDate: payslip.payDate },
+    save,
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet
+      title={t("payslips.changePayDate")}
+      form={form}
+      action={t("common.save")}
+      onClose={onClose}
+    >
+      <DateEntry control={form.control} name="payDate" label={t("payslips.payDate")} />
+    </FormSheet>
+  );
+}

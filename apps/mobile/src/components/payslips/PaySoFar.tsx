@@ -1,0 +1,30 @@
+import type { EmployeePay } from "@staff-payroll/api/payroll";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card, HeadlineCard } from "@/components/kit";
+import { PayBreakdown, useAmountText } from "@/components/payroll/PayBreakdown";
+import { PayCaveats } from "@/components/payroll/PayCaveats";
+import { useFormat } from "@/hooks/useFormat";
+
+export function PaySoFar({ pay }: { pay: EmployeePay & { month: string } }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amountText = useAmountText();
+  return (
+    <>
+      <HeadlineCard
+        testID="pay-so-far"
+        label={t("payslips.soFar", { month: format.month(pay.month) })}
+        value={amountText(pay)}
+        note={t("payslips.beforeTax")}
+      />
+      <PayCaveats pay={pay} />
+      {pay.total !== null && (
+        <Card>
+          <PayBreakdown pay={pay} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Payslip } from "@staff-payroll/api/payslips";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button, Row, useConfirm } from "@/components/kit";
+
+import type { PayslipSteps } from "./usePayslipSteps";
+
+interface Props {
+  payslip: Payslip;
+  steps: PayslipSteps;
+}
+
+/** Side by side, so that a double tap on Finalize cannot send. */
+export function StepButtons({ payslip: { status, review, net }, steps }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isDraft = status === "draft";
+  const canFinalize = isDraft && review?.waitingFor.length === 0 && net >= 0;
+  const canSend = !isDraft && review?.difference === null;
+  return (
+    <Row>
+      <Button
+        style={styles.half}
+        label={t(isDraft ? "payslips.finalize" : "payslips.finalized")}
+        disabled={steps.isWaiting || !canFinalize}
+        onPress={() => steps.take("finalize")}
+      />
+      <Button
+        style={styles.half}
+        label={t("payslips.send")}
+        disabled={steps.isWaiting || !canSend}
+        onPress={() => steps.take("send")}
+      />
+    </Row>
+  );
+}
+
+export function ReopenButton({ payslip, steps }: Props): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const isSent = payslip.status === "sent";
+  const label = t(isSent ? "payslips.revise" : "payslips.backToDraft");
+
+  async function reopen(): Promise<void> {
+    const question = {
+      title: t("payslips.reviseQuestion"),
+      body: t("payslips.reviseBody"),
+      action: label,
+    };
+    if (!isSent || (await confirm(question))) await steps.take("recalculate");
+  }
+
+  return <Button variant="outline" label={label} disabled={steps.isWaiting} onPress={reopen} />;
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
