@@ -95,7 +95,7 @@ export async function writeLedger(
     if (entry) return [rowOf(entry)];
     if (!payslip && !isOnPayroll(history, month)) return [];
     if (problem) return [[history.employee.name, month, problem[language]]];
-    const statement = statementOf(pricing.store, history, pay, detailsOf(payslip), language);
+    const statement = statementOf(pricing, history, pay, detailsOf(payslip), language);
     return [rowOf({ status: "draft", statement })];
   });
 

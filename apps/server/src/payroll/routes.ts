@@ -35,7 +35,7 @@ export const payrollRoutes = [
   route(getUnsentPayslips, async (context) => {
     const month = plusMonths(monthOf(context.today), -1);
     const unsent = await findUnsentPayslips(context, month);
-    return { month, count: unsent.length, payDate: payDayFor(context.store, month) };
+    return { month, count: unsent.length, payDate: payDayFor(await withFigures(context), month) };
   }),
 
   route(getWageLedger, async (context) => {

@@ -36,7 +36,8 @@ export async function openPayslip(context: StoreContext, id: string): Promise<Op
   const { month, employeeId } = head;
   const scope = { storeId: store.id, employeeId };
   const history = only(await findWorkHistories(context, scope, month));
-  const priced = attempt(payToDate, await withFigures(context), history, month);
+  const pricing = await withFigures(context);
+  const priced = attempt(payToDate, pricing, history, month);
   const pending = await findPendingCorrections(db, scope, month);
   const frozen = await findFrozen(db, id);
 
@@ -45,7 +46,7 @@ export async function openPayslip(context: StoreContext, id: string): Promise<Op
     frozen.statement ??
     inBothLanguages((language) => {
       if (problem) throw cannotPrice(problem);
-      return statementOf(store, history, pay, head, language);
+      return statementOf(pricing, history, pay, head, language);
     });
   return {
     ...priced,

@@ -5,26 +5,38 @@ import {
   type Month,
   plusDays,
   plusMonths,
+  weekdayOf,
 } from "@staff-payroll/labour-law/calendar";
 import { finalPayDeadline } from "@staff-payroll/labour-law/checks";
+import type { YearlyFigures } from "@staff-payroll/labour-law/figures";
+
+export interface PayCalendar {
+  store: { payDay: number };
+  figures: YearlyFigures;
+}
 
 function earlierOf(a: IsoDate, b: IsoDate): IsoDate {
   return a < b ? a : b;
 }
 
-/** Pay day pays the month before. A day past a month's end means its last day. */
-export function payDayFor({ payDay }: { payDay: number }, month: Month): IsoDate {
+/**
+ * Pay day pays the month before. A day past a month's end means its last day. As the contract
+ * promises, it comes forward from a holiday, and every Sunday is one.
+ */
+export function payDayFor({ store, figures }: PayCalendar, month: Month): IsoDate {
   const next = plusMonths(month, 1);
-  return earlierOf(plusDays(firstDayOf(next), payDay - 1), lastDayOf(next));
+  let date = earlierOf(plusDays(firstDayOf(next), store.payDay - 1), lastDayOf(next));
+  while (figures.holidays.has(date) || weekdayOf(date) === "sun") date = plusDays(date, -1);
+  return date;
 }
 
 /** A leaver cannot be kept waiting for a pay day that falls after their deadline. */
 export function usualPayDate(
-  store: { payDay: number },
+  calendar: PayCalendar,
   endDate: IsoDate | null,
   month: Month,
 ): IsoDate {
-  const payDay = payDayFor(store, month);
+  const payDay = payDayFor(calendar, month);
   if (endDate === null || endDate < firstDayOf(month)) return payDay;
   return earlierOf(payDay, finalPayDeadline(endDate));
 }

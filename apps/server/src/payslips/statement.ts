@@ -10,8 +10,8 @@ import { type ContractTerms, weeklyMinutes } from "@staff-payroll/labour-law/ter
 import { DEDUCTION_KINDS, type LineKind } from "@staff-payroll/labour-law/vocabulary";
 
 import type { PayslipRow } from "../database/tables/payslips";
-import type { StoreRow } from "../database/tables/stores";
 import { monthPayReply } from "../pay/reply";
+import type { Pricing } from "../payroll/pricing";
 import { termsDuring, type WorkHistory } from "../payroll/work-history";
 import { usualPayDate } from "./pay-date";
 import { sumOf } from "./queries";
@@ -48,12 +48,13 @@ function staffNumberOf(employeeId: string): string {
 }
 
 export function statementOf(
-  store: StoreRow,
+  pricing: Pricing,
   history: WorkHistory,
   pay: MonthPay,
   details: Details,
   language: Language,
 ): Statement {
+  const { store } = pricing;
   const { employee } = history;
   const terms = termsDuring(history, pay.month);
   const { lines, weeks } = monthPayReply(pay, language);
@@ -75,7 +76,7 @@ export function statementOf(
     hiredOn: history.terms[0]?.startDate ?? null,
     duties: terms.at(-1)?.contract.duties ?? "",
     basis: [...new Set(terms.map((stretch) => basisOf(stretch, language)))].join(" → "),
-    payDate: details.payDate ?? usualPayDate(store, employee.endDate, pay.month),
+    payDate: details.payDate ?? usualPayDate(pricing, employee.endDate, pay.month),
     daysWorked: pay.daysWorked,
     workedMinutes: pay.workedMinutes,
     unpricedMinutes: pay.unpricedMinutes,

@@ -5,7 +5,7 @@ import { and, eq, gte, isNull, sql } from "drizzle-orm";
 import { attendance } from "../../database/tables/attendance";
 import { payslips } from "../../database/tables/payslips";
 import { employees } from "../../database/tables/staff";
-import type { PayrollContext } from "../../payroll/pricing";
+import { type PayrollContext, withFigures } from "../../payroll/pricing";
 import { termsDuring } from "../../payroll/work-history";
 import { findUnsentPayslips } from "../../payslips/drafts";
 import { payDayFor, usualPayDate } from "../../payslips/pay-date";
@@ -15,8 +15,9 @@ import { type Person, placed, type StoreFinding } from "./store-finding";
 /** The payslips of the last pay day, and any draft left over from an earlier one. */
 export async function findPayslipFindings(context: PayrollContext): Promise<StoreFinding[]> {
   const { db, store, today } = context;
+  const calendar = await withFigures(context);
   const lastMonth = plusMonths(monthOf(today), -1);
-  const paid = payDayFor(store, lastMonth) <= today ? lastMonth : plusMonths(lastMonth, -1);
+  const paid = payDayFor(calendar, lastMonth) <= today ? lastMonth : plusMonths(lastMonth, -1);
   const others = await findPayslips(
     db,
     eq(payslips.storeId, store.id),
@@ -28,7 +29,7 @@ export async function findPayslipFindings(context: PayrollContext): Promise<Stor
       // A revision follows a payslip that was sent, and a leaver's last has a finding of its own.
       .filter(({ revision, endDate, month }) => revision === 1 && !endDate?.startsWith(month))
       .flatMap(({ employeeName, endDate, month, payDate }) =>
-        placed(checkPayslipSent(month, payDate ?? usualPayDate(store, endDate, month), today), {
+        placed(checkPayslipSent(month, payDate ?? usualPayDate(calendar, endDate, month), today), {
           employeeName,
           urgent: true,
           remedy: { screen: "payroll", month },
