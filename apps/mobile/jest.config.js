@@ -11,4 +11,6 @@ module.exports = {
     pattern.replace("|expo|", "|expo|pretendard|@notifee|"),
   ),
   clearMocks: true,
+  // With a cold cache, the first render in a file also transforms React Native.
+  testTimeout: 120_000,
 };
