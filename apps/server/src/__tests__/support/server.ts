@@ -17,7 +17,7 @@ export const newPhone = () => `0100000${String(++phonesUsed).padStart(4, "0")}`;
 export async function startServer(services = {}) {
   let now = at(DEFAULT_NOW);
   const codes = new Map();
-  const database = await openTestDatabase();
+  const database = services.database ?? (await openTestDatabase());
   await database.migrate();
   const app = await buildApp({
     database,

@@ -1,0 +1,163 @@
+import { randomUUID } from "node:crypto";
+
+import { addRecord } from "@staff-payroll/api/attendance";
+import { requestCorrection } from "@staff-payroll/api/corrections";
+import { getPayroll } from "@staff-payroll/api/payroll";
+import { updateEmployee } from "@staff-payroll/api/staff";
+import { expect, test } from "vitest";
+
+import { ROUTES } from "../app";
+import { putUnderContract } from "./support/contracts";
+import { iso } from "./support/server";
+import { openShop, termsFrom } from "./support/shop";
+import { serverForFile } from "./support/use-server";
+
+// What a guest, another store's owner, a colleague, a manager and a leaver get. Every id in the
+// path is a third employee's; "in" is any answer that lets them through to the route.
+const TABLE = {
+  "in in in in in": ["GET /health", "POST /auth/code", "POST /auth/verify"],
+  "401 in in in in": [
+    "POST /auth/sign-out",
+    "POST /auth/sign-out-others",
+    "GET /me",
+    "PUT /me",
+    "PUT /me/location-consent",
+    "POST /stores",
+    "POST /invites/join",
+    "GET /legal-rates",
+    "GET /guide",
+    "POST /guide/calculators/monthly-cost",
+    "POST /guide/calculators/minimum-wage",
+    "POST /guide/calculators/headcount",
+    "POST /pay/estimate",
+  ],
+  "401 404 in in in": [
+    "GET /stores/:id",
+    "GET /contracts",
+    "GET /attendance/clock",
+    "POST /attendance/clock",
+    "GET /attendance",
+    "GET /corrections",
+    "POST /corrections",
+    "GET /notifications",
+    "POST /notifications/seen",
+    "GET /me/pay",
+    "GET /payslips",
+  ],
+  "401 404 403 403 403": [
+    "PUT /stores/:id",
+    "GET /employees",
+    "POST /employees",
+    "POST /contracts/preview",
+    "POST /contracts",
+    "POST /attendance",
+    "GET /guide/findings",
+    "GET /payroll",
+    "GET /payroll/trend",
+    "GET /payroll/unsent",
+    "GET /payroll/ledger",
+    "GET /payroll/day",
+    "PUT /day-marks",
+    "PUT /day-marks/closed",
+  ],
+  "401 404 in in 403": ["GET /stores/:id/weather", "GET /shifts"],
+  "401 404 404 404 404": [
+    "GET /employees/:id",
+    "PUT /employees/:id",
+    "DELETE /employees/:id",
+    "POST /employees/:id/invite",
+    "GET /contracts/:id",
+    "PUT /contracts/:id",
+    "POST /contracts/:id/send",
+    "POST /contracts/:id/withdraw",
+    "POST /contracts/:id/sign",
+    "GET /contracts/:id/document",
+    "GET /attendance/:id",
+    "PUT /attendance/:id",
+    "POST /attendance/:id/void",
+    "GET /corrections/:id",
+    "POST /corrections/:id/decide",
+    "GET /payslips/:id",
+    "GET /payslips/:id/document",
+    "GET /employees/:id/leaving",
+    "PUT /payslips/:id",
+    "POST /payslips/:id/finalize",
+    "POST /payslips/:id/send",
+    "POST /payslips/:id/recalculate",
+  ],
+  "401 404 403 in 403": ["GET /schedule", "PUT /shifts", "POST /shifts/publish", "GET /status"],
+  "401 404 403 404 403": ["DELETE /shifts/:id"],
+};
+
+const server = await serverForFile();
+const { owner, store, hire } = await openShop(server);
+const [subject, colleague, manager, leaver] = [
+  await hire(),
+  await hire(),
+  await hire({ isManager: true }),
+  await hire(),
+];
+await owner.call(updateEmployee, { params: leaver, body: { endDate: "2027-01-01" } });
+const stranger = (await openShop(server)).owner;
+
+const contract = await putUnderContract(owner, subject, termsFrom("2026-12-01"));
+const times = { inAt: iso("2026-12-01T09:10"), outAt: iso("2026-12-01T18:00") };
+const record = await owner.call(addRecord, {
+  body: { employeeId: subject.id, ...times, reason: "종이 기록" },
+});
+const correction = await subject.call(requestCorrection, {
+  body: { attendanceId: record.id, reqIn: iso("2026-12-01T09:00"), reason: "아홉 시에 왔어요" },
+});
+const { employees } = await owner.call(getPayroll, { query: { month: "2026-12" } });
+const IDS = {
+  stores: store.id,
+  employees: subject.id,
+  contracts: contract.id,
+  attendance: record.id,
+  corrections: correction.id,
+  payslips: employees.find(({ employeeId }) => employeeId === subject.id).payslipId,
+  shifts: randomUUID(),
+};
+
+const rows = Object.entries(TABLE).flatMap(([answers, routes]) =>
+  routes.map((route) => [route, answers]),
+);
+
+test("the table has every route of the OpenAPI description", async () => {
+  const { paths } = await server.guest.call({ method: "GET", path: "/openapi.json" });
+  const described = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      (method) => `${method.toUpperCase()} ${path.slice(4).replace("{id}", ":id")}`,
+    ),
+  );
+  expect(rows.map(([route]) => route).sort()).toEqual(described.sort());
+});
+
+// Last, since it ends the sessions that the other rows use.
+const inOrder = rows.sort(
+  ([a], [b]) => Number(a.endsWith("sign-out")) - Number(b.endsWith("sign-out")),
+);
+
+test.each(inOrder)("%s answers %s", async (route, expected) => {
+  const [method, path] = route.split(" ");
+  const request = { params: { id: IDS[path.split("/")[1]] }, headers: { "x-store-id": store.id } };
+  const answers = [];
+  for (const person of [server.guest, stranger, colleague, manager, leaver]) {
+    const { status, body } = await person.ask({ method, path }, request);
+    expect(status).toBeLessThan(500);
+    const barred = ["signedOut", "forbidden", "notFound"].includes(body.code);
+    answers.push(barred ? status : "in");
+  }
+  expect(answers.join(" ")).toBe(expected);
+});
+
+test.each(ROUTES.map(({ endpoint }) => endpoint).filter(({ body }) => body))(
+  "$method $path refuses a body that is no object",
+  async (endpoint) => {
+    const { status } = await owner.ask(endpoint, {
+      params: { id: IDS[endpoint.path.split("/")[1]] },
+      body: [[]],
+    });
+    expect([400, 403]).toContain(status);
+  },
+);

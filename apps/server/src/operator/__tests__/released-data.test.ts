@@ -1,0 +1,42 @@
+import { fileURLToPath } from "node:url";
+
+import { listContracts, getContractDocument } from "@staff-payroll/api/contracts";
+import { getPayroll } from "@staff-payroll/api/payroll";
+import { getPayslipDocument, listPayslips } from "@staff-payroll/api/payslips";
+import { expect, onTestFinished, test } from "vitest";
+
+import { openTestDatabase } from "../../__tests__/support/database";
+import { startServer } from "../../__tests__/support/server";
+import { restoreBackup } from "../restore";
+
+// The sample shop as each release stored it. These files are never made again.
+test.each(["0.1.0"])(
+  "the data of release %s opens whole",
+  async (release) => {
+    const database = await openTestDatabase();
+    await restoreBackup(
+      database,
+      fileURLToPath(new URL(`sample-shop-${release}.backup`, import.meta.url)),
+    );
+    const server = await startServer({ database });
+    onTestFinished(server.stop);
+
+    const owner = await server.signIn("01000000001");
+    const contracts = await owner.call(listContracts);
+    expect(contracts.map(({ status }) => status)).toEqual(Array(4).fill("signed"));
+    expect(await owner.call(getContractDocument, { params: contracts[0] })).toContain(
+      "예시 편의점",
+    );
+
+    const sent = (await owner.call(listPayslips)).filter(({ status }) => status === "sent");
+    expect(sent).toHaveLength(5 * 4);
+    for (const { id, month, employeeId, total } of sent) {
+      const { employees } = await owner.call(getPayroll, { query: { month } });
+      expect(employees.find((row) => row.employeeId === employeeId).total).toBe(total);
+      expect(await owner.call(getPayslipDocument, { params: { id } })).toContain(
+        total.toLocaleString("en-US"),
+      );
+    }
+  },
+  180_000,
+);
