@@ -30,8 +30,21 @@ export function yearOf(dateOrMonth: IsoDate): number {
   return twoDigits(dateOrMonth, 0) * 100 + twoDigits(dateOrMonth, 2);
 }
 
+const monthStarts = new Map<number, DayNumber>();
+
+/** A month index past either end of the year runs over into the next or the last. */
+function startOfMonth(year: number, monthIndex: number): DayNumber {
+  const key = year * 12 + monthIndex;
+  let day = monthStarts.get(key);
+  if (day === undefined) {
+    day = Math.round(Date.UTC(year, monthIndex) / DAY_MS);
+    monthStarts.set(key, day);
+  }
+  return day;
+}
+
 export function dayNumberOf(date: IsoDate): DayNumber {
-  return Date.UTC(yearOf(date), twoDigits(date, 5) - 1, twoDigits(date, 8)) / DAY_MS;
+  return startOfMonth(yearOf(date), twoDigits(date, 5) - 1) + twoDigits(date, 8) - 1;
 }
 
 const datesByNumber = new Map<DayNumber, IsoDate>();
@@ -77,7 +90,7 @@ export function monthOf(date: IsoDate): Month {
 
 /** The day `dayOfMonth` of the month that lies `months` on, running over where that is shorter. */
 function dateInMonth(from: Month, months: number, dayOfMonth: number): IsoDate {
-  return dateOfDay(Date.UTC(yearOf(from), twoDigits(from, 5) - 1 + months, dayOfMonth) / DAY_MS);
+  return dateOfDay(startOfMonth(yearOf(from), twoDigits(from, 5) - 1 + months) + dayOfMonth - 1);
 }
 
 export function plusMonths(month: Month, months: number): Month {

@@ -52,9 +52,12 @@ export const DEDUCTION_NAMES: Record<DeductionKind, Localized> = {
 
 const THOUSANDS = new Intl.NumberFormat("en-US");
 
-/** 10700 is "10,700". */
+/** 10700 is "10,700". Whole numbers skip `Intl`, which would be the pay engine's largest cost. */
 export function numberText(value: number): string {
-  return THOUSANDS.format(value).replace("-", "−");
+  if (value < 0) return `−${numberText(-value)}`;
+  if (!Number.isInteger(value)) return THOUSANDS.format(value);
+  if (value < 1000) return String(value);
+  return `${numberText(Math.floor(value / 1000))},${String(value % 1000).padStart(3, "0")}`;
 }
 
 /** "10,700원" or "₩10,700". */
@@ -79,14 +82,20 @@ const DATE_PATTERNS = {
   month: { ko: "yyyy년 M월", en: "MMMM yyyy" },
   shortMonth: { ko: "M월", en: "MMM" },
 } satisfies Record<string, Localized>;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
-export function dateText(
-  date: IsoDate,
-  language: Language,
-  style: keyof typeof DATE_PATTERNS = "weekday",
-): string {
-  const locale = language === "ko" ? ko : enGB;
-  return format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+/** Formatting a date costs more than pricing a week, and the same few dates recur. */
+const dateTexts = inBothLanguages((): Partial<Record<DateStyle, Map<IsoDate, string>>> => ({}));
+
+export function dateText(date: IsoDate, language: Language, style: DateStyle = "weekday"): string {
+  const texts = (dateTexts[language][style] ??= new Map<IsoDate, string>());
+  let text = texts.get(date);
+  if (text === undefined) {
+    const locale = language === "ko" ? ko : enGB;
+    text = format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+    texts.set(date, text);
+  }
+  return text;
 }
 
 export function monthText(month: Month, language: Language): string {

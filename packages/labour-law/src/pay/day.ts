@@ -52,7 +52,8 @@ export function readDay(period: Period, contract: Contract, number: DayNumber): 
   const weekday = weekdayIndexOf(number);
   const entry = period.entryOn(number);
   const inMonth = period.firstDay <= number && number <= period.lastDay;
-  const fivePlus = period.isFivePlusOn(number);
+  const { before, during, after } = period.fivePlus;
+  const fivePlus = inMonth ? during : number < period.firstDay ? before : after;
   const weeklyHoliday = weekday === contract.weeklyHoliday;
 
   const publicHolidaysPaid = fivePlus && contract.fifteenHours;

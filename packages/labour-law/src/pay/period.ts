@@ -33,7 +33,8 @@ export interface Period {
   adultFrom: DayNumber;
   contracts: Contract[];
   entryOn: Timesheet;
-  isFivePlusOn: (day: DayNumber) => boolean;
+  /** The band of the month, and of the months on either side. */
+  fivePlus: Record<"before" | "during" | "after", boolean>;
 }
 
 export function eighteenthBirthday(birthDate: IsoDate): IsoDate {
@@ -48,9 +49,9 @@ export function readPeriod(input: PayInput): Period {
   const lastDay = dayNumberOf(lastDayOf(month));
   const contracts = input.contracts.map((terms) => readContract(terms, minimumWage, input.endDate));
   const today = progress && !progress.projected ? seoulDayOf(progress.now) : Infinity;
-  const fivePlus = (months: number): boolean =>
-    bandIn(bands, plusMonths(month, months)) === "fivePlus";
-  const [before, during, after] = [fivePlus(-1), fivePlus(0), fivePlus(1)];
+  const before = bandIn(bands, plusMonths(month, -1)) === "fivePlus";
+  const during = bandIn(bands, month) === "fivePlus";
+  const after = bandIn(bands, plusMonths(month, 1)) === "fivePlus";
   return {
     year,
     firstDay,
@@ -64,6 +65,6 @@ export function readPeriod(input: PayInput): Period {
     adultFrom: birthDate ? dayNumberOf(eighteenthBirthday(birthDate)) : -Infinity,
     contracts,
     entryOn: readTimesheet(input),
-    isFivePlusOn: (day) => (day < firstDay ? before : day > lastDay ? after : during),
+    fivePlus: { before, during, after },
   };
 }

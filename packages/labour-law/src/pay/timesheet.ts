@@ -37,16 +37,20 @@ const NOTHING_RECORDED: Readonly<Entry> = blankEntry();
 
 export type Timesheet = (day: DayNumber) => Readonly<Entry>;
 
+function entryIn(entries: Map<DayNumber, Entry>, day: DayNumber): Entry {
+  let entry = entries.get(day);
+  if (!entry) entries.set(day, (entry = blankEntry()));
+  return entry;
+}
+
 export function readTimesheet({ records, marks = [], shifts = [] }: PayInput): Timesheet {
   const entries = new Map<DayNumber, Entry>();
-  const entryOn = (day: DayNumber): Entry => {
-    let entry = entries.get(day);
-    if (!entry) entries.set(day, (entry = blankEntry()));
-    return entry;
-  };
 
   for (const record of records) {
-    const entry = entryOn(record.workDate ? dayNumberOf(record.workDate) : seoulDayOf(record.inAt));
+    const entry = entryIn(
+      entries,
+      record.workDate ? dayNumberOf(record.workDate) : seoulDayOf(record.inAt),
+    );
     const { worked, night, endMinute } = workedTimeOf(record);
     entry.attended = true;
     entry.missingClockOut ||= typeof record.outAt !== "number" && !record.stillAtWork;
@@ -54,9 +58,9 @@ export function readTimesheet({ records, marks = [], shifts = [] }: PayInput): T
     entry.night += night;
     if (worked > 0) entry.endMinute = Math.max(entry.endMinute, endMinute);
   }
-  for (const { date, kind } of marks) entryOn(dayNumberOf(date)).mark = kind;
+  for (const { date, kind } of marks) entryIn(entries, dayNumberOf(date)).mark = kind;
   for (const { date, startAt = Infinity, endAt, publishedAt = 0 } of shifts) {
-    const entry = entryOn(dayNumberOf(date));
+    const entry = entryIn(entries, dayNumberOf(date));
     entry.published = true;
     entry.shortNotice ||= startAt - publishedAt < SWAP_NOTICE_HOURS * HOUR_MS;
     if (endAt !== undefined) entry.shiftEndAt = Math.max(entry.shiftEndAt ?? endAt, endAt);

@@ -6,32 +6,33 @@ import { firstHolidayMinutes, isHolidayWork } from "./holiday-work";
 import { regularMinutes } from "./overtime";
 import { agreedMinutes } from "./part-time-extra";
 
+function addPremium(tally: Tally, kind: TimeLineKind, day: Day, minutes: number): void {
+  if (day.counted && day.fivePlus) tally.add(kind, day.date, minutes, day.workRate);
+}
+
 /**
  * Gives each worked minute at most one of the holiday, overtime and part-time premiums, with night
  * on top. The whole week is walked, since days of another month or band still use up its hours.
  */
 export function addPremiums(tally: Tally, week: Week): void {
-  const pay = (kind: TimeLineKind, day: Day, minutes: number): void => {
-    if (day.counted && day.fivePlus) tally.add(kind, day.date, minutes, day.workRate);
-  };
   let regularSoFar = 0;
   let agreedSoFar = 0;
 
   for (const day of week.days) {
     const { worked, night } = day.entry;
     if (worked === 0) continue;
-    pay("night", day, night);
+    addPremium(tally, "night", day, night);
 
     if (isHolidayWork(day)) {
       const first = firstHolidayMinutes(day);
-      pay("holidayWork", day, first);
-      pay("holidayOvertime", day, worked - first);
+      addPremium(tally, "holidayWork", day, first);
+      addPremium(tally, "holidayOvertime", day, worked - first);
       continue;
     }
     const regular = regularMinutes(day, regularSoFar);
     const agreed = agreedMinutes(week, day, regular, agreedSoFar);
-    pay("overtime", day, worked - regular);
-    pay("partTimeExtra", day, regular - agreed);
+    addPremium(tally, "overtime", day, worked - regular);
+    addPremium(tally, "partTimeExtra", day, regular - agreed);
     regularSoFar += regular;
     agreedSoFar += agreed;
   }
