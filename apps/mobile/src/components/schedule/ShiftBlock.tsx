@@ -43,7 +43,8 @@ export function ShiftBlock({ shift, place, onPress, onHold, onDrop }: Props): Re
     )
     .onEnd(({ absoluteX, absoluteY }, isReleased) => {
       if (isReleased) onDrop(absoluteX, absoluteY);
-      hold(false);
+      // A browser follows the release with a click, which must still find the block disabled.
+      setTimeout(() => hold(false));
     });
 
   return (

@@ -28,6 +28,11 @@ export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
   const [refusal, setRefusal] = useState<{ monday: IsoDate; message: string }>();
   useSeenWeek(monday, read);
 
+  // A shift opened while its edit waits takes that edit's version, or it would conflict with it.
+  const sinceSaved =
+    opened && "id" in opened && opened.standing === "waiting"
+      ? shifts.find(({ id }) => id === opened.id)
+      : undefined;
   const hasWithdrawn = Boolean(read.data?.withdrawn.length);
   const hasChanges =
     hasWithdrawn ||
@@ -109,7 +114,7 @@ export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
       </Page>
       {opened && (
         <ShiftSheet
-          subject={opened}
+          subject={sinceSaved ?? opened}
           people={read.data?.people ?? []}
           onClose={() => setOpened(undefined)}
         />
