@@ -1,0 +1,35 @@
+import { expect, test } from "../support/fixtures";
+import { changeStart, shopWithSchedule } from "../support/schedule";
+
+test("acceptance check 10: a moved shift, once published, is told and shown to the employee", async ({
+  server,
+  phoneOf,
+}) => {
+  const { manager, worker } = await shopWithSchedule(server);
+  const managersPhone = await phoneOf(manager, { path: "/schedule" });
+  await expect(managersPhone.getByText("Not yet seen")).toBeVisible();
+  const workersPhone = await phoneOf(worker, { path: "/schedule" });
+  await expect(managersPhone.getByText("Not yet seen")).toBeHidden();
+  const block = managersPhone.getByRole("button", { name: /^이알바, / });
+
+  await block.hover();
+  await managersPhone.mouse.down();
+  // A shift is disabled while it is held, so that letting go does not open it.
+  await expect(block).toBeDisabled();
+  const friday = await managersPhone
+    .getByRole("button", { name: /Add shift: 이알바, Fri/ })
+    .boundingBox();
+  await managersPhone.mouse.move(friday.x + friday.width / 2, friday.y + friday.height / 2, {
+    steps: 5,
+  });
+  await managersPhone.mouse.up();
+  await expect(block).toHaveAccessibleName(/Fri.*Not published/);
+  await changeStart(managersPhone, block, "11:00");
+  await expect(workersPhone.getByTestId("own-shift")).toContainText(/Thu.*09:00–18:00/);
+
+  await managersPhone.getByRole("button", { name: "Publish", exact: true }).click();
+
+  await expect(workersPhone.getByTestId("notice-toast")).toContainText("Your schedule changed");
+  await expect(workersPhone.getByTestId("own-shift")).toContainText(/Fri.*11:00–18:00/);
+  await expect(block).toHaveAccessibleName(/11:00–18:00, Published/);
+});

@@ -1,0 +1,28 @@
+import { randomUUID } from "node:crypto";
+
+import { publishShifts, saveShifts } from "@staff-payroll/api/shifts";
+
+import { putUnderContract } from "../../apps/server/src/__tests__/support/contracts";
+import { openShop, termsFrom } from "../../apps/server/src/__tests__/support/shop";
+
+export const WEEK = { from: "2027-01-04", to: "2027-01-10" };
+
+/** A shop with a manager, and a worker whose Thursday shift is published. */
+export async function shopWithSchedule(server) {
+  const { owner, hire } = await openShop(server);
+  const manager = await hire({ name: "박매니저", isManager: true });
+  const worker = await hire();
+  await putUnderContract(owner, worker, termsFrom(WEEK.from));
+  const hours = { start: "09:00", end: "18:00", breakMin: 60 };
+  const shift = { id: randomUUID(), employeeId: worker.id, date: "2027-01-07", ...hours };
+  await owner.call(saveShifts, { body: { shifts: [shift] } });
+  await owner.call(publishShifts, { body: WEEK });
+  return { owner, manager, worker };
+}
+
+export async function changeStart(phone, block, start) {
+  await block.click();
+  await phone.getByRole("textbox", { name: "Start" }).fill(start);
+  await phone.getByRole("button", { name: "Save" }).click();
+  await phone.getByRole("dialog").waitFor({ state: "detached" });
+}
