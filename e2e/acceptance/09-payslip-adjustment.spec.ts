@@ -21,18 +21,19 @@ test("acceptance check 9: an added line raises a payslip, which is sent and then
   const ownersPhone = await phoneOf(owner, { path: `/payslips/${employees[0].payslipId}` });
   const button = (name) => ownersPhone.getByRole("button", { name, exact: true });
   const headline = ownersPhone.getByTestId("payslip-headline");
-  await expect(headline).toContainText("96,000");
+  // Eight hours at 12,000, and as much again for the paid weekly holiday.
+  await expect(headline).toContainText("192,000");
 
   await button("Add a line").click();
   await ownersPhone.getByLabel("Label", { exact: true }).fill("Meal");
   await ownersPhone.getByLabel("Amount").fill("50000");
   await button("Save").click();
-  await expect(headline).toContainText("146,000");
+  await expect(headline).toContainText("242,000");
 
   await button("Enter deductions").click();
   await ownersPhone.getByLabel("National pension").fill("6000");
   await button("Save").click();
-  await expect(headline).toContainText("140,000");
+  await expect(headline).toContainText("236,000");
 
   await button("Finalize").click();
   await button("Send").click();
@@ -44,7 +45,7 @@ test("acceptance check 9: an added line raises a payslip, which is sent and then
     }),
   ).toHaveCount(0);
 
-  await workersPhone.getByRole("button", { name: /146,000/ }).click();
+  await workersPhone.getByRole("button", { name: /242,000/ }).click();
   await expect(workersPhone.getByTestId("added-lines")).toContainText(/Meal.*50,000/);
   await expect(headline).not.toContainText("not yet seen");
 });
