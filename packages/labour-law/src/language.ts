@@ -68,10 +68,10 @@ export function wonText(amount: number, language: Language): string {
 
 /** "2시간 30분" or "2 h 30 min": exact, unlike decimal hours. */
 export function durationText(minutes: number, language: Language): string {
-  const [hourUnit, minuteUnit] = language === "ko" ? ["시간", "분"] : [" h", " min"];
-  const hours = `${Math.floor(minutes / 60)}${hourUnit}`;
-  const rest = `${minutes % 60}${minuteUnit}`;
+  const korean = language === "ko";
+  const hours = `${Math.floor(minutes / 60)}${korean ? "시간" : " h"}`;
   if (minutes % 60 === 0) return hours;
+  const rest = `${minutes % 60}${korean ? "분" : " min"}`;
   return minutes < 60 ? rest : `${hours} ${rest}`;
 }
 

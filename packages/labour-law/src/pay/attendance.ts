@@ -9,7 +9,9 @@ type Attendance = Pick<MonthPay, "workedMinutes" | "unpricedMinutes" | "daysWork
 /** Issues start with the week that holds the 1st, since its earlier days bear on this month's pay. */
 export function summarizeAttendance(period: Period, weeks: readonly Week[]): Attendance {
   const issues: PayIssue[] = [];
-  let [workedMinutes, unpricedMinutes, daysWorked] = [0, 0, 0];
+  let workedMinutes = 0;
+  let unpricedMinutes = 0;
+  let daysWorked = 0;
 
   const firstWeekStart = weeks[0] ? dayNumberOf(weeks[0].first.date) : Infinity;
   for (let day = Math.min(firstWeekStart, period.firstDay); day <= period.countedThrough; day++) {
@@ -29,6 +31,6 @@ export function summarizeAttendance(period: Period, weeks: readonly Week[]): Att
       if (off === "unexplained" && date <= lastDate) issues.push({ kind: "unexplainedDay", date });
     }
   }
-  issues.sort((a, b) => dayNumberOf(a.date) - dayNumberOf(b.date));
+  issues.sort((a, b) => (a.date < b.date ? -1 : Number(a.date > b.date)));
   return { workedMinutes, unpricedMinutes, daysWorked, issues };
 }

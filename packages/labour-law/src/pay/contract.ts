@@ -12,6 +12,7 @@ export interface Contract {
   dayMinutes: number[];
   weeklyHoliday: number;
   weeklyMinutes: number;
+  longestDay: number;
   fifteenHours: boolean;
   paidDay: number;
   /** Won an hour, never under the minimum wage. */
@@ -38,6 +39,7 @@ export function readContract(
     dayMinutes,
     weeklyHoliday: WEEKDAYS.indexOf(terms.weeklyHoliday),
     weeklyMinutes,
+    longestDay: Math.max(...dayMinutes),
     fifteenHours: earnsPaidHolidays(weeklyMinutes),
     paidDay: paidDayMinutes(weeklyMinutes),
     rate: Math.max(
@@ -54,5 +56,8 @@ function dayOrNever(date?: IsoDate | null): DayNumber {
 }
 
 export function contractOn(contracts: readonly Contract[], day: DayNumber): Contract | undefined {
-  return contracts.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+  for (const contract of contracts) {
+    if (contract.firstDay <= day && day <= contract.lastDay) return contract;
+  }
+  return undefined;
 }

@@ -64,7 +64,7 @@ export function readPeriod(input: PayInput): Period {
     minimumWage,
     adultFrom: birthDate ? dayNumberOf(eighteenthBirthday(birthDate)) : -Infinity,
     contracts,
-    entryOn: readTimesheet(input),
+    entryOn: readTimesheet(input, firstDay),
     fivePlus: { before, during, after },
   };
 }

@@ -1,6 +1,6 @@
 import { type DayNumber, dayNumberOf, HOUR_MS, type Instant, seoulDayOf } from "../calendar";
 import type { MarkKind } from "../vocabulary";
-import type { PayInput } from "./input";
+import { type PayInput, WEEK_OVERHANG_DAYS } from "./input";
 import { workedTimeOf } from "./worked-time";
 
 /** The notice that the contract promises before work is moved onto the weekly holiday. */
@@ -37,19 +37,27 @@ const NOTHING_RECORDED: Readonly<Entry> = blankEntry();
 
 export type Timesheet = (day: DayNumber) => Readonly<Entry>;
 
-function entryIn(entries: Map<DayNumber, Entry>, day: DayNumber): Entry {
-  let entry = entries.get(day);
-  if (!entry) entries.set(day, (entry = blankEntry()));
-  return entry;
+/** Indexed by days since the first that can matter, which is much quicker than a map. */
+type Entries = (Entry | undefined)[];
+
+const DAYS_THAT_MATTER = 31 + 2 * WEEK_OVERHANG_DAYS;
+
+/** What is recorded on any other day goes to an entry that nothing reads. */
+function entryIn(entries: Entries, index: number): Entry {
+  return index >= 0 && index < DAYS_THAT_MATTER ? (entries[index] ??= blankEntry()) : blankEntry();
 }
 
-export function readTimesheet({ records, marks = [], shifts = [] }: PayInput): Timesheet {
-  const entries = new Map<DayNumber, Entry>();
+export function readTimesheet(
+  { records, marks = [], shifts = [] }: PayInput,
+  monthStart: DayNumber,
+): Timesheet {
+  const entries = new Array<Entry | undefined>(DAYS_THAT_MATTER);
+  const first = monthStart - WEEK_OVERHANG_DAYS;
 
   for (const record of records) {
     const entry = entryIn(
       entries,
-      record.workDate ? dayNumberOf(record.workDate) : seoulDayOf(record.inAt),
+      (record.workDate ? dayNumberOf(record.workDate) : seoulDayOf(record.inAt)) - first,
     );
     const { worked, night, endMinute } = workedTimeOf(record);
     entry.attended = true;
@@ -58,12 +66,12 @@ export function readTimesheet({ records, marks = [], shifts = [] }: PayInput): T
     entry.night += night;
     if (worked > 0) entry.endMinute = Math.max(entry.endMinute, endMinute);
   }
-  for (const { date, kind } of marks) entryIn(entries, dayNumberOf(date)).mark = kind;
+  for (const { date, kind } of marks) entryIn(entries, dayNumberOf(date) - first).mark = kind;
   for (const { date, startAt = Infinity, endAt, publishedAt = 0 } of shifts) {
-    const entry = entryIn(entries, dayNumberOf(date));
+    const entry = entryIn(entries, dayNumberOf(date) - first);
     entry.published = true;
     entry.shortNotice ||= startAt - publishedAt < SWAP_NOTICE_HOURS * HOUR_MS;
     if (endAt !== undefined) entry.shiftEndAt = Math.max(entry.shiftEndAt ?? endAt, endAt);
   }
-  return (day) => entries.get(day) ?? NOTHING_RECORDED;
+  return (day) => entries[day - first] ?? NOTHING_RECORDED;
 }

@@ -24,7 +24,8 @@ export function layOutWeeks(period: Period): Week[] {
   const weeks: Week[] = [];
   let days: Day[] = [];
   const endWeek = (whole: boolean): void => {
-    const [first, last] = [days[0], days.at(-1)];
+    const first = days[0];
+    const last = days[days.length - 1];
     if (first && last && (first.inMonth || last.inMonth)) weeks.push({ days, first, last, whole });
     days = [];
   };

@@ -8,14 +8,16 @@ import { minutesCovered } from "./days-off";
  */
 export function agreedMinutes(week: Week, day: Day, regular: number, agreedSoFar: number): number {
   const { contract, limits } = day;
-  let agreedWeek = 0;
-  for (const minutes of contract.dayMinutes) agreedWeek += Math.min(minutes, limits.day);
+  let agreedWeek = contract.weeklyMinutes;
+  if (contract.longestDay > limits.day) {
+    for (const minutes of contract.dayMinutes) agreedWeek -= Math.max(0, minutes - limits.day);
+  }
   if (agreedWeek >= limits.week) return regular;
 
   for (const other of week.days) {
     const timeOff = other.paidHoliday ? other.contractMinutes : minutesCovered(other);
     agreedWeek -= Math.min(timeOff, limits.day);
   }
-  const agreedDay = day.contractMinutes || Math.max(...contract.dayMinutes);
+  const agreedDay = day.contractMinutes || contract.longestDay;
   return Math.max(0, Math.min(regular, agreedDay, agreedWeek - agreedSoFar));
 }
