@@ -168,15 +168,4 @@ export const payroll = {
     },
     file: { ko: "임금대장 {{month}}", en: "Wage ledger {{month}}" },
   },
-  own: {
-    soFar: { ko: "{{month}} 오늘까지 급여", en: "Pay so far in {{month}}" },
-    breakdown: { ko: "계산 내역", en: "How it adds up" },
-    daysWorked: { ko: "근무일", en: "Days worked" },
-    unsettled: {
-      ko: "{{dates}} 기록이 빠져 있어요. 일한 날이라면 정정을 요청해 주세요.",
-      en: "Something is missing on {{dates}}. If you worked, ask for a correction.",
-    },
-    records: { ko: "내 근무 기록", en: "My records" },
-    requests: { ko: "내 정정 요청", en: "My correction requests" },
-  },
 } as const satisfies Wording;
