@@ -5,7 +5,7 @@ export const payroll = {
   monthTotal: { ko: "인건비 합계", en: "Labour cost" },
   expected: { ko: "월말 예상", en: "Expected" },
   expectedNote: {
-    ko: "월말 예상은 공개한 근무표대로 일했을 때의 금액이에요.",
+    ko: "월말 예상은 게시한 근무표대로 일했을 때의 금액이에요.",
     en: "Expected is the whole month, if published shifts are worked.",
   },
   incomplete: {
