@@ -63,6 +63,9 @@ export const INSURED = {
   /** Won a month from which the pension is compulsory whatever the hours. */
   pensionPay: figure(2_200_000, "pensionDecree", "2"),
   pensionUnderAge: figure(60, "pension", "8"),
+  pensionOptOutUnderAge: figure(18, "pension", "8"),
+  /** Someone first hired from this age pays no unemployment premium. */
+  employmentExemptAge: figure(65, "employmentInsurance", "10"),
   /** Months of service from which employment insurance is compulsory whatever the hours or pay. */
   employmentMonths: figure(3, "employmentInsurance", "10"),
   /** The day from which employment insurance goes by pay rather than hours. */
@@ -77,7 +80,7 @@ export const WITHHOLDING = {
   localShare: figure(0.1, "localTax", "103-13"),
   /** The day of the next month by which withheld tax is paid over. */
   dueDay: figure(10, "incomeTax", "128"),
-  /** What is withheld from a freelancer, local tax included. */
-  businessIncome: figure(0.033, "incomeTax", "129"),
+  /** What is withheld from a freelancer, local tax included. A bill would lower it from 2027. */
+  businessIncome: figure(0.033, "incomeTax", "129", { confirmation: "provisional" }),
   taxFreeMeals: figure(200_000, "incomeTax", "12"),
 };

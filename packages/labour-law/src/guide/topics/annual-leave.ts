@@ -70,6 +70,11 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
           t(`출근율 ${attendance} 이상`, `${attendance} attendance`),
           t(`${raised}, 이후 ${addedEvery}마다 하루씩`, `${raised}, +1 every ${addedEvery}`),
         ],
+        [
+          t("1년을 넘기면", "Past a year"),
+          t(`출근율 ${attendance} 미만`, `Under ${attendance} attendance`),
+          t(`개근한 달마다 ${monthly}`, `${monthly} for each month with no absence`),
+        ],
       ),
       heading(t("쓸 때", "Taking it")),
       list(

@@ -15,6 +15,10 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
     date(INSURED.employmentByPayFrom.value),
     time(LIMITS.paidHolidayWeek),
   ];
+  const [optOutAge, exemptAge] = [
+    age(INSURED.pensionOptOutUnderAge),
+    age(INSURED.employmentExemptAge),
+  ];
   const noRates = paragraph(
     provisional(
       t(
@@ -95,6 +99,20 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
             `고용보험 기준은 ${byPayFrom}부터 시간(월 ${hours}, 주 ${fifteen})이 아니라 보수예요. 기준 금액은 확인하지 못했으니 근로복지공단에 물어보세요.`,
             `From ${byPayFrom}, employment insurance goes by pay instead of hours (${hours} a month, ${fifteen} a week). We could not confirm the amount, so ask the insurer.`,
           ),
+        ),
+      ),
+      list(
+        t(
+          `${optOutAge} 미만 직원은 본인이 신청하면 국민연금에서 빠질 수 있어요.`,
+          `Staff under ${optOutAge} may apply to stay out of the pension.`,
+        ),
+        t(
+          `${exemptAge} 이후에 새로 고용된 직원에게서는 고용보험료를 떼지 않아요.`,
+          `Withhold no employment premium from someone first hired after turning ${exemptAge}.`,
+        ),
+        t(
+          "일용직은 국민연금과 건강보험의 가입 기준이 따로 있으니 공단에 확인하세요.",
+          "Day workers have their own tests for pension and health, so ask the insurers.",
         ),
       ),
       heading(t(`${year}년 보험료율`, `Rates in ${year}`)),

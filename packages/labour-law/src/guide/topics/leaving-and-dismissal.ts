@@ -147,7 +147,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
     mistakes: [
       t(
         `“다음 급여일에 같이 줄게.” 퇴사하고 ${deadline}이 지나면 급여일 전이어도 체불이에요.`,
-        `“I'll pay on the next pay day.” If that is more than ${deadline} away, it is overdue.`,
+        `“I'll pay on the next pay day.” If that is more than ${deadline} after they left, it is overdue.`,
       ),
       t(
         "“내일부터 나오지 마.” 말로 했어도 해고라서 예고수당이 생길 수 있어요.",
@@ -181,8 +181,8 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
       [
         t("늦게 주면", "Paying after the deadline"),
         t(
-          `연 ${interest} 이자가 붙어요. 일부러 또는 오래 체불하면 법원이 ${LATE_PAY.damagesMultiple.value}배까지 물릴 수 있어요.`,
-          `Interest of ${interest} a year. For wilful or long arrears, a court may award up to ${LATE_PAY.damagesMultiple.value} times the sum.`,
+          `연 ${interest} 이자가 붙어요. 일부러, 오래 또는 많이 체불하면 법원이 퇴직금을 뺀 체불액의 ${LATE_PAY.damagesMultiple.value}배까지 물릴 수 있어요.`,
+          `Interest of ${interest} a year. For wilful, long or large arrears, a court may award up to ${LATE_PAY.damagesMultiple.value} times the sum, severance aside.`,
         ),
       ],
       [

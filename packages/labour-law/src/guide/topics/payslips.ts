@@ -69,8 +69,8 @@ export const payslipsTopic: TopicWriter = (pen) => {
           "At each payment, enter each person's days, hours, pay items and deductions in the wage ledger.",
         ),
         t(
-          `임금대장, 계약서, 근로자 명부, 급여 계산 자료는 ${kept} 동안 보관해요.`,
-          `Keep the ledger, contracts, roster and the records behind pay for ${kept}.`,
+          `임금대장, 계약서, 근로자 명부, 급여 계산 자료는 ${kept} 동안 보관해요. 계약서와 명부는 퇴사한 날부터, 임금대장은 마지막으로 적은 날부터 따져요.`,
+          `Keep the ledger, contracts, roster and the records behind pay for ${kept}. Count from leaving for contracts and the roster, and from the last entry for the ledger.`,
         ),
         t(
           `직원은 못 받은 임금을 ${years(LATE_PAY.claimYears)} 동안 청구할 수 있어요.`,
