@@ -183,8 +183,8 @@ export const firstHireTopic: TopicWriter = (pen) => {
           "Is all this needed for a few hours at weekends?",
         ),
         t(
-          "계약서, 최저임금, 명세서, 산재보험은 똑같이 필요해요. 시간이 짧으면 주휴수당과 일부 보험이 빠질 뿐이에요.",
-          "The contract, minimum wage, payslip and accident insurance are. Short hours only drop weekly holiday pay and some insurance.",
+          `계약서, 최저임금, 명세서, 산재보험은 똑같이 필요해요. 주 ${time(LIMITS.paidHolidayWeek)} 미만이면 주휴수당, 연차, 퇴직금, 노동절 외의 유급 공휴일이 없고, 일부 보험도 빠질 수 있어요.`,
+          `The contract, minimum wage, payslip and accident insurance are. Under ${time(LIMITS.paidHolidayWeek)} a week there is no weekly holiday pay, annual leave, severance or paid public holiday but Labour Day, and some insurance may not apply.`,
         ),
       ),
       ask(

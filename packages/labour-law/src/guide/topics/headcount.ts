@@ -1,5 +1,5 @@
 import { countHeads, WEEKLY_CAP } from "../../checks";
-import { HEADCOUNT_THRESHOLD, PENALTIES } from "../../figures";
+import { HEADCOUNT_THRESHOLD, LIMITS, PENALTIES } from "../../figures";
 import {
   ask,
   heading,
@@ -80,8 +80,8 @@ export const headcountTopic: TopicWriter = (pen) => {
       fivePlus: {
         reach: "applies",
         text: t(
-          "아래 표의 규정이 모두 적용돼요. 알바에게도 마찬가지예요.",
-          "Everything in the table below applies, to part-timers too.",
+          `아래 표의 규정이 알바에게도 적용돼요. 다만 주 ${time(LIMITS.paidHolidayWeek)} 미만 직원은 주휴수당, 유급 공휴일, 연차, 퇴직금에서 빠져요.`,
+          `The table below applies to part-timers too. But under ${time(LIMITS.paidHolidayWeek)} a week there is no weekly holiday, paid public holiday, annual leave or severance.`,
         ),
       },
     },
@@ -180,8 +180,8 @@ export const headcountTopic: TopicWriter = (pen) => {
         see(
           "annual-leave",
           t(
-            "연차는 한 해 전체의 인원을 따로 따져요.",
-            "Annual leave has its own test, over a whole year.",
+            "해마다 생기는 연차는 한 해 전체의 인원을 따로 따져요. 첫해에 달마다 생기는 연차는 예외예요.",
+            "Yearly leave has its own test, over a whole year. The first year's monthly days are outside it.",
           ),
         ),
       ],

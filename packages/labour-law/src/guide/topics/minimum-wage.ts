@@ -33,8 +33,8 @@ export const minimumWageTopic: TopicWriter = (pen) => {
       under5: {
         reach: "applies",
         text: t(
-          "가게가 작아도 똑같아요. 함께 사는 친족끼리만 일하는 가게만 예외예요.",
-          "A small shop pays the same. The only exception is one staffed solely by relatives who live with you.",
+          "가게가 작아도 똑같아요. 함께 사는 친족끼리만 일하는 가게는 예외예요.",
+          "A small shop pays the same. One staffed solely by relatives who live with you is exempt.",
         ),
       },
       fivePlus: {

@@ -102,8 +102,8 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
         see(
           "minors",
           t(
-            "청소년과 임산부의 야간·휴일 근무는 가게 규모와 상관없이 고용노동부 인가도 필요해요.",
-            "In any shop, night or holiday work by minors and pregnant or new mothers also needs the ministry's approval.",
+            "청소년과 임산부의 야간·휴일 근무는 가게 규모와 상관없이 본인 동의와 고용노동부 인가가 필요해요. 임신 중인 직원은 본인이 직접 요청해야 하고, 연장근로는 아예 시킬 수 없어요.",
+            "In any shop, night or holiday work by minors and pregnant or new mothers needs their consent and the ministry's approval. A pregnant worker must ask for it herself, and may do no overtime at all.",
           ),
         ),
       ),
@@ -207,7 +207,7 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
     calculator: "monthlyCost",
     related: ["headcount", "part-time-extra", "holidays", "breaks"],
     sources: {
-      labourStandards: ["50", "53", "56", "70", "107"],
+      labourStandards: ["50", "53", "56", "70", "74", "107"],
       labourStandardsDecree: ["6", "7"],
     },
   };

@@ -41,7 +41,7 @@ export const writtenContractTopic: TopicWriter = (pen) => {
         reach: "applies",
         text: t(
           `쓰고 줘야 하고, 연차도 적어야 해요. 기간을 정한 계약이 이어져 ${years(FIXED_TERM_YEARS)}을 넘으면 원칙적으로 기간 없는 계약이 돼요.`,
-          `You must write and hand over one, annual leave included. Fixed terms that add up to more than ${years(FIXED_TERM_YEARS)} normally become open-ended.`,
+          `You must write and hand over one, annual leave included. Unbroken fixed terms that run past ${years(FIXED_TERM_YEARS)} normally become open-ended.`,
         ),
       },
     },
