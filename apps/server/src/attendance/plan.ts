@@ -66,12 +66,17 @@ export async function findPlanAround(db: Db, employee: EmployeeRow, at: Instant)
 /** The date's published shifts, earliest first, or else its contract day. */
 export function plannedSpansOn({ shifts, contracts, endDate }: Plan, date: IsoDate): WorkSpan[] {
   if (endDate && date > endDate) return [];
+  const day = contractDayOn(contracts, date);
+  // A shift has no break start of its own, so one that repeats the contract day keeps the contract's.
+  const hoursOf = (shift: Hours): Hours =>
+    day?.start === shift.start && day.end === shift.end && day.breakMin === shift.breakMin
+      ? day
+      : shift;
   const published = shifts
     .filter((shift) => shift.date === date)
-    .map((shift) => ({ ...spanOn(date, shift), shiftId: shift.id }))
+    .map((shift) => ({ ...spanOn(date, hoursOf(shift)), shiftId: shift.id }))
     .sort((a, b) => a.startAt - b.startAt);
   if (published.length > 0) return published;
-  const day = contractDayOn(contracts, date);
   return day ? [{ ...spanOn(date, day), shiftId: null }] : [];
 }
 
