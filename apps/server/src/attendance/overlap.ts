@@ -1,9 +1,10 @@
 import { DAY_MS, type Instant, seoulMinuteOf } from "@staff-payroll/labour-law/calendar";
-import { and, between, eq, isNull, ne } from "drizzle-orm";
+import { and, between, inArray, isNull, ne } from "drizzle-orm";
 
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import type { Moment } from "../http/route";
+import { findSpells } from "../staff/employee";
 import { isAtWork } from "./record";
 import { timesText } from "./wording";
 
@@ -25,12 +26,16 @@ export async function refuseOverlap(
   proposed: Stretch & { employeeId: string; id?: string },
 ): Promise<void> {
   const { id, employeeId, inAt } = proposed;
+  const spells = await findSpells(db, employeeId);
   const nearby = await db
     .select()
     .from(attendance)
     .where(
       and(
-        eq(attendance.employeeId, employeeId),
+        inArray(
+          attendance.employeeId,
+          spells.map((spell) => spell.id),
+        ),
         between(attendance.inAt, inAt - DAY_MS, inAt + DAY_MS),
         isNull(attendance.voidedAt),
         id ? ne(attendance.id, id) : undefined,

@@ -6,6 +6,7 @@ import type { Db } from "../database/database";
 import type { ContractRow } from "../database/tables/contracts";
 import { Refusal } from "../http/refusal";
 import type { Moment } from "../http/route";
+import { findSpells } from "../staff/employee";
 import { changeContract } from "./contract";
 import { earlier, findPricingContracts, isEmpty, stretchOf } from "./terms-in-force";
 
@@ -34,6 +35,24 @@ function uncoversDays(rival: ContractRow, endDate: IsoDate): Refusal {
   return new Refusal(409, "uncoversDays", text, { field: "endDate", topic: "written-contract" });
 }
 
+/** Someone hired again has a second employment, and no day may be paid under both. */
+async function refuseEarlierEmployment(db: Db, offer: ContractRow): Promise<void> {
+  for (const { id, storeId, endDate } of await findSpells(db, offer.employeeId)) {
+    if (id === offer.employeeId || endDate === null) continue;
+    const theirs = await findPricingContracts(db, { storeId, employeeId: id });
+    const cutShort = theirs.map((other) => ({
+      ...other,
+      endDate: earlier(other.endDate, endDate),
+    }));
+    if (!cutShort.some((other) => shareADay(other, offer))) continue;
+    const text = {
+      ko: `${dateText(endDate, "ko", "full")}까지는 이전 근무 기간이에요. 그 뒤에 시작해 주세요.`,
+      en: `Their earlier employment ran until ${dateText(endDate, "en", "full")}. Start after that.`,
+    };
+    throw new Refusal(409, "overlapsEmployment", text, { field: "startDate" });
+  }
+}
+
 /**
  * Before a contract is sent. It may set an end to a running one, but may not take the terms away
  * from days already past, or cut short one that starts after it does.
@@ -46,6 +65,7 @@ export async function makeWayForOffer(
   offer: ContractRow,
   employedUntil: IsoDate | null,
 ): Promise<void> {
+  await refuseEarlierEmployment(db, offer);
   const { startDate, endDate } = offer;
   for (const rival of await findRivals(db, offer)) {
     const lastDay = earlier(stretchOf(rival).endDate, employedUntil);

@@ -26,6 +26,15 @@ export async function findEmployee(db: Db, id: string): Promise<EmployeeRow> {
   return only(await db.select().from(employees).where(eq(employees.id, id)));
 }
 
+/** Every employment of the same person in the same store, this one included. */
+export async function findSpells(db: Db, employeeId: string): Promise<EmployeeRow[]> {
+  const { storeId, phone } = await findEmployee(db, employeeId);
+  return db
+    .select()
+    .from(employees)
+    .where(and(eq(employees.storeId, storeId), eq(employees.phone, phone)));
+}
+
 /** By name, leavers and the archived included: they are still owed for their work. */
 export function findStaff(db: Db, { storeId, employeeId }: StaffScope): Promise<EmployeeRow[]> {
   return db
