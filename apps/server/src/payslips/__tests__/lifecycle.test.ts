@@ -97,7 +97,7 @@ describe("the pay date", () => {
   test.each([
     [11, "2027-01-11", "a working day stays"],
     [10, "2027-01-09", "a Sunday comes forward"],
-    [1, "2026-12-31", "a public holiday comes forward"],
+    [1, "2027-01-01", "a holiday does not come forward into the month being paid"],
   ])("for pay day %i is %s: %s", async (payDay, payDate) => {
     const other = await openShop(server, { payDay });
     const { payslipId: id } = await payrollRowOf(other.owner, await hireForAWeek(other));
