@@ -147,7 +147,7 @@ export const payroll = {
     title: { ko: "상시 근로자 수", en: "Headcount" },
     counted: {
       ko: "{{from}}~{{to}}에 문 연 {{openDays}}일 중 {{daysUnderThreshold}}일이 {{under}}이라, 출근 기록으로는 {{band}}이에요.",
-      en: "Attendance suggests “{{band}}”: {{daysUnderThreshold}} of {{openDays}} open days from {{from}} to {{to}} had too few people for the higher band.",
+      en: "Attendance suggests “{{band}}”: {{daysUnderThreshold}} of {{openDays}} open days from {{from}} to {{to}} were “{{under}}”.",
     },
     action: { ko: "바꾸기", en: "Change" },
   },
