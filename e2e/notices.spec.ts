@@ -9,10 +9,9 @@ import { expect, test } from "./support/fixtures";
 
 /** Resolves once the server has accepted the page's live connection. */
 async function reloadLive(page) {
-  const ready = page
-    .waitForEvent("websocket")
-    .then((socket) => socket.waitForEvent("framereceived"));
-  await Promise.all([ready, page.reload()]);
+  // Only from the commit on is a new socket sure to be the reloaded page's.
+  await page.reload({ waitUntil: "commit" });
+  await (await page.waitForEvent("websocket")).waitForEvent("framereceived");
 }
 
 test("a notice arrives live, counts on the bell, and is seen in the inbox", async ({

@@ -207,29 +207,38 @@ test("a write that the server keeps failing on can be discarded", async ({ serve
   await expect(syncBar(page)).toBeHidden();
 });
 
+// The store is read on sign-in, so the staff list is what stays uncached.
+const STAFF_ROUTE = /\/api\/employees(\?|$)/;
+
+async function ownerOfOne(server) {
+  const { owner, invite } = await openShop(server);
+  await invite({ name: "박신입" });
+  return owner;
+}
+
 test("offline with nothing cached is an error, which clears on reconnect", async ({
   server,
   phoneOf,
 }) => {
-  const page = await phoneOf((await openShop(server)).owner);
-  await button(page, "Settings").click();
+  const page = await phoneOf(await ownerOfOne(server));
+  await expect(page.getByRole("tab", { name: "Staff" })).toBeVisible();
   await goOffline(page);
-  await button(page, "Edit store").click();
+  await page.getByRole("tab", { name: "Staff" }).click();
   await expect(page.getByRole("alert")).toContainText("The server can't be reached");
 
   await page.context().setOffline(false);
-  await expect(field(page, "Store name")).toHaveValue(STORE.name);
+  await expect(page.getByRole("button", { name: /박신입/ })).toBeVisible();
 });
 
 test("a slow read offers a retry after 15 s", async ({ server, phoneOf }) => {
-  const page = await phoneOf((await openShop(server)).owner);
+  const page = await phoneOf(await ownerOfOne(server));
   await page.clock.install();
-  await page.route(STORE_ROUTE, () => {}, { times: 1 });
-  await Promise.all([page.waitForRequest(STORE_ROUTE), page.goto("/stores/edit")]);
+  await page.route(STAFF_ROUTE, () => {}, { times: 1 });
+  await Promise.all([page.waitForRequest(STAFF_ROUTE), page.goto("/staff")]);
   await expect(page.getByLabel("Loading")).toBeVisible();
   await expect(button(page, "Try again")).toBeHidden();
 
   await page.clock.fastForward(15_000);
   await button(page, "Try again").click();
-  await expect(field(page, "Store name")).toHaveValue(STORE.name);
+  await expect(page.getByRole("button", { name: /박신입/ })).toBeVisible();
 });
