@@ -142,10 +142,17 @@ test("typed input survives going back and another device's edit", async ({ serve
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toBeVisible();
   expect(await storeNow(shop)).toMatchObject({ name: STORE.name, payDay: 21 });
+  await expect(field(page, "Pay day")).toHaveValue("21");
 
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await expect(field(page, "Store name")).toHaveValue("새 이름");
+  await button(page, "Save").click();
+  await expect(title(page)).toHaveText("Settings");
+  expect(await storeNow(shop)).toMatchObject({ name: "새 이름", payDay: 21 });
+
+  await button(page, "Edit store").click();
+  await field(page, "Store name").fill("버릴 이름");
   // The browser's own back button. It never arrives anywhere, so it is not awaited.
   page.goBack().catch(() => {});
   await button(page, "Discard").click();

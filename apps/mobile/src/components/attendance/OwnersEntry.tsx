@@ -7,7 +7,7 @@ import {
 } from "@staff-payroll/api/attendance";
 import { getEmployee } from "@staff-payroll/api/staff";
 import type { IsoDate } from "@staff-payroll/labour-law/calendar";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LoadedPage } from "@/components/kit";
@@ -49,25 +49,24 @@ function EditForm({ record }: { record: ListedRecord }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { send } = useWrite(editRecord);
-  // The save rests on the version that filled the form, whatever arrives meanwhile.
-  const [seen] = useState(record);
   // Starting from an unsent edit stops a second offline edit from undoing the first.
   const unsent = useWaitingWrites(editRecord).findLast(
-    ({ request }) => request.params.id === seen.id,
+    ({ request }) => request.params.id === record.id,
   );
   const title = t("attendance.edit");
   return (
     <TimesForm
       title={title}
-      subtitle={seen.employeeName}
+      subtitle={record.employeeName}
       action={t("common.save")}
-      initial={typedTimesOf({ ...seen, ...(unsent?.request.body as EnteredTimes | undefined) })}
-      needsEnd={seen.status !== "atWork"}
+      initial={typedTimesOf({ ...record, ...(unsent?.request.body as EnteredTimes | undefined) })}
+      record={record}
+      needsEnd={record.status !== "atWork"}
       reason={{ schema: ownersReason, hint: t("attendance.form.ownersReason") }}
-      save={(body) =>
+      save={(body, seen) =>
         send(
-          { params: { id: seen.id }, body },
-          { basedOn: seen, label: `${title} · ${format.date(seen.workDate)}` },
+          { params: { id: record.id }, body },
+          { basedOn: seen, label: `${title} · ${format.date(record.workDate)}` },
         )
       }
     />

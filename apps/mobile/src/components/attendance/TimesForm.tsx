@@ -16,6 +16,7 @@ import {
   TimeEntry,
   useSchemaForm,
 } from "@/components/kit";
+import type { BasedOn } from "@/domain/queued-write";
 import { workedMinutesOf } from "@/domain/record-times";
 import { useFormat } from "@/hooks/useFormat";
 import { useServerNow } from "@/hooks/useServerNow";
@@ -34,10 +35,12 @@ interface Props {
   subtitle?: string;
   action: string;
   initial: TimesInput;
+  /** The record that is saved over, as last read. */
+  record?: BasedOn;
   /** Without it, the clock-out may stay blank for someone who is still at work. */
   needsEnd: boolean;
   reason: { schema: z.ZodString; hint: string };
-  save: (entered: EnteredTimes & { reason: string }) => Promise<WriteOutcome>;
+  save: (entered: EnteredTimes & { reason: string }, seen?: BasedOn) => Promise<WriteOutcome>;
 }
 
 /** The server names instants; the form has a date and clock times. */
@@ -68,13 +71,14 @@ function WorkedPreview({ typed }: { typed: unknown }): ReactNode {
 }
 
 /** The one form for a record's times, whether the owner enters them or an employee asks. */
-export function TimesForm({ initial, needsEnd, reason, save, ...page }: Props): ReactNode {
+export function TimesForm({ initial, record, needsEnd, reason, save, ...page }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
   const form = useSchemaForm({
     schema: timesForm({ reason: reason.schema, needsEnd, now }),
     initial,
-    save: async (entered) => atFormFields(await save(entered)),
+    record,
+    save: async (entered, seen) => atFormFields(await save(entered, seen)),
     onSaved: goBack,
   });
   const { control } = form;

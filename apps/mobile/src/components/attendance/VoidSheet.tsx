@@ -1,5 +1,5 @@
 import { type AttendanceRecord, voidRecord } from "@staff-payroll/api/attendance";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormSheet, Text, TextEntry, useSchemaForm } from "@/components/kit";
@@ -14,12 +14,12 @@ interface Props {
 export function VoidSheet({ record, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { send } = useWrite(voidRecord);
-  const [seen] = useState(record);
-  const label = `${t("attendance.void.title")} · ${useFormat().date(seen.workDate)}`;
+  const label = `${t("attendance.void.title")} · ${useFormat().date(record.workDate)}`;
   const form = useSchemaForm({
     schema: voidRecord.body,
     initial: { reason: "" },
-    save: (body) => send({ params: { id: seen.id }, body }, { basedOn: seen, label }),
+    record,
+    save: (body, seen) => send({ params: { id: seen.id }, body }, { basedOn: seen, label }),
     onSaved: onClose,
   });
   return (

@@ -45,9 +45,8 @@ interface Props {
   note?: string;
 }
 
-export function ContractEditor({ employeeId, initial, note, ...props }: Props): ReactNode {
+export function ContractEditor({ employeeId, initial, draft, note }: Props): ReactNode {
   const { t } = useTranslation();
-  const [draft] = useState(props.draft);
   const name = useRead(getEmployee, { params: { id: employeeId } }).data?.name;
   const isOnline = useOnline();
   const checking = useReadOnDemand(previewContract);
@@ -57,28 +56,36 @@ export function ContractEditor({ employeeId, initial, note, ...props }: Props): 
   const [isPreviewOpen, setPreviewOpen] = useState(false);
   const keepsAsDraft = useRef(false);
 
-  function write(terms: ContractDraft, signature?: string): Promise<WriteOutcome<Contract>> {
+  function write(
+    terms: ContractDraft,
+    seen?: Contract,
+    signature?: string,
+  ): Promise<WriteOutcome<Contract>> {
     const label = name ? t("contracts.editor.change", { name }) : t("contracts.title");
     const body = { ...terms, signature };
-    return draft
-      ? redrafting.send({ params: { id: draft.id }, body }, { basedOn: draft, label })
+    return seen
+      ? redrafting.send({ params: { id: seen.id }, body }, { basedOn: seen, label })
       : drafting.send({ body: { ...body, employeeId } }, { label });
   }
 
-  async function signAndSend(terms: ContractDraft): Promise<WriteOutcome<Contract> | undefined> {
+  async function signAndSend(
+    terms: ContractDraft,
+    seen?: Contract,
+  ): Promise<WriteOutcome<Contract> | undefined> {
     // The live warnings may lag behind the last keystroke, and nobody should sign in vain.
     const checked = isOnline ? await checking.read({ body: { ...terms, employeeId } }) : undefined;
     const block = checked?.status === "done" && checked.reply.findings.find(blocksSending);
     if (block) return { status: "refused", error: { ...block, code: block.kind, status: 0 } };
     const signature = await new Promise<string | undefined>((answer) => setSigning({ answer }));
     setSigning(null);
-    return signature ? write(terms, signature) : undefined;
+    return signature ? write(terms, seen, signature) : undefined;
   }
 
   const form = useSchemaForm({
     schema: contractForm,
     initial,
-    save: (terms) => (keepsAsDraft.current ? write(terms) : signAndSend(terms)),
+    record: draft,
+    save: (terms, seen) => (keepsAsDraft.current ? write : signAndSend)(terms, seen),
     onSaved: (outcome) =>
       !draft && outcome.status === "done"
         ? router.replace(`/contracts/${outcome.reply.id}`)

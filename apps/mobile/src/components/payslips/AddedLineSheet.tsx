@@ -28,11 +28,10 @@ export function AddedLineSheet({
 }: DraftSheetProps & { place: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  // `place` counts in the list as it was opened, so a change made elsewhere must be refused.
+  // `place` counts in the list as it was opened, so a removal rests on that version.
   const [opened] = useState(payslip);
-  const line = opened.adjustments.at(place);
-  const base = line ? opened : payslip;
-  const change = useDraftChange(base);
+  const line = opened.adjustments.at(place) && payslip.adjustments.at(place);
+  const change = useDraftChange(payslip);
   const [problem, setProblem] = useState<string>();
   const form = useSchemaForm({
     schema: SIGNED_LINE,
@@ -41,16 +40,18 @@ export function AddedLineSheet({
       amount: line ? format.number(Math.abs(line.amount)) : "",
       sign: line && line.amount < 0 ? -1 : 1,
     },
-    save: ({ label, amount, sign }) => {
-      const adjustments = [...base.adjustments];
+    record: payslip,
+    save: ({ label, amount, sign }, seen) => {
+      const adjustments = [...seen.adjustments];
       adjustments[line ? place : adjustments.length] = { label, amount: sign * amount };
-      return change({ adjustments });
+      return change({ adjustments }, seen);
     },
     onSaved: onClose,
   });
 
   async function remove(): Promise<void> {
-    const outcome = await change({ adjustments: base.adjustments.filter((_, at) => at !== place) });
+    const adjustments = opened.adjustments.filter((_, at) => at !== place);
+    const outcome = await change({ adjustments }, opened);
     if (outcome.status === "refused") setProblem(outcome.error.message);
     else onClose();
   }

@@ -26,10 +26,12 @@ export function DeductionsSheet({ payslip, onClose }: DraftSheetProps): ReactNod
         asTyped(payslip.deductions.find((entered) => entered.kind === kind)?.amount),
       ]),
     ),
-    save: (amounts) =>
-      change({
-        deductions: Object.fromEntries(Object.entries(amounts).filter(([, amount]) => amount)),
-      }),
+    record: payslip,
+    save: (amounts, seen) =>
+      change(
+        { deductions: Object.fromEntries(Object.entries(amounts).filter(([, amount]) => amount)) },
+        seen,
+      ),
     onSaved: onClose,
   });
 

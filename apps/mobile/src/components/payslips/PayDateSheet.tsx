@@ -14,6 +14,7 @@ export function PayDateSheet({ payslip, onClose }: DraftSheetProps): ReactNode {
   const form = useSchemaForm({
     schema: PAY_DATE,
     initial: { payDate: payslip.payDate },
+    record: payslip,
     save,
     onSaved: onClose,
   });

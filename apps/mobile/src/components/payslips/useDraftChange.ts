@@ -13,9 +13,10 @@ type Change = z.output<typeof updatePayslip.body>;
 
 export function useDraftChange(
   payslip: Payslip,
-): (body: Change) => ReturnType<Write<typeof updatePayslip>["send"]> {
+): (body: Change, seen?: Payslip) => ReturnType<Write<typeof updatePayslip>["send"]> {
   const { t } = useTranslation();
   const { send } = useWrite(updatePayslip);
   const label = `${t("payslips.one")} ${t("common.edit")}: ${payslip.employeeName}`;
-  return (body) => send({ params: { id: payslip.id }, body }, { basedOn: payslip, label });
+  return (body, basedOn = payslip) =>
+    send({ params: { id: payslip.id }, body }, { basedOn, label });
 }

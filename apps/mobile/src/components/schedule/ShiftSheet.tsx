@@ -48,7 +48,8 @@ export function ShiftSheet({ subject, people, onClose }: Props): ReactNode {
   const form = useSchemaForm({
     schema: shiftInput,
     initial: { id, employeeId, date, start, end, breakMin: String(breakMin) },
-    save: (typed) => save(typed, shift?.version),
+    record: shift,
+    save: (typed, seen) => save(typed, seen?.version),
     onSaved: onClose,
   });
   const { control } = form;

@@ -28,11 +28,7 @@ export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
   const [refusal, setRefusal] = useState<{ monday: IsoDate; message: string }>();
   useSeenWeek(monday, read);
 
-  // A shift opened while its edit waits takes that edit's version, or it would conflict with it.
-  const sinceSaved =
-    opened && "id" in opened && opened.standing === "waiting"
-      ? shifts.find(({ id }) => id === opened.id)
-      : undefined;
+  const latest = opened && "id" in opened ? shifts.find(({ id }) => id === opened.id) : undefined;
   const hasWithdrawn = Boolean(read.data?.withdrawn.length);
   const hasChanges =
     hasWithdrawn ||
@@ -114,7 +110,7 @@ export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
       </Page>
       {opened && (
         <ShiftSheet
-          subject={sinceSaved ?? opened}
+          subject={latest ?? opened}
           people={read.data?.people ?? []}
           onClose={() => setOpened(undefined)}
         />

@@ -1,7 +1,7 @@
 import { phoneText } from "@staff-payroll/api/fields";
 import { addEmployee, type Employee, updateEmployee } from "@staff-payroll/api/staff";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -21,9 +21,8 @@ interface Props {
   edits?: boolean;
 }
 
-export function EmployeeForm({ edits, ...props }: Props): ReactNode {
+export function EmployeeForm({ from, edits }: Props): ReactNode {
   const { t } = useTranslation();
-  const [from] = useState(props.from);
   const adding = useWrite(addEmployee);
   const updating = useWrite(updateEmployee);
   const edited = edits ? from : undefined;
@@ -38,10 +37,11 @@ export function EmployeeForm({ edits, ...props }: Props): ReactNode {
       isManager: edited?.isManager ?? false,
       birthDate: from?.birthDate ?? null,
     },
-    save(body) {
+    record: edited,
+    save(body, seen) {
       const label = `${title}: ${body.name}`;
-      return edited
-        ? updating.send({ params: { id: edited.id }, body }, { basedOn: edited, label })
+      return seen
+        ? updating.send({ params: { id: seen.id }, body }, { basedOn: seen, label })
         : adding.send({ body }, { label });
     },
     onSaved: (outcome) =>

@@ -20,10 +20,11 @@ export function EndDateSheet({
   const form = useSchemaForm({
     schema: END_DATE,
     initial: { endDate: employee.endDate },
-    save: (body) =>
+    record: employee,
+    save: (body, seen) =>
       send(
         { params: { id: employee.id }, body },
-        { basedOn: employee, label: `${title}: ${employee.name}` },
+        { basedOn: seen, label: `${title}: ${employee.name}` },
       ),
     onSaved: onClose,
   });

@@ -1,6 +1,6 @@
 import { bizNumberText } from "@staff-payroll/api/fields";
 import { createStore, DEFAULT_RADIUS_M, type Store, updateStore } from "@staff-payroll/api/stores";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -48,9 +48,8 @@ function initialValues(store: Store | undefined, ownerName: string): DefaultValu
 }
 
 /** Creates a store, or edits the one given. */
-export function StoreForm(props: { store?: Store }): ReactNode {
+export function StoreForm({ store }: { store?: Store }): ReactNode {
   const { t } = useTranslation();
-  const [store, setStore] = useState(props.store);
   const { account } = useSession();
   const enterStore = useEnterStore();
   const creating = useWrite(createStore);
@@ -60,22 +59,17 @@ export function StoreForm(props: { store?: Store }): ReactNode {
   const form = useSchemaForm({
     schema: storeForm,
     initial: initialValues(store, account?.name ?? ""),
-    save({ headcountBand, bandFrom, ...details }) {
-      if (!store) return creating.send({ body: { ...details, headcountBand } });
-      const changesBand = headcountBand !== store.headcountBand || bandFrom !== undefined;
+    record: store,
+    save({ headcountBand, bandFrom, ...details }, seen) {
+      if (!seen) return creating.send({ body: { ...details, headcountBand } });
+      const changesBand = headcountBand !== seen.headcountBand || bandFrom !== undefined;
       const body = changesBand ? { ...details, headcountBand, bandFrom } : details;
-      return updating.send({ params: { id: store.id }, body }, { basedOn: store, label: title });
+      return updating.send({ params: { id: seen.id }, body }, { basedOn: seen, label: title });
     },
     onSaved: (outcome) =>
       !store && outcome.status === "done" ? enterStore(outcome.reply.id) : goBack(),
   });
-  const { control, reset } = form;
-
-  // A newer version refills untouched fields. Once typing starts, the save rests on the one seen.
-  if (props.store !== store && !form.isDirty) setStore(props.store);
-  useEffect(() => {
-    if (store) reset(initialValues(store, store.ownerName));
-  }, [store, reset]);
+  const { control } = form;
 
   function setCoordinate(name: "lat" | "lng", degrees: number): void {
     form.setValue(name, degrees.toFixed(6), { shouldDirty: true, shouldValidate: true });

@@ -12,17 +12,20 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
 import { schemaResolver } from "./schema-resolver";
+import { useSeenRecord, type Versioned } from "./useSeenRecord";
 
-type Problem = Pick<ErrorReply, "message" | "fields" | "topic">;
+type Problem = Pick<ErrorReply, "message" | "fields" | "topic"> & { code?: string };
 type Refused = { status: "refused"; error: Problem };
 type Outcome = Refused | { status: "done" | "queued" };
 
-interface Options<Values, Parsed, Result> {
+interface Options<Values, Parsed, Result, Edited> {
   schema: z.ZodType<Parsed, Values>;
-  /** Read once, so mount the form after its record has loaded. */
+  /** Read once for each version of `record`, so mount the form after that has loaded. */
   initial: NoInfer<DefaultValues<Values>>;
+  /** The record being edited, as last read. `save` gets the version that the form shows. */
+  record?: Edited;
   /** Usually a `useWrite`'s `send`. Resolve with nothing if the person backed out. */
-  save?: (values: Parsed) => Promise<Result | undefined>;
+  save?: (values: Parsed, seen: Edited) => Promise<Result | undefined>;
   /** After a write that was done or queued. Leaving the screen from here asks no question. */
   onSaved?: (outcome: Exclude<Result, Refused>) => unknown;
 }
@@ -58,7 +61,14 @@ export function useSchemaForm<
   Values extends FieldValues,
   Parsed,
   Result extends Outcome = Outcome,
->({ schema, initial, save, onSaved }: Options<Values, Parsed, Result>): SchemaForm<Values, Parsed> {
+  Edited extends Versioned = undefined,
+>({
+  schema,
+  initial,
+  record,
+  save,
+  onSaved,
+}: Options<Values, Parsed, Result, Edited>): SchemaForm<Values, Parsed> {
   const { t } = useTranslation();
   const form = useForm<Values, unknown, Parsed>({
     resolver: schemaResolver(schema),
@@ -68,6 +78,9 @@ export function useSchemaForm<
   const [refusal, setRefusal] = useState<Problem>();
   const isSaved = useRef(false);
   const isInFlight = useRef(false);
+  // Someone who is typing must hear of a change made elsewhere before they can save over it.
+  const mayRefill = !isDirty || refusal?.code === "changedSinceRead";
+  const seen = useSeenRecord(form, { record: record as Edited, initial }, mayRefill);
 
   const { subscribe } = form;
   useEffect(
@@ -84,7 +97,7 @@ export function useSchemaForm<
   );
 
   async function send(values: Parsed): Promise<void> {
-    const outcome: Outcome | undefined = await save?.(values);
+    const outcome: Outcome | undefined = await save?.(values, seen);
     if (outcome?.status === "refused") {
       setRefusal(outcome.error);
       outcome.error.fields?.forEach(({ field, message }, place) =>

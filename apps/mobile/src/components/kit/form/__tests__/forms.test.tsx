@@ -33,7 +33,7 @@ const onClose = jest.fn();
 
 function Sample() {
   const initial = { wage: 10_030, start: "09:00", born: null, note: "old" };
-  const form = useSchemaForm({ schema, initial, save });
+  const form = useSchemaForm({ schema, initial, save: (values) => save(values) });
   const { control } = form;
   return (
     <FormSheet title="Terms" form={form} action="Save" onClose={onClose}>
@@ -136,4 +136,48 @@ test("closing asks only while there is unsaved input", async () => {
   await press("Close");
   await press("Discard");
   expect(onClose).toHaveBeenCalledTimes(2);
+});
+
+describe("a record that changes while its form is open", () => {
+  const first = { version: 1, start: "09:00", note: "old" };
+
+  function Editing({ record }: { record: typeof first }) {
+    const form = useSchemaForm({
+      schema: z.object({ start: clockTime, note: text(20) }),
+      initial: { start: record.start, note: record.note },
+      record,
+      save: (values, seen) => save(values, seen.version),
+    });
+    return (
+      <FormSheet title="Terms" form={form} action="Save" onClose={onClose}>
+        <TimeEntry control={form.control} name="start" label="Start" />
+        <TextEntry control={form.control} name="note" label="Note" />
+      </FormSheet>
+    );
+  }
+  const arrives = (change: Partial<typeof first>) =>
+    act(async () => screen.rerender(<Editing record={{ ...first, version: 2, ...change }} />));
+
+  beforeEach(() => void render(<Editing record={first} />));
+
+  test("is refused once, and then saves what was typed beside the other change", async () => {
+    await type("Note", "mine");
+    await arrives({ start: "10:00" });
+    const error = { code: "changedSinceRead", message: "This has changed." };
+    save.mockResolvedValueOnce({ status: "refused", error });
+    await press("Save");
+    expect(save).toHaveBeenLastCalledWith({ start: "09:00", note: "mine" }, 1);
+    expect(screen.getByText("This has changed.")).toBeTruthy();
+    expect(screen.getByDisplayValue("10:00")).toBeTruthy();
+
+    await press("Save");
+    expect(save).toHaveBeenLastCalledWith({ start: "10:00", note: "mine" }, 2);
+  });
+
+  test("is no conflict if none of the form's fields changed", async () => {
+    await type("Note", "mine");
+    await arrives({});
+    await press("Save");
+    expect(save).toHaveBeenLastCalledWith({ start: "09:00", note: "mine" }, 2);
+  });
 });
