@@ -6,6 +6,7 @@ import { answeredWrites, attempts, signInCodes } from "./database/tables/account
 import { prepareForNewYear } from "./guide/new-year";
 import { safeToLog } from "./http/answer-error";
 import type { Moment } from "./http/route";
+import { makeDueDrafts } from "./payslips/due-drafts";
 import type { Services } from "./services";
 
 async function forgetExpired({ db, now }: Moment): Promise<void> {
@@ -22,6 +23,7 @@ export async function runUpkeep(
   const now = clock();
   const moment = { db: database.db, now, today: seoulDateOf(now), log };
   await forgetExpired(moment);
+  await makeDueDrafts(moment);
   await prepareForNewYear(moment);
   await database.tidy?.();
 }

@@ -74,7 +74,10 @@ export async function findTermsInForce(
   return new Map([...groupByEmployee(rows)].map(([id, own]) => [id, termsInForce(own)]));
 }
 
-/** Those awaiting a signature and those ever signed, the last sent first. */
+/** The contracts awaiting a signature and those ever signed. */
+export const PRICES_DAYS = or(eq(contracts.status, "sent"), isNotNull(contracts.signedAt));
+
+/** The last sent first. */
 export function findPricingContracts(
   db: Db,
   { storeId, employeeId }: StaffScope,
@@ -85,7 +88,7 @@ export function findPricingContracts(
     .where(
       and(
         employeeId ? eq(contracts.employeeId, employeeId) : eq(contracts.storeId, storeId),
-        or(eq(contracts.status, "sent"), isNotNull(contracts.signedAt)),
+        PRICES_DAYS,
       ),
     )
     .orderBy(desc(contracts.sentAt), desc(contracts.startDate));

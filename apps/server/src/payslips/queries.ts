@@ -9,6 +9,7 @@ import { type PayslipRow, payslips } from "../database/tables/payslips";
 import { employees } from "../database/tables/staff";
 import { within } from "../payroll/work-history";
 import type { StaffScope } from "../staff/employee";
+import { hadRecordsIn, hadTermsIn } from "./on-payroll";
 
 /** A payslip without its frozen words, and with what became of its notice. */
 export interface PayslipHead extends Omit<PayslipRow, "statement" | "document"> {
@@ -52,13 +53,19 @@ function selectHeads(
     .orderBy(desc(payslips.month), employees.name, desc(payslips.revision));
 }
 
+const firstDay = sql`(${payslips.month} || '-01')::date`;
+
+/** An untouched draft goes out of sight once its month owes nothing, as for a hire who never came. */
+const CALLED_FOR = sql`(${payslips.status} <> 'draft' or ${payslips.revision} > 1
+  or ${payslips.adjustments} <> '[]' or ${hadTermsIn(firstDay)} or ${hadRecordsIn(firstDay)})`;
+
 /** Newest first. */
 export function findPayslips(db: Db, ...where: (SQL | undefined)[]): Promise<PayslipHead[]> {
-  return selectHeads(db, and(...where)).limit(MOST_PAYSLIPS_LISTED);
+  return selectHeads(db, and(CALLED_FOR, ...where)).limit(MOST_PAYSLIPS_LISTED);
 }
 
 export async function findPayslip(db: Db, id: string): Promise<PayslipHead> {
-  return only(await findPayslips(db, eq(payslips.id, id)));
+  return only(await selectHeads(db, eq(payslips.id, id)));
 }
 
 /** The latest revision of each person's payslip for each of these months. */
@@ -70,7 +77,7 @@ export async function findLatestPayslips(
 ): Promise<PayslipHead[]> {
   const all = await selectHeads(
     db,
-    and(within(payslips, scope), between(payslips.month, first, last)),
+    and(within(payslips, scope), between(payslips.month, first, last), CALLED_FOR),
   );
   const latest = new Map(all.reverse().map((head) => [head.employeeId + head.month, head]));
   return [...latest.values()];

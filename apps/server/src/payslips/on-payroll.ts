@@ -1,0 +1,25 @@
+// `isOnPayroll` in SQL, for the queries that span many stores or months. Both take a month's first
+// day, and speak of the `employees` row of the query that they are put in.
+import { type SQL, sql } from "drizzle-orm";
+
+import { PRICES_DAYS } from "../contracts/terms-in-force";
+import { attendance } from "../database/tables/attendance";
+import { contracts } from "../database/tables/contracts";
+import { employees } from "../database/tables/staff";
+
+export function hadTermsIn(first: SQL): SQL {
+  const lastPriced = sql`least(${contracts.endDate}, ${contracts.replacedFrom} - 1, ${employees.endDate}, 'infinity')`;
+  return sql`exists (
+    select from ${contracts}
+    where ${contracts.employeeId} = ${employees.id} and ${PRICES_DAYS}
+      and ${contracts.startDate} < ${first} + interval '1 month'
+      and ${lastPriced} >= greatest(${contracts.startDate}, ${first}))`;
+}
+
+export function hadRecordsIn(first: SQL): SQL {
+  return sql`exists (
+    select from ${attendance}
+    where ${attendance.employeeId} = ${employees.id} and ${attendance.voidedAt} is null
+      and ${attendance.workDate} >= ${first}
+      and ${attendance.workDate} < (${first} + interval '1 month')::date)`;
+}
