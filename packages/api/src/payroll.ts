@@ -128,12 +128,21 @@ const dayChoice = z.discriminatedUnion("action", [
   withTimes.extend({ action: z.literal("addRecord") }),
   withTimes.extend({ action: z.literal("closeRecord"), ...ofVersion }),
   withTimes.extend({ action: z.literal("approve"), ...ofVersion, reason: z.string() }),
+  outcome.extend({ action: z.literal("reject"), ...ofVersion }),
   outcome.extend({ action: z.literal("mark"), mark: z.enum(MARK_KINDS).nullable() }),
 ]);
 export type DayChoice = z.infer<typeof dayChoice>;
 
-export const dayChoices = z.object({
+const markedDay = z.object({
+  id: z.string(),
+  version: z.string().describe("For `If-Match` on the day's mark."),
   mark: z.enum(MARK_KINDS).nullable(),
+});
+export type MarkedDay = z.infer<typeof markedDay>;
+
+export const dayChoices = markedDay.extend({
+  isShopClosed: z.boolean().describe("The day is marked as closed for everyone."),
+  isPaidHoliday: z.boolean().describe("It is paid whether worked or not, so it takes no mark."),
   records: z.array(z.object({ id: z.string(), inAt: z.string(), outAt: z.string().nullable() })),
   choices: z.array(dayChoice),
 });
@@ -156,13 +165,13 @@ export const markDay = endpoint({
   mode: "queued",
   names: { employeeId: "employee" },
   body: z.object({ employeeId: id, date: isoDate, kind: z.enum(MARK_KINDS).nullable() }),
-  reply: done,
+  reply: markedDay,
 });
 
 export const markShopClosed = endpoint({
   method: "PUT",
   path: "/day-marks/closed",
-  summary: "Mark a day as closed for everyone due to work on it, or take that back",
+  summary: "Mark a day as closed for everyone due to work on it, or bring back their own marks",
   access: "owner",
   mode: "queued",
   body: z.object({ date: isoDate, closed: z.boolean().default(true) }),

@@ -5,7 +5,7 @@ import { endpoint } from "./endpoint";
 import { id, idParams, isoDate, MOST_WON, text, won } from "./fields";
 import { finding } from "./findings";
 import { payLine, payWeek } from "./pay";
-import { looseEnd, PAYSLIP_STATUSES } from "./payroll";
+import { employeePay, looseEnd, PAYSLIP_STATUSES } from "./payroll";
 import { saying } from "./problems";
 
 export const MOST_ADDED_LINES = 30;
@@ -43,7 +43,8 @@ export const statement = z.object({
   premiumMinutes: z
     .object({ overtime: z.number(), night: z.number(), holiday: z.number() })
     .nullable()
-    .describe("Null under five staff, where no premium applies."),
+    .describe("Null only where an earlier release froze it, under five staff."),
+  noPremiums: z.boolean().optional().describe("Under five staff, those hours earn no premium."),
   lines: z.array(payLine.extend({ kind: z.string(), topic: z.string() })),
   weeks: z.array(payWeek.extend({ verdict: z.string() })),
   calculated: z.number(),
@@ -71,13 +72,14 @@ export type PayslipSummary = z.infer<typeof payslipSummary>;
 
 export const payslip = payslipSummary.extend({
   ...statement.shape,
-  version: z.string().describe("Changes with the calculated pay too."),
+  version: z.string().describe("Changes with the calculated pay and with what it waits for."),
   noticeId: z.string().nullable(),
   revisions: z.array(payslipSummary).describe("Every version of this month's, newest first."),
   review: z
     .object({
       waitingFor: z.array(looseEnd),
       warnings: z.array(finding),
+      unsignedContractId: employeePay.shape.unsignedContractId,
       difference: z
         .number()
         .nullable()
@@ -150,6 +152,12 @@ export const sendPayslip = endpoint({
   method: "POST",
   path: "/payslips/:id/send",
   summary: "Send a final payslip to the employee",
+  body: z.object({
+    despiteLooseEnds: z
+      .boolean()
+      .optional()
+      .describe("Send although a correction, or another day to settle, came up after Finalize."),
+  }),
 });
 
 export const recalculatePayslip = endpoint({

@@ -1,6 +1,6 @@
 import type { DayChoice, DayChoices } from "@staff-payroll/api/payroll";
 import { type IsoDate, type Month, monthOf, plusDays } from "@staff-payroll/labour-law/calendar";
-import { WEEK_OVERHANG_DAYS } from "@staff-payroll/labour-law/pay";
+import { isPaidHoliday, WEEK_OVERHANG_DAYS } from "@staff-payroll/labour-law/pay";
 import { contractDayOn } from "@staff-payroll/labour-law/terms";
 import { MARK_KINDS, type MarkKind } from "@staff-payroll/labour-law/vocabulary";
 import { and, eq, isNull } from "drizzle-orm";
@@ -13,7 +13,7 @@ import { attendance, type AttendanceRow } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import { isoOf } from "../http/replies";
 import { planOf } from "./as-planned";
-import { isDueToWork, markOn } from "./day-marks";
+import { isDueToWork, isShopClosedOn, markedDayOf, markOn } from "./day-marks";
 import { findPendingCorrections } from "./loose-ends";
 import { attempt, expectedPay, type Pricing } from "./pricing";
 import { findWorkHistories, type WorkHistory } from "./work-history";
@@ -28,6 +28,7 @@ interface DayInQuestion {
   /** A week can straddle two months, and a day can move the pay of both. */
   months: Month[];
   records: AttendanceRow[];
+  isPaidHoliday: boolean;
 }
 
 /** Both sides are priced to the month's end, so that a day still to come shows its effect too. */
@@ -70,7 +71,8 @@ async function withTimes(
   }
 }
 
-async function approvals(day: DayInQuestion): Promise<DayChoice[]> {
+/** A request that can no longer be approved, as it now overlaps a record, can still be rejected. */
+async function decisions(day: DayInQuestion): Promise<DayChoice[]> {
   const { id: employeeId, storeId } = day.history.employee;
   const pending = await findPendingCorrections(
     day.pricing.db,
@@ -86,6 +88,7 @@ async function approvals(day: DayInQuestion): Promise<DayChoice[]> {
       stated: { inAt: reqIn, outAt: reqOut, ...(breakMin !== null && { breakMin, breakAt }) },
     });
     if (priced) choices.push({ ...priced, action: "approve", id, version, reason });
+    choices.push({ action: "reject", id, version, changes: [], verdict: null });
   }
   return choices;
 }
@@ -108,8 +111,10 @@ async function asPlanned(day: DayInQuestion): Promise<DayChoice[]> {
 }
 
 /** Only the marks that mean something: a day that was worked can still be part leave, or cut short. */
-function marksOpenTo({ history, date, records }: DayInQuestion): readonly MarkKind[] {
-  if (!isDueToWork(history, date) || !contractDayOn(history.terms, date)) return [];
+function marksOpenTo(day: DayInQuestion): readonly MarkKind[] {
+  const { history, date, records } = day;
+  if (day.isPaidHoliday || !isDueToWork(history, date) || !contractDayOn(history.terms, date))
+    return [];
   if (records.some(({ outAt }) => outAt === null)) return [];
   return records.length > 0 ? ["paidLeave", "closed"] : MARK_KINDS;
 }
@@ -146,10 +151,22 @@ export async function findDayChoices(
     )
     .orderBy(attendance.inAt);
 
-  const day = { pricing, history, date, months: [...new Set([first, last])], records };
+  const { db, figures, store } = pricing;
+  const day = {
+    pricing,
+    history,
+    date,
+    months: [...new Set([first, last])],
+    records,
+    isPaidHoliday: isPaidHoliday({ figures, bands: store.bands, contracts: history.terms }, date),
+  };
+  const asked = await decisions(day);
   return {
-    mark: markOn(history, date),
+    ...markedDayOf(employeeId, date, markOn(history, date)),
+    isShopClosed: await isShopClosedOn(db, store.id, date),
+    isPaidHoliday: day.isPaidHoliday,
     records: records.map(({ id, inAt, outAt }) => ({ id, inAt: isoOf(inAt), outAt: isoOf(outAt) })),
-    choices: [...(await approvals(day)), ...(await asPlanned(day)), ...markings(day)],
+    // Nothing else settles a day while a request waits for its answer.
+    choices: asked.length > 0 ? asked : [...(await asPlanned(day)), ...markings(day)],
   };
 }

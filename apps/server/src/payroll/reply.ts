@@ -12,20 +12,23 @@ function nothingIn(month: Month): MonthPay {
   return { month, total: 0, ...time, lines: [], weeks: [], issues: [] };
 }
 
+export function unsignedContractIn(history: WorkHistory, month: Month): string | null {
+  return termsDuring(history, month).find(({ signed }) => !signed)?.contract.id ?? null;
+}
+
 export function employeePayReply(
   history: WorkHistory,
   month: Month,
   { pay, problem }: Attempt,
   language: Language,
 ): EmployeePay {
-  const terms = termsDuring(history, month);
   return {
     ...monthPayReply(pay ?? nothingIn(month), language),
     employeeId: history.employee.id,
     name: history.employee.name,
-    total: pay && terms.length > 0 ? pay.total : null,
+    total: pay && termsDuring(history, month).length > 0 ? pay.total : null,
     problem: problem?.[language] ?? null,
-    unsignedContractId: terms.find(({ signed }) => !signed)?.contract.id ?? null,
+    unsignedContractId: unsignedContractIn(history, month),
     marks: history.marks.filter(({ date }) => date.startsWith(month)),
   };
 }

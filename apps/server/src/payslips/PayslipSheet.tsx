@@ -115,7 +115,7 @@ function Hours({ statement, language }: PartProps): VNode {
         ))}
       </div>
       {statement.basis && <p class="note">{`${words.basis}: ${statement.basis}`}</p>}
-      {!premiumMinutes && <p class="note">{words.noPremiums}</p>}
+      {statement.noPremiums && <p class="note">{words.noPremiums}</p>}
       {unpricedMinutes > 0 && <p>{words.unpriced(durationText(unpricedMinutes, language))}</p>}
     </>
   );

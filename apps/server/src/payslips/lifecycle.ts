@@ -53,11 +53,20 @@ const REFUSALS = {
     ko: "확정한 뒤에 급여가 바뀌었어요. 다시 계산하고 보내 주세요.",
     en: "Pay has changed since this was finalized. Recalculate it before sending.",
   },
+  newLooseEnds: {
+    ko: "확정한 뒤에 정정 요청이나 확인할 날이 생겼어요. 보내기 전에 확인해 주세요.",
+    en: "A correction, or another day to settle, has come up since this was finalized. Check it first.",
+  },
   alreadyRevised: {
     ko: "이 명세서는 이미 수정본이 있어요.",
     en: "This payslip already has a later revision.",
   },
 } satisfies Record<string, Localized>;
+
+const PAY_DATE_TOO_EARLY: Localized = {
+  ko: "지급일이 일한 달보다 앞서요. 연도와 월을 확인해 주세요.",
+  en: "That is before the month being paid. Check the year and month.",
+};
 
 function refusal(code: keyof typeof REFUSALS): Refusal {
   return new Refusal(409, code, REFUSALS[code], { topic: "payslips" });
@@ -95,6 +104,8 @@ export const payslipLifecycleRoutes = [
   route(updatePayslip, async (context) => {
     const { db, body } = context;
     const { head, statement } = await openToChange(context, "draft");
+    if (body.payDate && body.payDate < firstDayOf(head.month))
+      throw badInput("payDate", PAY_DATE_TOO_EARLY);
     await changePayslip(db, head.id, body);
     const changed = await payslipReply(context, head.id);
     // Live pay may have fallen below what was entered: any step back towards 0 must be allowed.
@@ -124,8 +135,11 @@ export const payslipLifecycleRoutes = [
 
   route(sendPayslip, async (context) => {
     const { db, now } = context;
-    const { head, pay } = await openToChange(context, "final");
+    const { head, pay, waitingFor } = await openToChange(context, "final");
     if (isOutdated(head, pay)) throw refusal("payslipOutdated");
+    // The payslip is owed on pay day even if a request cannot be judged by then. The request stays
+    // open, and approving it calls for a revision.
+    if (waitingFor.length > 0 && !context.body.despiteLooseEnds) throw refusal("newLooseEnds");
     await changePayslip(db, head.id, { status: "sent", sentAt: now });
     await eraseCoordinates(
       db,

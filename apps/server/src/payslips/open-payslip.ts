@@ -48,13 +48,14 @@ export async function openPayslip(context: StoreContext, id: string): Promise<Op
       if (problem) throw cannotPrice(problem);
       return statementOf(pricing, history, pay, head, language);
     });
+  const waitingFor = pay ? looseEndsOf(history, pay, pending.get(employeeId)) : [];
   return {
     ...priced,
     head,
     history,
     statement,
     document: frozen.document,
-    waitingFor: pay ? looseEndsOf(history, pay, pending.get(employeeId)) : [],
-    version: `${head.version}-${digestOf([statement.ko, pay && frozenPayOf(pay)])}`,
+    waitingFor,
+    version: `${head.version}-${digestOf([statement.ko, pay && frozenPayOf(pay), waitingFor])}`,
   };
 }

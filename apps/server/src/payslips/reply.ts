@@ -6,6 +6,7 @@ import { eq, type SQL } from "drizzle-orm";
 import { payslips } from "../database/tables/payslips";
 import { findingReply, isoOf } from "../http/replies";
 import type { StoreContext } from "../http/route";
+import { unsignedContractIn } from "../payroll/reply";
 import { isOutdated } from "./frozen-pay";
 import { type OpenPayslip, openPayslip } from "./open-payslip";
 import { findLatestPayslips, findPayslips, type PayslipHead, sumOf } from "./queries";
@@ -41,6 +42,7 @@ async function reviewOf(
   return {
     waitingFor,
     warnings: warnings.map((warning) => findingReply(warning, language)),
+    unsignedContractId: unsignedContractIn(history, head.month),
     difference:
       pay && head.frozenPay && isOutdated(head, pay) ? pay.total - head.frozenPay.total : null,
     lastMonthDeductions: before?.deductions ?? {},

@@ -5,15 +5,16 @@ import {
   type Language,
   wonText,
 } from "@staff-payroll/labour-law/language";
-import { bandIn, type MonthPay } from "@staff-payroll/labour-law/pay";
+import type { MonthPay } from "@staff-payroll/labour-law/pay";
 import { type ContractTerms, weeklyMinutes } from "@staff-payroll/labour-law/terms";
-import { DEDUCTION_KINDS, type LineKind } from "@staff-payroll/labour-law/vocabulary";
+import { DEDUCTION_KINDS } from "@staff-payroll/labour-law/vocabulary";
 
 import type { PayslipRow } from "../database/tables/payslips";
 import { monthPayReply } from "../pay/reply";
 import type { Pricing } from "../payroll/pricing";
 import { termsDuring, type WorkHistory } from "../payroll/work-history";
 import { usualPayDate } from "./pay-date";
+import { premiumHoursOf } from "./premium-hours";
 import { sumOf } from "./queries";
 
 /** What the owner enters on a payslip. */
@@ -30,16 +31,6 @@ function basisOf({ payType, wage, days }: ContractTerms, language: Language): st
   return language === "ko"
     ? `${hourly ? "시급" : "월급"} ${amount}, 주 ${week}`
     : `${amount} ${hourly ? "an hour" : "a month"}, ${week} a week`;
-}
-
-function premiumMinutesOf({ lines }: MonthPay): Statement["premiumMinutes"] {
-  const minutesOf = (...kinds: LineKind[]): number =>
-    lines.reduce((sum, { kind, minutes }) => sum + (kinds.includes(kind) ? minutes : 0), 0);
-  return {
-    overtime: minutesOf("overtime", "partTimeExtra"),
-    night: minutesOf("night"),
-    holiday: minutesOf("holidayWork", "holidayOvertime"),
-  };
 }
 
 /** Starts with a letter that no spreadsheet reads as a number. */
@@ -80,7 +71,7 @@ export function statementOf(
     daysWorked: pay.daysWorked,
     workedMinutes: pay.workedMinutes,
     unpricedMinutes: pay.unpricedMinutes,
-    premiumMinutes: bandIn(store.bands, pay.month) === "fivePlus" ? premiumMinutesOf(pay) : null,
+    ...premiumHoursOf(pricing, history, pay),
     lines,
     weeks,
     calculated: pay.total,

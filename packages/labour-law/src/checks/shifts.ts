@@ -1,7 +1,8 @@
-import { type IsoDate, MINUTE_MS, monthOf, weekdayOf } from "../calendar";
-import { AGES, LABOUR_DAY, type YearlyFigures } from "../figures";
+import { type IsoDate, MINUTE_MS, weekdayOf } from "../calendar";
+import { AGES, type YearlyFigures } from "../figures";
 import { durationText, type Localized } from "../language";
-import { type BandHistory, bandIn } from "../pay/band";
+import type { BandHistory } from "../pay/band";
+import { isPaidHoliday } from "../pay/paid-holiday";
 import { earnsPaidHolidays } from "../pay/paid-hours";
 import { SWAP_NOTICE_HOURS } from "../pay/timesheet";
 import {
@@ -48,9 +49,8 @@ function workAndBreakOf(shifts: readonly DatedHours[]): WorkAndBreak {
 function holidayReason(date: IsoDate, context: ShiftContext): Localized | undefined {
   const terms = termsOn(context.contracts, date);
   const hasHolidays = terms !== undefined && earnsPaidHolidays(weeklyMinutes(terms.days));
-  const fivePlus = bandIn(context.bands, monthOf(date)) === "fivePlus";
   const name = context.figures.holidays.get(date)?.name;
-  if (name && (date.endsWith(LABOUR_DAY.value) || (fivePlus && hasHolidays))) {
+  if (name && isPaidHoliday(context, date)) {
     return {
       ko: `유급휴일(${name.ko})이에요. 이날 일하면 휴일근로가 돼요.`,
       en: `${name.en} is a paid holiday, so this is holiday work.`,

@@ -4,6 +4,7 @@ export { explainLine, type LineExplanation } from "./explain-line";
 export { explainWeek } from "./explain-week";
 export * from "./input";
 export * from "./line-kinds";
+export { isPaidHoliday } from "./paid-holiday";
 export * from "./paid-hours";
 export { eighteenthBirthday } from "./period";
 export type * from "./result";

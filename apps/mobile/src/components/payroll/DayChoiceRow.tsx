@@ -38,7 +38,7 @@ export function DayChoiceRow({ choice, month, onPress }: Props): ReactNode {
     return choice.mark ? t(`payroll.marks.${choice.mark}`) : t("payroll.day.unmark");
   }
   const notes = [
-    choice.action !== "mark" &&
+    "times" in choice &&
       `${times.range(choice.times)} · ${t("attendance.break")} ${times.pause(choice.times)}`,
     choice.action === "approve" && `“${choice.reason}”`,
     holidayPay && t(`payroll.day.${holidayPay}`),

@@ -1,4 +1,4 @@
-import { getDayChoices, type LooseEnd } from "@staff-payroll/api/payroll";
+import { type DayChoices, getDayChoices, type LooseEnd } from "@staff-payroll/api/payroll";
 import { monthOf } from "@staff-payroll/labour-law/calendar";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
@@ -14,20 +14,12 @@ import { DayChoiceRow } from "./DayChoiceRow";
 import { useSettleDay } from "./useSettleDay";
 
 interface Props extends Pick<LooseEnd, "employeeId" | "employeeName" | "date"> {
-  kind?: LooseEnd["kind"];
   topic?: LooseEnd["topic"];
   onClose: () => void;
 }
 
 /** The ways to settle one person's day, each with what it does to pay. */
-export function DaySheet({
-  employeeId,
-  employeeName,
-  date,
-  kind,
-  topic,
-  onClose,
-}: Props): ReactNode {
+export function DaySheet({ employeeId, employeeName, date, topic, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const times = useTimesText();
   const today = useToday();
@@ -35,12 +27,30 @@ export function DaySheet({
   const read = useRead(getDayChoices, { query: { employeeId, date } });
   const { choose, setShopClosed, refusal } = useSettleDay({ employeeId, date, label }, onClose);
 
-  function link(text: string, href: Href, key?: string): ReactNode {
-    const leave = (): void => {
-      onClose();
-      router.push(href);
-    };
-    return <Button key={key} variant="outline" label={text} onPress={leave} />;
+  function question({ mark, choices, isPaidHoliday }: DayChoices): string {
+    const none = isPaidHoliday ? "paidHoliday" : "nothingToMark";
+    const asked = t(`payroll.day.${choices.length > 0 ? "question" : none}`);
+    if (!mark) return asked;
+    return `${t("payroll.day.markedAs", { mark: t(`payroll.marks.${mark}`) })} ${asked}`;
+  }
+
+  function links({ records, choices }: DayChoices): { text: string; href: Href }[] {
+    const requests = choices.flatMap((choice) => (choice.action === "reject" ? choice.id : []));
+    if (requests.length > 0)
+      return requests.map((id) => ({ text: t("payroll.day.review"), href: `/corrections/${id}` }));
+    if (records.length === 0 && date <= today) {
+      const href = { pathname: "/records/new", params: { employeeId, date } } as const;
+      return [{ text: t("payroll.day.otherTimes"), href }];
+    }
+    return records.map(({ id, ...ends }) => ({
+      text: t("payroll.day.editRecord", { times: times.range(ends) }),
+      href: `/records/${id}`,
+    }));
+  }
+
+  function leaveFor(href: Href): void {
+    onClose();
+    router.push(href);
   }
 
   return (
@@ -50,39 +60,38 @@ export function DaySheet({
       footer={refusal && <Banner tone="red" message={refusal.message} />}
     >
       <Loaded read={read} cards={2}>
-        {({ mark, records, choices }) => (
+        {(day) => (
           <>
+            {day.records.length > 0 && (
+              <Text>
+                {t("payroll.day.recorded", {
+                  times: day.records.map((record) => times.range(record)).join(", "),
+                })}
+              </Text>
+            )}
             <Text variant="note" colour="muted">
-              {mark && `${t("payroll.day.markedAs", { mark: t(`payroll.marks.${mark}`) })} `}
-              {t(choices.length > 0 ? "payroll.day.question" : "payroll.day.nothingToMark")}
+              {question(day)}
             </Text>
-            {choices.length > 0 && (
+            {day.choices.length > 0 && (
               <RowGroup>
-                {choices.map((choice, place) => (
+                {day.choices.map((choice, place) => (
                   <DayChoiceRow
                     key={place}
                     choice={choice}
                     month={monthOf(date)}
-                    onPress={() => choose(choice)}
+                    onPress={() => choose(choice, day)}
                   />
                 ))}
               </RowGroup>
             )}
-            {kind === "pendingCorrection" && link(t("payroll.day.review"), "/corrections")}
-            {records.map(({ id, ...ends }) =>
-              link(t("payroll.day.editRecord", { times: times.range(ends) }), `/records/${id}`, id),
-            )}
-            {records.length === 0 &&
-              date <= today &&
-              link(t("payroll.day.otherTimes"), {
-                pathname: "/records/new",
-                params: { employeeId, date },
-              })}
-            {choices.some(({ action }) => action === "mark") && (
+            {links(day).map(({ text, href }, place) => (
+              <Button key={place} variant="outline" label={text} onPress={() => leaveFor(href)} />
+            ))}
+            {day.choices.some(({ action }) => action === "mark") && (
               <Button
                 variant="outline"
-                label={t(mark === "closed" ? "payroll.closure.undo" : "payroll.closure.action")}
-                onPress={() => setShopClosed(mark !== "closed")}
+                label={t(day.isShopClosed ? "payroll.closure.undo" : "payroll.closure.action")}
+                onPress={() => setShopClosed(!day.isShopClosed)}
               />
             )}
             <GuideLink topic={topic ?? "weekly-holiday-pay"} />

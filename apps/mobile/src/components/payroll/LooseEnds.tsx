@@ -19,8 +19,13 @@ const ICONS: Record<LooseEnd["kind"], IconName> = {
   stillAtWork: "time-outline",
 };
 
+interface Props {
+  looseEnds: readonly LooseEnd[];
+  hint?: string;
+}
+
 /** What must be settled before a month can close, each a tap from its remedies. */
-export function LooseEnds({ looseEnds }: { looseEnds: readonly LooseEnd[] }): ReactNode {
+export function LooseEnds({ looseEnds, hint }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
@@ -50,7 +55,7 @@ export function LooseEnds({ looseEnds }: { looseEnds: readonly LooseEnd[] }): Re
       {count > 0 && (
         <Section
           title={t("payroll.looseEnds.title")}
-          hint={t("payroll.looseEnds.hint")}
+          hint={hint ?? t("payroll.looseEnds.hint")}
           action={shown.length < count ? showAll : undefined}
         >
           <RowGroup>

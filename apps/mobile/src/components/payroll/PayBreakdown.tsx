@@ -1,10 +1,9 @@
 import type { EmployeePay } from "@staff-payroll/api/payroll";
-import { PAY_COLUMNS } from "@staff-payroll/labour-law/vocabulary";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FigureStrip, Text, ValueLine } from "@/components/kit";
+import { Text, ValueLine } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { space, themedStyles } from "@/theme";
 
@@ -35,21 +34,13 @@ export function PanelPart({ title, children }: { title?: string; children: React
   );
 }
 
-/** One person's month: at a glance, line by line, then week by week. */
+/** One person's month: line by line, then week by week. */
 export function PayBreakdown({ pay, added = 0 }: { pay: EmployeePay; added?: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const amountText = useAmountText();
-  const figures = [
-    { label: t("payroll.hours"), value: format.duration(pay.workedMinutes) },
-    ...PAY_COLUMNS.map((column) => ({
-      label: t(`payroll.columns.${column}`),
-      value: format.won(pay.columns[column]),
-    })),
-  ];
   return (
     <>
-      <FigureStrip figures={figures} />
       {(pay.lines.length > 0 || added !== 0) && (
         <PanelPart>
           {pay.lines.map((line) => (

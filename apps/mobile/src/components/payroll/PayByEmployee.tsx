@@ -4,6 +4,7 @@ import {
   firstDayOf,
   type IsoDate,
   lastDayOf,
+  plusDays,
 } from "@staff-payroll/labour-law/calendar";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -13,9 +14,14 @@ import { LinkRow, MessageCard, RowGroup, Section, Sheet } from "@/components/kit
 import { useFormat } from "@/hooks/useFormat";
 
 import { DaySheet } from "./DaySheet";
-import { EmployeePayRow } from "./EmployeePayRow";
+import { EmployeePayCard } from "./EmployeePayCard";
 
-export function PayByEmployee({ payroll: { month, employees } }: { payroll: Payroll }): ReactNode {
+interface Props {
+  payroll: Payroll;
+  isOver: boolean;
+}
+
+export function PayByEmployee({ payroll: { month, employees }, isOver }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [marking, setMarking] = useState<{ row: PayrollRow; date?: IsoDate }>();
@@ -33,9 +39,16 @@ export function PayByEmployee({ payroll: { month, employees } }: { payroll: Payr
   }
   return (
     <>
-      <Section title={t("payroll.byEmployee")}>
+      <Section
+        title={t("payroll.byEmployee")}
+        hint={
+          isOver
+            ? undefined
+            : t("payroll.draftsDue", { date: format.date(plusDays(lastDayOf(month), 1), "short") })
+        }
+      >
         {employees.map((row) => (
-          <EmployeePayRow
+          <EmployeePayCard
             key={row.employeeId}
             row={row}
             month={month}

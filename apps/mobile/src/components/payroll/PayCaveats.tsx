@@ -32,17 +32,22 @@ export function PayCaveats({ pay, remedy }: Props): ReactNode {
           }
         />
       )}
-      {unsignedContractId && (
-        <Banner
-          tone="amber"
-          topic="written-contract"
-          message={t("payroll.unsigned.body")}
-          action={{
-            label: t("payroll.unsigned.action"),
-            onPress: () => router.push(`/contracts/${unsignedContractId}`),
-          }}
-        />
-      )}
+      {unsignedContractId && <UnsignedBanner contractId={unsignedContractId} />}
     </>
+  );
+}
+
+export function UnsignedBanner({ contractId }: { contractId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="amber"
+      topic="written-contract"
+      message={t("payroll.unsigned.body")}
+      action={{
+        label: t("payroll.unsigned.action"),
+        onPress: () => router.push(`/contracts/${contractId}`),
+      }}
+    />
   );
 }

@@ -25,6 +25,7 @@ export function PayrollPage({ month, thisMonth, onMonth }: Props): ReactNode {
   const format = useFormat();
   const read = useRead(getPayroll, { query: { month } });
   const unsent = useRead(getUnsentPayslips).data;
+  const isOver = month < thisMonth;
   return (
     <Page title={t("common.tabs.payroll")} read={read}>
       <MonthSelector value={month} latest={thisMonth} onChange={onMonth} />
@@ -47,9 +48,9 @@ export function PayrollPage({ month, thisMonth, onMonth }: Props): ReactNode {
       <Loaded read={read}>
         {(payroll) => (
           <>
-            <CostHeadline payroll={payroll} isOver={month < thisMonth} />
+            <CostHeadline payroll={payroll} isOver={isOver} />
             <LooseEnds looseEnds={payroll.looseEnds} />
-            <PayByEmployee payroll={payroll} />
+            <PayByEmployee payroll={payroll} isOver={isOver} />
             <HeadcountBand payroll={payroll} />
             <CostTrend month={month} />
             <PayrollTools month={month} />

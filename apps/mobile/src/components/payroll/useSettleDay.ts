@@ -1,6 +1,11 @@
 import { addRecord, editRecord } from "@staff-payroll/api/attendance";
 import { decideCorrection } from "@staff-payroll/api/corrections";
-import { type DayChoice, markDay, markShopClosed } from "@staff-payroll/api/payroll";
+import {
+  type DayChoice,
+  markDay,
+  type MarkedDay,
+  markShopClosed,
+} from "@staff-payroll/api/payroll";
 import type { IsoDate } from "@staff-payroll/labour-law/calendar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +15,7 @@ import type { RequestError } from "@/domain/request-error";
 import { useWrite } from "@/hooks/useWrite";
 
 interface Settling {
-  choose: (choice: DayChoice) => Promise<void>;
+  choose: (choice: DayChoice, day: MarkedDay) => Promise<void>;
   setShopClosed: (closed: boolean) => Promise<void>;
   refusal?: RequestError;
 }
@@ -28,18 +33,18 @@ export function useSettleDay(
   const mark = useWrite(markDay);
   const close = useWrite(markShopClosed);
 
-  function write(choice: DayChoice): Promise<WriteOutcome> {
+  function write(choice: DayChoice, day: MarkedDay): Promise<WriteOutcome> {
     if (choice.action === "mark")
-      return mark.send({ body: { employeeId, date, kind: choice.mark } }, { label });
+      return mark.send({ body: { employeeId, date, kind: choice.mark } }, { label, basedOn: day });
     if (choice.action === "addRecord")
       return add.send(
         { body: { ...choice.times, outAt: choice.times.outAt ?? "", employeeId, reason } },
         { label },
       );
     const [params, options] = [{ id: choice.id }, { label, basedOn: choice }];
-    return choice.action === "approve"
-      ? decide.send({ params, body: { decision: "approve" } }, options)
-      : edit.send({ params, body: { outAt: choice.times.outAt, reason } }, options);
+    return choice.action === "closeRecord"
+      ? edit.send({ params, body: { outAt: choice.times.outAt, reason } }, options)
+      : decide.send({ params, body: { decision: choice.action } }, options);
   }
 
   async function settle(written: Promise<WriteOutcome>): Promise<void> {
@@ -50,7 +55,7 @@ export function useSettleDay(
 
   return {
     refusal,
-    choose: (choice) => settle(write(choice)),
+    choose: (choice, day) => settle(write(choice, day)),
     setShopClosed: (closed) => settle(close.send({ body: { date, closed } }, { label })),
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card, HeadlineCard } from "@/components/kit";
 import { PayBreakdown, useAmountText } from "@/components/payroll/PayBreakdown";
 import { PayCaveats } from "@/components/payroll/PayCaveats";
+import { PayFigures } from "@/components/payroll/PayFigures";
 import { useFormat } from "@/hooks/useFormat";
 
 export function PaySoFar({ pay }: { pay: EmployeePay & { month: string } }): ReactNode {
@@ -22,6 +23,7 @@ export function PaySoFar({ pay }: { pay: EmployeePay & { month: string } }): Rea
       <PayCaveats pay={pay} />
       {pay.total !== null && (
         <Card>
+          <PayFigures pay={pay} />
           <PayBreakdown pay={pay} />
         </Card>
       )}

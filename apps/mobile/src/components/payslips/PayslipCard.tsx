@@ -3,32 +3,29 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, MessageCard, RecordCard } from "@/components/kit";
+import { MessageCard, RecordCard } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { useSession } from "@/hooks/useSession";
 
-const TONES = { draft: "neutral", final: "blue", sent: "green", unseen: "amber" } as const;
+import { StandingBadge } from "./StandingBadge";
 
-export function StandingBadge({ payslip }: { payslip: PayslipSummary }): ReactNode {
+/** The employee's name and, on a revision, its number. */
+export function useWhoseText(): (payslip: PayslipSummary) => string {
   const { t } = useTranslation();
-  const isOwner = useSession().membership?.role === "owner";
-  const isUnseen = payslip.status === "sent" && !payslip.seenAt;
-  if (!isOwner) return isUnseen && <Badge tone="blue" label={t("payslips.status.fresh")} />;
-  const standing = isUnseen ? "unseen" : payslip.status;
-  return <Badge tone={TONES[standing]} label={t(`payslips.status.${standing}`)} />;
+  return ({ employeeName, revision }) =>
+    revision > 1 ? `${employeeName} · ${t("payslips.revision", { revision })}` : employeeName;
 }
 
 export function PayslipCard({ payslip }: { payslip: PayslipSummary }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, employeeName, month, revision, total, net, sentAt } = payslip;
+  const whoseText = useWhoseText();
+  const { id, month, status, total, net, sentAt, seenAt } = payslip;
   return (
     <RecordCard
       title={format.month(month)}
-      subtitle={
-        revision > 1 ? `${employeeName} · ${t("payslips.revision", { revision })}` : employeeName
-      }
-      badge={<StandingBadge payslip={payslip} />}
+      subtitle={whoseText(payslip)}
+      badge={<StandingBadge status={status} isSeen={seenAt !== null} />}
       figures={
         total === null || net === null
           ? undefined

@@ -1,5 +1,4 @@
 import { getPayslipDocument, type Payslip } from "@staff-payroll/api/payslips";
-import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,28 +14,26 @@ import {
 } from "@/components/kit";
 import { useMarkSeen } from "@/components/notices/useInbox";
 import { PayLineRow } from "@/components/payroll/PayLineRow";
-import { PayWeeks } from "@/components/payroll/PayWeeks";
 import { useFormat } from "@/hooks/useFormat";
 import { useSession } from "@/hooks/useSession";
 
 import { OwnersEntries } from "./OwnersEntries";
-import { PayslipCard, StandingBadge } from "./PayslipCard";
+import { PayslipCard, useWhoseText } from "./PayslipCard";
 import { ReviewBanners } from "./ReviewBanners";
+import { RevisionBanner } from "./RevisionBanner";
+import { StandingBadge } from "./StandingBadge";
 import { ReopenButton, StepButtons } from "./StepButtons";
 import { usePayslipSteps } from "./usePayslipSteps";
-
-const PREMIUMS = ["overtime", "night", "holiday"] as const;
+import { WorkDone } from "./WorkDone";
 
 export function PayslipPage({ payslip, read }: { payslip: Payslip; read: Readable }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isOwner = useSession().membership?.role === "owner";
   const steps = usePayslipSteps(payslip);
-  const { id, status, employeeName, revision, revisions, review, premiumMinutes } = payslip;
+  const { id, status, revisions, review } = payslip;
   const title = t("payslips.ofMonth", { month: format.month(payslip.month) });
-  const subtitle =
-    revision > 1 ? `${employeeName} · ${t("payslips.revision", { revision })}` : employeeName;
-  const latest = revisions.find((other) => other.revision > revision);
+  const subtitle = useWhoseText()(payslip);
   const share = (
     <SharePdfButton source={getPayslipDocument} id={id} fileName={`${title} ${subtitle}`} />
   );
@@ -60,22 +57,13 @@ export function PayslipPage({ payslip, read }: { payslip: Payslip; read: Readabl
         testID="payslip-headline"
         label={t("payslips.total")}
         value={format.won(payslip.total)}
-        badge={<StandingBadge payslip={payslip} />}
+        badge={<StandingBadge status={status} isSeen={payslip.seenAt !== null} />}
         figures={[
           { label: t("payslips.net"), value: format.won(payslip.net) },
           { label: t("payslips.payDate"), value: format.date(payslip.payDate) },
         ]}
       />
-      {latest && (
-        <Banner
-          tone="blue"
-          message={t("payslips.replaced")}
-          action={{
-            label: t("payslips.openLatest"),
-            onPress: () => router.replace(`/payslips/${latest.id}`),
-          }}
-        />
-      )}
+      <RevisionBanner payslip={payslip} />
       <ReviewBanners payslip={payslip} steps={steps} />
       <Section
         title={t("payslips.calculated")}
@@ -93,28 +81,7 @@ export function PayslipPage({ payslip, read }: { payslip: Payslip; read: Readabl
         </Card>
       </Section>
       <OwnersEntries payslip={payslip} isWaiting={steps.isWaiting} />
-      <Section title={t("payslips.work")} hint={payslip.basis}>
-        <Card>
-          <ValueLine label={t("payslips.daysWorked")} value={format.number(payslip.daysWorked)} />
-          <ValueLine
-            label={t("payslips.hoursWorked")}
-            value={format.duration(payslip.workedMinutes)}
-          />
-          {premiumMinutes &&
-            PREMIUMS.map((kind) => (
-              <ValueLine
-                key={kind}
-                label={t(`payslips.premiums.${kind}`)}
-                value={format.duration(premiumMinutes[kind])}
-              />
-            ))}
-        </Card>
-        {payslip.weeks.length > 0 && (
-          <Card>
-            <PayWeeks weeks={payslip.weeks} />
-          </Card>
-        )}
-      </Section>
+      <WorkDone statement={payslip} />
       {revisions.length > 1 && (
         <Section title={t("payslips.revisions")}>
           {revisions

@@ -1,12 +1,12 @@
 import type { Payslip } from "@staff-payroll/api/payslips";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Findings } from "@/components/contracts/Findings";
 import { Banner } from "@/components/kit";
+import { LooseEnds } from "@/components/payroll/LooseEnds";
+import { UnsignedBanner } from "@/components/payroll/PayCaveats";
 import { useSignedWon } from "@/components/payroll/useSignedWon";
-import { useFormat } from "@/hooks/useFormat";
 
 import type { PayslipSteps } from "./usePayslipSteps";
 
@@ -19,10 +19,9 @@ export function ReviewBanners({
   steps: PayslipSteps;
 }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const signedWon = useSignedWon();
   if (!payslip.review) return null;
-  const { difference, waitingFor, warnings } = payslip.review;
+  const { difference, waitingFor, warnings, unsignedContractId } = payslip.review;
   const recalculate = {
     label: t("payslips.recalculate"),
     onPress: () => steps.take("recalculate"),
@@ -41,21 +40,13 @@ export function ReviewBanners({
           action={steps.isWaiting ? undefined : recalculate}
         />
       )}
-      {payslip.status === "draft" && waitingFor.length > 0 && (
-        <Banner
-          tone="amber"
-          title={t("payslips.waiting.title")}
-          message={waitingFor
-            .map(({ kind, date }) => `${format.date(date)} · ${t(`payslips.waiting.${kind}`)}`)
-            .join("\n")}
-          action={{
-            label: t("payslips.waiting.action"),
-            onPress: () => router.navigate(`/payroll?month=${payslip.month}`),
-          }}
-        />
-      )}
       {payslip.net < 0 && <Banner tone="red" message={t("payslips.negativeNet")} />}
       <Findings findings={warnings} />
+      {unsignedContractId && <UnsignedBanner contractId={unsignedContractId} />}
+      <LooseEnds
+        looseEnds={waitingFor}
+        hint={payslip.status === "draft" ? undefined : t("payslips.lateLooseEnds")}
+      />
     </>
   );
 }

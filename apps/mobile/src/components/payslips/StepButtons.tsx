@@ -15,9 +15,20 @@ interface Props {
 /** Side by side, so that a double tap on Finalize cannot send. */
 export function StepButtons({ payslip: { status, review, net }, steps }: Props): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const isDraft = status === "draft";
   const canFinalize = isDraft && review?.waitingFor.length === 0 && net >= 0;
   const canSend = !isDraft && review?.difference === null;
+
+  async function send(): Promise<void> {
+    const question = {
+      title: t("payslips.sendAnyway.question"),
+      body: t("payslips.sendAnyway.body"),
+      action: t("payslips.sendAnyway.action"),
+    };
+    if (!review?.waitingFor.length || (await confirm(question))) await steps.take("send");
+  }
+
   return (
     <Row>
       <Button
@@ -30,7 +41,7 @@ export function StepButtons({ payslip: { status, review, net }, steps }: Props):
         style={styles.half}
         label={t("payslips.send")}
         disabled={steps.isWaiting || !canSend}
-        onPress={() => steps.take("send")}
+        onPress={send}
       />
     </Row>
   );

@@ -40,7 +40,11 @@ export function usePayslipSteps(payslip: Payslip): PayslipSteps {
 
   async function take(step: Step): Promise<void> {
     const label = `${t("payslips.one")} ${t(`payslips.${step}`)}: ${employeeName}`;
-    const outcome = await writes[step].send({ params: { id } }, { basedOn: payslip, label });
+    const [params, options] = [{ id }, { basedOn: payslip, label }];
+    const despiteLooseEnds = Boolean(payslip.review?.waitingFor.length);
+    const outcome = await (step === "send"
+      ? writes.send.send({ params, body: { despiteLooseEnds } }, options)
+      : writes[step].send({ params }, options));
     setProblem(outcome.status === "refused" ? outcome.error.message : undefined);
     if (outcome.status === "done" && outcome.reply.id !== id)
       router.replace(`/payslips/${outcome.reply.id}`);

@@ -18,6 +18,14 @@ export const payroll = {
   days_one: { ko: "{{count}}일", en: "{{count}} day" },
   days_other: { ko: "{{count}}일", en: "{{count}} days" },
   byEmployee: { ko: "직원별 급여", en: "Pay by employee" },
+  draftsDue: {
+    ko: "명세서 초안은 {{date}}에 만들어져요.",
+    en: "Draft payslips are made on {{date}}.",
+  },
+  daysWorked_one: { ko: "{{count}}일 근무", en: "{{count}} day worked" },
+  daysWorked_other: { ko: "{{count}}일 근무", en: "{{count}} days worked" },
+  withAdded: { ko: "추가 {{amount}}", en: "{{amount}} added" },
+  breakdown: { ko: "계산 내역", en: "Breakdown" },
   empty: {
     title: { ko: "이 달에는 급여가 없어요", en: "No pay in this month" },
     body: {
@@ -84,7 +92,6 @@ export const payroll = {
   markedDays: { ko: "표시한 날", en: "Marked days" },
   markDay: { ko: "휴가·결근 표시", en: "Mark a day" },
   records: { ko: "근무 기록", en: "Records" },
-  openPayslip: { ko: "명세서 열기", en: "Open payslip" },
   looseEnds: {
     title: { ko: "확인이 필요해요", en: "Needs you" },
     hint: {
@@ -115,9 +122,15 @@ export const payroll = {
       ko: "계약상 근무일이 아니거나 퇴근 전이라 표시할 것이 없어요.",
       en: "There is nothing to mark: it is not a contract workday, or not clocked out.",
     },
+    paidHoliday: {
+      ko: "유급휴일이라 쉬어도 급여가 나와요. 따로 표시하지 않아도 돼요.",
+      en: "This is a paid holiday, so it needs no mark.",
+    },
+    recorded: { ko: "지금 기록: {{times}}", en: "On record: {{times}}" },
     addRecord: { ko: "예정대로 일했어요", en: "Worked as planned" },
     closeRecord: { ko: "예정대로 퇴근했어요", en: "Left as planned" },
     approve: { ko: "요청 승인", en: "Approve the request" },
+    reject: { ko: "요청 반려", en: "Reject the request" },
     unmark: { ko: "표시 지우기", en: "Remove the mark" },
     reason: { ko: "예정 시간대로 근무했음을 확인", en: "Confirmed as worked to plan" },
     noChange: { ko: "변동 없음", en: "No change" },
@@ -130,7 +143,7 @@ export const payroll = {
     },
     otherTimes: { ko: "근무 시간 직접 입력", en: "Enter other times" },
     editRecord: { ko: "{{times}} 기록 고치기", en: "Edit the record {{times}}" },
-    review: { ko: "요청을 자세히 보거나 반려", en: "Review or reject the request" },
+    review: { ko: "요청 자세히 보기", en: "Open the request" },
   },
   closure: {
     title: { ko: "가게 쉬는 날 표시", en: "Shop closed for a day" },
@@ -141,7 +154,7 @@ export const payroll = {
       en: "Everyone due to work that day keeps their weekly holiday pay. With 5 or more staff, the hours lost are paid too.",
     },
     action: { ko: "모든 직원에게 가게 쉼으로 표시", en: "Shop closed: mark everyone" },
-    undo: { ko: "모든 직원의 가게 쉼 지우기", en: "Shop was open: unmark everyone" },
+    undo: { ko: "모든 직원의 가게 쉼 되돌리기", en: "Shop was open: undo for everyone" },
   },
   band: {
     title: { ko: "상시 근로자 수", en: "Headcount" },

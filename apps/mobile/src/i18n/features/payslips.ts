@@ -20,6 +20,7 @@ export const payslips = {
     final: { ko: "확정", en: "Final" },
     sent: { ko: "보냄", en: "Sent" },
     unseen: { ko: "보냄 · 안 읽음", en: "Sent, not yet seen" },
+    outdated: { ko: "다시 계산 필요", en: "Pay has changed" },
     fresh: { ko: "새 명세서", en: "New" },
   },
   revision: { ko: "{{revision}}차", en: "Revision {{revision}}" },
@@ -96,13 +97,24 @@ export const payslips = {
   hoursWorked: { ko: "근무 시간", en: "Hours worked" },
   soFar: { ko: "{{month}} 지금까지 번 급여", en: "Pay so far in {{month}}" },
   records: { ko: "내 근무 기록", en: "My attendance" },
-  waiting: {
-    title: { ko: "확정하기 전에 정리할 일이 있어요", en: "Settle these before finalizing" },
-    action: { ko: "급여에서 정리하기", en: "Settle in Payroll" },
-    missingClockOut: { ko: "퇴근 기록 없음", en: "No clock-out" },
-    noContract: { ko: "계약 없이 근무", en: "Worked with no contract" },
-    unexplainedDay: { ko: "근무일인데 기록 없음", en: "Due to work, with no record" },
-    pendingCorrection: { ko: "수정 요청 대기 중", en: "A correction is waiting" },
-    stillAtWork: { ko: "아직 근무 중", en: "Still at work" },
+  lateLooseEnds: {
+    ko: "확정한 뒤에 생긴 일이에요. 정리하면 급여가 달라질 수 있어요.",
+    en: "This came up after the payslip was finalized, and may change the pay.",
+  },
+  sendAnyway: {
+    question: { ko: "확인할 일을 남겨 두고 보낼까요?", en: "Send with a day still to settle?" },
+    body: {
+      ko: "남은 일은 급여 화면에 그대로 있어요. 나중에 정리해서 급여가 달라지면 차액을 주고 수정본을 보내야 해요.",
+      en: "It stays on Payroll's list. If settling it changes the pay, you will owe the difference and a revision.",
+    },
+    action: { ko: "그대로 보내기", en: "Send anyway" },
+  },
+  sinceSent: {
+    ko: "앞서 보낸 {{revision}}차의 실지급액은 {{net}}이라, {{difference}} 차이가 나요.",
+    en: "Net pay differs by {{difference}} from the {{net}} on revision {{revision}}.",
+  },
+  noPremiums: {
+    ko: "5인 미만 가게라 이 시간에 가산수당은 붙지 않아요.",
+    en: "With fewer than 5 staff, these hours earn no premium.",
   },
 } as const satisfies Wording;

@@ -102,7 +102,13 @@ export type CorrectionRow = typeof corrections.$inferSelect;
 
 export const dayMarks = pgTable(
   "day_marks",
-  { ...ofEmployee(), date: date().notNull(), kind: text().$type<MarkKind>().notNull() },
+  {
+    ...ofEmployee(),
+    date: date().notNull(),
+    kind: text().$type<MarkKind>().notNull(),
+    /** Set where closing the whole shop made the mark: what undoing that brings back. */
+    beforeClosure: text().$type<MarkKind | "unmarked">(),
+  },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.date] }),
     index().on(table.storeId, table.date),

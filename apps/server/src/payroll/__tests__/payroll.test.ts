@@ -1,3 +1,4 @@
+import { requestCorrection } from "@staff-payroll/api/corrections";
 import {
   getDayChoices,
   getOwnPay,
@@ -20,6 +21,7 @@ import {
   payrollRowOf,
   WEEK_PAY,
 } from "../../__tests__/support/payroll";
+import { iso } from "../../__tests__/support/server";
 import { putOnSchedule, shiftFor } from "../../__tests__/support/shifts";
 import { openShop, termsFrom } from "../../__tests__/support/shop";
 import { serverForFile } from "../../__tests__/support/use-server";
@@ -122,11 +124,65 @@ describe("a day with no record", () => {
     expect((await mark("absent", "2026-12-19")).status).toBe(409);
   });
 
-  test("is settled for everyone by closing the shop, which leaves granted leave alone", async () => {
-    const colleague = await hireForAWeek(shop, { days: [14, 15] });
-    await mark("paidLeave");
-    await owner.call(markShopClosed, { body: { date } });
+  test("takes no mark from an owner who has not seen the one before", async () => {
+    const seen = await owner.call(getDayChoices, { query: { employeeId: worker.id, date } });
+    const markFrom = ({ version }, kind) =>
+      owner.ask(markDay, {
+        body: { employeeId: worker.id, date, kind },
+        headers: { "if-match": version },
+      });
+    const { body: marked } = await markFrom(seen, "paidLeave");
+    for (const kind of ["absent", null]) expect((await markFrom(seen, kind)).status).toBe(409);
     expect((await payrollRowOf(owner, worker)).marks).toEqual([{ date, kind: "paidLeave" }]);
-    expect((await payrollRowOf(owner, colleague)).marks).toEqual([{ date, kind: "closed" }]);
+    expect((await markFrom(marked, "excused")).body).toMatchObject({
+      id: seen.id,
+      mark: "excused",
+    });
   });
+
+  test.each([
+    [null, "closed"],
+    ["absent", "closed"],
+    ["excused", "closed"],
+    ["closed", "closed"],
+    ["paidLeave", "paidLeave"],
+  ])("marked %s is %s while the shop is closed, and as before after", async (own, whileClosed) => {
+    const markNow = async () => (await payrollRowOf(owner, worker)).marks[0]?.kind ?? null;
+    await mark(own);
+    await owner.call(markShopClosed, { body: { date } });
+    await owner.call(markShopClosed, { body: { date } });
+    expect(await markNow()).toBe(whileClosed);
+    await owner.call(markShopClosed, { body: { date, closed: false } });
+    expect(await markNow()).toBe(own);
+  });
+
+  test("keeps a mark made since the closure when that is undone", async () => {
+    await owner.call(markShopClosed, { body: { date } });
+    await mark("paidLeave");
+    await owner.call(markShopClosed, { body: { date, closed: false } });
+    expect((await payrollRowOf(owner, worker)).marks).toEqual([{ date, kind: "paidLeave" }]);
+  });
+
+  test("offers only the answers to a request while one waits", async () => {
+    await worker.call(requestCorrection, {
+      body: {
+        reqIn: iso(`${date}T09:00`),
+        reqOut: iso(`${date}T18:00`),
+        reason: "폰을 두고 왔어요",
+      },
+    });
+    expect((await choices()).map(({ action }) => action)).toEqual(["approve", "reject"]);
+  });
+});
+
+test.each([
+  ["fivePlus", []],
+  ["under5", ["absent", "excused", "paidLeave", "closed"]],
+])("in a %s shop, Christmas Day offers the marks %j", async (headcountBand, marks) => {
+  const { owner, hire } = await openShop(server, { headcountBand });
+  const worker = await hire();
+  await putUnderContract(owner, worker, termsFrom("2026-12-21"));
+  const query = { employeeId: worker.id, date: "2026-12-25" };
+  const { choices } = await owner.call(getDayChoices, { query });
+  expect(choices.flatMap(({ mark }) => mark ?? [])).toEqual(marks);
 });

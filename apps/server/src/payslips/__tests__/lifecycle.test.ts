@@ -1,3 +1,4 @@
+import { decideCorrection, requestCorrection } from "@staff-payroll/api/corrections";
 import { listNotices } from "@staff-payroll/api/notices";
 import { getUnsentPayslips, markDay } from "@staff-payroll/api/payroll";
 import {
@@ -13,6 +14,7 @@ import {
 import { updateEmployee } from "@staff-payroll/api/staff";
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { enterRecord } from "../../__tests__/support/attendance";
 import { putUnderContract } from "../../__tests__/support/contracts";
 import {
   enterDay,
@@ -21,6 +23,7 @@ import {
   payrollRowOf,
   WEEK_PAY,
 } from "../../__tests__/support/payroll";
+import { iso } from "../../__tests__/support/server";
 import { openShop, termsFrom } from "../../__tests__/support/shop";
 import { serverForFile } from "../../__tests__/support/use-server";
 
@@ -108,6 +111,12 @@ describe("the pay date", () => {
   test("can be changed by the owner", async () => {
     expect((await change({ payDate: "2027-01-07" })).body.payDate).toBe("2027-01-07");
   });
+
+  test("is refused with last year typed by habit", async () => {
+    expect((await change({ payDate: "2026-01-07" })).body.fields).toMatchObject([
+      { field: "payDate" },
+    ]);
+  });
 });
 
 describe("finalizing", () => {
@@ -167,6 +176,39 @@ describe("sending", () => {
     expect([403, 404]).toContain((await manager.ask(getPayslip, { params })).status);
   });
 
+  describe("after a correction was requested since Finalize", () => {
+    let seen, request;
+    beforeEach(async () => {
+      seen = await owner.call(finalizePayslip, { params });
+      const times = { reqIn: iso("2026-12-17T09:00"), reqOut: iso("2026-12-17T17:00") };
+      request = await worker.call(requestCorrection, {
+        body: { ...times, breakMin: 0, reason: "대타로 일했어요" },
+      });
+    });
+    const decide = (decision) =>
+      owner.call(decideCorrection, { params: { id: request.id }, body: { decision } });
+    const sendAnyway = ({ version }) =>
+      owner.ask(sendPayslip, {
+        params,
+        body: { despiteLooseEnds: true },
+        headers: { "if-match": version },
+      });
+
+    test("waits for the answer", async () => {
+      expectRefusal(await owner.ask(sendPayslip, { params }), "newLooseEnds");
+      await decide("reject");
+      expect((await owner.call(sendPayslip, { params })).status).toBe("sent");
+    });
+
+    test("goes ahead for an owner who has seen the request, and what is owed is not lost", async () => {
+      expectRefusal(await sendAnyway(seen), "changedSinceRead");
+      expect((await sendAnyway(await read())).body.review.waitingFor).toHaveLength(1);
+      await decide("approve");
+      expect((await read()).review.difference).toBe(EXTRA_DAY);
+      expect(await payrollRowOf(owner, worker)).toMatchObject({ payslipOutdated: true });
+    });
+  });
+
   test("leaves it read-only", async () => {
     await issuePayslip(owner, params.id);
     expectRefusal(await change({ adjustments: [BONUS] }), "payslipIsSent");
@@ -190,6 +232,16 @@ describe("sending", () => {
     ]);
     expect(await print()).toBe(printed);
   });
+});
+
+test("under five staff, it states overtime, night and holiday hours and pays them no premium", async () => {
+  await enterRecord(owner, worker, "2026-12-16T21:00", "2026-12-16T23:00", { breakMin: 0 });
+  await enterDay(owner, worker, "2026-12-20", "13:00");
+  expect(await read()).toMatchObject({
+    premiumMinutes: { overtime: 120, night: 60, holiday: 180 },
+    total: WEEK_PAY + 5 * 12_000,
+  });
+  expect(await print()).toContain("no overtime, night or holiday premium applies");
 });
 
 test("markup in a name or a label prints as text", async () => {

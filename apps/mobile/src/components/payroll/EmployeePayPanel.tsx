@@ -4,24 +4,24 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, Button, Columns, ExpandableRow, LinkRow, Text } from "@/components/kit";
+import { Button, Columns, LinkRow, Text } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 
-import { PanelPart, PayBreakdown, useAmountText } from "./PayBreakdown";
+import { PanelPart, PayBreakdown } from "./PayBreakdown";
 import { PayCaveats } from "./PayCaveats";
 
-interface Props {
+export interface EmployeePayProps {
   row: PayrollRow;
   month: Month;
   /** With no date, the owner is asked for one. */
   onMarkDay: (date?: IsoDate) => void;
 }
 
-export function EmployeePayRow({ row, month, onMarkDay }: Props): ReactNode {
+/** What is behind one person's pay, and the ways to put it right. */
+export function EmployeePayPanel({ row, month, onMarkDay }: EmployeePayProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const amountText = useAmountText();
-  const { employeeId, payslipId, marks } = row;
+  const { employeeId, marks } = row;
   const startDate = row.issues.find(({ kind }) => kind === "noContract")?.date;
   const draftContract = {
     label: t("payroll.draftContract"),
@@ -30,17 +30,7 @@ export function EmployeePayRow({ row, month, onMarkDay }: Props): ReactNode {
   };
 
   return (
-    <ExpandableRow
-      testID={`pay-${employeeId}`}
-      title={row.name}
-      subtitle={
-        row.problem
-          ? undefined
-          : `${t("payroll.days", { count: row.daysWorked })} · ${format.duration(row.workedMinutes)}`
-      }
-      value={amountText(row, row.added)}
-      badge={row.unsignedContractId && <Badge tone="amber" label={t("payroll.unsigned.badge")} />}
-    >
+    <>
       <PayCaveats pay={row} remedy={draftContract} />
       {row.total !== null && <PayBreakdown pay={row} added={row.added} />}
       {marks.length > 0 && (
@@ -65,13 +55,6 @@ export function EmployeePayRow({ row, month, onMarkDay }: Props): ReactNode {
           <Button variant="outline" label={t("payroll.markDay")} onPress={() => onMarkDay()} />
         )}
       </Columns>
-      {payslipId && (
-        <Button
-          variant="outline"
-          label={t("payroll.openPayslip")}
-          onPress={() => router.push(`/payslips/${payslipId}`)}
-        />
-      )}
-    </ExpandableRow>
+    </>
   );
 }

@@ -1,0 +1,30 @@
+import type { Payslip } from "@staff-payroll/api/payslips";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/kit";
+import { useSignedWon } from "@/components/payroll/useSignedWon";
+import { useFormat } from "@/hooks/useFormat";
+
+/** Leads from a replaced payslip to the latest, and on a revision says what is still to be paid. */
+export function RevisionBanner({ payslip }: { payslip: Payslip }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const signedWon = useSignedWon();
+  const latest = payslip.revisions.find(({ revision }) => revision > payslip.revision);
+  if (latest) {
+    const open = (): void => router.replace(`/payslips/${latest.id}`);
+    const action = { label: t("payslips.openLatest"), onPress: open };
+    return <Banner tone="blue" message={t("payslips.replaced")} action={action} />;
+  }
+
+  const before = payslip.revisions.find(({ revision }) => revision < payslip.revision);
+  if (!before || before.net === null || before.net === payslip.net) return null;
+  const message = t("payslips.sinceSent", {
+    revision: before.revision,
+    net: format.won(before.net),
+    difference: signedWon(payslip.net - before.net),
+  });
+  return <Banner tone="blue" message={message} />;
+}

@@ -1,0 +1,1 @@
+ALTER TABLE "day_marks" ADD COLUMN "before_closure" text;
