@@ -34,14 +34,14 @@ export async function applyProposal(
   cause: Cause,
 ): Promise<AttendanceRow> {
   const { db, store } = context;
-  const { employeeId, record } = proposal;
+  const { record } = proposal;
   const values = { ...(await settleTimes(context, proposal)), source: "corrected" as const };
   const saved = record
     ? await changeRecord(db, record.id, values)
     : only(
         await db
           .insert(attendance)
-          .values({ ...values, storeId: store.id, employeeId })
+          .values({ ...values, storeId: store.id })
           .returning(),
       );
   await writeHistory(context, cause, record, saved);

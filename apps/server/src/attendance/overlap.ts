@@ -2,9 +2,9 @@ import { DAY_MS, type Instant, seoulMinuteOf } from "@staff-payroll/labour-law/c
 import { and, between, inArray, isNull, ne } from "drizzle-orm";
 
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
+import type { EmployeeRow } from "../database/tables/staff";
 import { Refusal } from "../http/refusal";
 import type { Moment } from "../http/route";
-import { findSpells } from "../staff/employee";
 import { isAtWork } from "./record";
 import { timesText } from "./wording";
 
@@ -23,10 +23,10 @@ export function overlap(a: Stretch, b: Stretch, now: Instant): boolean {
 
 export async function refuseOverlap(
   { db, now }: Moment,
-  proposed: Stretch & { employeeId: string; id?: string },
+  proposed: Stretch & { id?: string },
+  spells: readonly EmployeeRow[],
 ): Promise<void> {
-  const { id, employeeId, inAt } = proposed;
-  const spells = await findSpells(db, employeeId);
+  const { id, inAt } = proposed;
   const nearby = await db
     .select()
     .from(attendance)

@@ -4,11 +4,11 @@ import type { Instant } from "@staff-payroll/labour-law/calendar";
 import type { AttendanceRow } from "../database/tables/attendance";
 import { badInput, Refusal } from "../http/refusal";
 import type { Moment } from "../http/route";
-import { findEmployee } from "../staff/employee";
+import { findEmployee, findSpells } from "../staff/employee";
+import { findEmploymentAt } from "./employment";
 import { refuseOverlap } from "./overlap";
 import {
   breakWithin,
-  findPlanAround,
   NO_BREAK,
   placeClockIn,
   type Placement,
@@ -35,7 +35,7 @@ export interface Proposal {
   fieldNames?: Partial<Record<keyof Times, string>>;
 }
 
-export type SettledTimes = Times & Placement;
+export type SettledTimes = Times & Placement & Pick<AttendanceRow, "employeeId">;
 
 export function refuseIfVoided(record: AttendanceRow | undefined): void {
   if (!record?.voidedAt) return;
@@ -65,13 +65,14 @@ function chooseBreak(stated: StatedTimes, unstated: RecordBreak): RecordBreak {
   return { breakMin, breakAt: keepsStart ? unstated.breakAt : (stated.breakAt ?? null) };
 }
 
-/** Completes the times that someone entered and places them on a work date, or refuses them. */
+/** Completes the times that someone entered and places them in an employment and on a work date. */
 export async function settleTimes(moment: Moment, proposal: Proposal): Promise<SettledTimes> {
   const { db, now } = moment;
   const { employeeId, record, stated, fieldNames } = proposal;
   refuseIfVoided(record);
 
-  const plan = await findPlanAround(db, await findEmployee(db, employeeId), stated.inAt);
+  const spells = await findSpells(db, await findEmployee(db, employeeId));
+  const { employee, plan } = await findEmploymentAt(db, spells, employeeId, stated.inAt);
   const placement = placeClockIn(plan, stated.inAt);
   // Moving the clock-in of a missing clock-out does not put its worker back at work.
   if (record && !isAtWork(record, now))
@@ -83,6 +84,6 @@ export async function settleTimes(moment: Moment, proposal: Proposal): Promise<S
 
   const problem = problemWithTimes(settled, now);
   if (problem) throw badInput(fieldNames?.[problem.field] ?? problem.field, problem.text);
-  await refuseOverlap(moment, { ...settled, employeeId, id: record?.id });
-  return settled;
+  await refuseOverlap(moment, { ...settled, id: record?.id }, spells);
+  return { ...settled, employeeId: employee.id };
 }

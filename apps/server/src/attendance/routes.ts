@@ -10,9 +10,10 @@ import { firstDayOf, lastDayOf, monthOf } from "@staff-payroll/labour-law/calend
 import { inBothLanguages, type Localized } from "@staff-payroll/labour-law/language";
 import { between, eq, isNull } from "drizzle-orm";
 
-import { changePendingCorrection, decisionOn } from "../corrections/correction";
+import { changePendingCorrection, decisionOn, filedUnder } from "../corrections/correction";
 import { only } from "../database/database";
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
+import { Refusal } from "../http/refusal";
 import { route, type StoreContext } from "../http/route";
 import { visibleTo } from "../staff/worker";
 import { applyProposal, applyVoid, findHistory } from "./changes";
@@ -24,6 +25,14 @@ const NOTICE_TITLES = {
   edited: { ko: "사장님이 근무 기록을 고쳤어요", en: "Your owner changed a record" },
   voided: { ko: "사장님이 근무 기록을 무효 처리했어요", en: "Your owner voided a record" },
 } satisfies Record<string, Localized>;
+
+function ofOtherEmployment(): Refusal {
+  const text = {
+    ko: "이 직원의 다른 근무 기간에 속한 날이에요. 직원 목록에서 그때의 직원을 열고 추가해 주세요.",
+    en: "This day belongs to their other employment here. Open that one in Staff and add it there.",
+  };
+  return new Refusal(409, "otherEmployment", text, { field: "inAt" });
+}
 
 function tellEmployee(
   { now, notify }: StoreContext,
@@ -67,6 +76,8 @@ export const recordRoutes = [
     const { employeeId, reason, ...stated } = context.body;
     const cause = { kind: "added", reason } as const;
     const added = await applyProposal(context, { employeeId, stated }, cause);
+    // It would be saved, but not on the list that the owner is looking at.
+    if (added.employeeId !== employeeId) throw ofOtherEmployment();
     return tellEmployee(context, added, cause);
   }),
 
@@ -79,7 +90,7 @@ export const recordRoutes = [
     const { employeeId } = record;
     const edited = await applyProposal(context, { employeeId, record, stated }, cause);
     // What the employee asked for is still owed an answer.
-    await changePendingCorrection(db, record.id, { workDate: edited.workDate });
+    await changePendingCorrection(db, record.id, filedUnder(edited));
     return tellEmployee(context, edited, cause);
   }),
 

@@ -41,7 +41,7 @@ export async function sendDraft(
     throw new Refusal(409, tooLow.kind, tooLow.text, { field: "wage", topic: tooLow.topic });
 
   const employee = await findEmployee(db, draft.employeeId);
-  await makeWayForOffer(context, draft, employee.endDate);
+  await makeWayForOffer(context, draft, employee);
   const text = contractText(context, employee, draft);
   await db.insert(contractPapers).values({ contractId: draft.id, text, ownerSignUrl });
   notify(

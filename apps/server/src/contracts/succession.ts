@@ -4,17 +4,12 @@ import { dateText } from "@staff-payroll/labour-law/language";
 
 import type { Db } from "../database/database";
 import type { ContractRow } from "../database/tables/contracts";
+import type { EmployeeRow } from "../database/tables/staff";
 import { Refusal } from "../http/refusal";
 import type { Moment } from "../http/route";
-import { findSpells } from "../staff/employee";
 import { changeContract } from "./contract";
-import { earlier, findPricingContracts, isEmpty, stretchOf } from "./terms-in-force";
-
-function shareADay(one: ContractRow, another: ContractRow): boolean {
-  const [a, b] = [stretchOf(one), stretchOf(another)];
-  const startDate = a.startDate > b.startDate ? a.startDate : b.startDate;
-  return !isEmpty({ ...a, startDate, endDate: earlier(a.endDate, b.endDate) });
-}
+import { refuseDaysOfOtherEmployment } from "./other-employment";
+import { earlier, findPricingContracts, shareADay, stretchOf } from "./terms-in-force";
 
 /** A contract that only fills a gap has no rivals, and so changes no other. */
 async function findRivals(db: Db, contract: ContractRow): Promise<ContractRow[]> {
@@ -35,22 +30,12 @@ function uncoversDays(rival: ContractRow, endDate: IsoDate): Refusal {
   return new Refusal(409, "uncoversDays", text, { field: "endDate", topic: "written-contract" });
 }
 
-/** Someone hired again has a second employment, and no day may be paid under both. */
-async function refuseEarlierEmployment(db: Db, offer: ContractRow): Promise<void> {
-  for (const { id, storeId, endDate } of await findSpells(db, offer.employeeId)) {
-    if (id === offer.employeeId || endDate === null) continue;
-    const theirs = await findPricingContracts(db, { storeId, employeeId: id });
-    const cutShort = theirs.map((other) => ({
-      ...other,
-      endDate: earlier(other.endDate, endDate),
-    }));
-    if (!cutShort.some((other) => shareADay(other, offer))) continue;
-    const text = {
-      ko: `${dateText(endDate, "ko", "full")}까지는 이전 근무 기간이에요. 그 뒤에 시작해 주세요.`,
-      en: `Their earlier employment ran until ${dateText(endDate, "en", "full")}. Start after that.`,
-    };
-    throw new Refusal(409, "overlapsEmployment", text, { field: "startDate" });
-  }
+function startsAfterLeaving(lastDay: IsoDate): Refusal {
+  const text = {
+    ko: `퇴사일(${dateText(lastDay, "ko", "full")}) 뒤에 시작하는 계약이에요. 계속 일한다면 퇴사일을 바꾸거나 다시 채용해 주세요.`,
+    en: `This starts after their last day, ${dateText(lastDay, "en", "full")}. Change their end date, or hire them again.`,
+  };
+  return new Refusal(409, "startsAfterLeaving", text, { field: "startDate" });
 }
 
 /**
@@ -63,12 +48,13 @@ async function refuseEarlierEmployment(db: Db, offer: ContractRow): Promise<void
 export async function makeWayForOffer(
   { db, today }: Moment,
   offer: ContractRow,
-  employedUntil: IsoDate | null,
+  employee: EmployeeRow,
 ): Promise<void> {
-  await refuseEarlierEmployment(db, offer);
   const { startDate, endDate } = offer;
+  if (employee.endDate && employee.endDate < startDate) throw startsAfterLeaving(employee.endDate);
+  await refuseDaysOfOtherEmployment(db, employee, [offer], "startDate");
   for (const rival of await findRivals(db, offer)) {
-    const lastDay = earlier(stretchOf(rival).endDate, employedUntil);
+    const lastDay = earlier(stretchOf(rival).endDate, employee.endDate);
     const outlastsOffer = endDate !== null && (lastDay === null || lastDay > endDate);
     if (outlastsOffer && (endDate < today || rival.startDate > startDate))
       throw uncoversDays(rival, endDate);

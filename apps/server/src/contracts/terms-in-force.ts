@@ -18,7 +18,7 @@ export function earlier(a: IsoDate | null, b: IsoDate | null): IsoDate | null {
   return a === null || (b !== null && b < a) ? b : a;
 }
 
-export function isEmpty({ startDate, endDate }: TermsInForce): boolean {
+function isEmpty({ startDate, endDate }: TermsInForce): boolean {
   return endDate !== null && endDate < startDate;
 }
 
@@ -36,6 +36,12 @@ export function stretchOf(contract: ContractRow): TermsInForce {
     contract,
     signed: contract.signedAt !== null,
   };
+}
+
+export function shareADay(one: ContractRow, another: ContractRow): boolean {
+  const [a, b] = [stretchOf(one), stretchOf(another)];
+  const startDate = a.startDate > b.startDate ? a.startDate : b.startDate;
+  return !isEmpty({ ...a, startDate, endDate: earlier(a.endDate, b.endDate) });
 }
 
 /** What is left of a stretch on either side of another. */

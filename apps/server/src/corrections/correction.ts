@@ -44,6 +44,14 @@ export async function correctionReply(db: Db, id: string): Promise<Correction> {
   return only(await findCorrections(db, eq(corrections.id, id)));
 }
 
+/** Whose payslip, and which month's, waits for a request about these times. */
+export function filedUnder({
+  employeeId,
+  workDate,
+}: Pick<AttendanceRow, "employeeId" | "workDate">): Pick<CorrectionRow, "employeeId" | "workDate"> {
+  return { employeeId, workDate };
+}
+
 export function decisionOn(
   record: AttendanceRow | undefined,
   status: "approved" | "rejected",

@@ -9,7 +9,7 @@ import { only } from "../database/database";
 import { type AttendanceRow, type CorrectionRow, corrections } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import type { RequestContext, StoreContext } from "../http/route";
-import { decisionOn } from "./correction";
+import { decisionOn, filedUnder } from "./correction";
 import { REQUEST_FIELD_NAMES } from "./request";
 
 const NOTICE_TITLES = {
@@ -51,7 +51,7 @@ export async function decide(context: RequestContext<typeof decideCorrection>): 
     .update(corrections)
     .set({
       ...decisionOn(record, status, note, now),
-      ...(changed && { attendanceId: changed.id, workDate: changed.workDate }),
+      ...(changed && { attendanceId: changed.id, ...filedUnder(changed) }),
     })
     .where(isThisOne);
 

@@ -10,7 +10,7 @@ import { type CorrectionRow, corrections } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import type { Moment, RequestContext } from "../http/route";
 import { workerOf } from "../staff/worker";
-import { isPending } from "./correction";
+import { filedUnder, isPending } from "./correction";
 
 export const REQUEST_FIELD_NAMES = { inAt: "reqIn", outAt: "reqOut" };
 
@@ -43,14 +43,14 @@ export async function fileRequest(
   const { db, now, store, body } = context;
   const worker = workerOf(context);
   const record = body.attendanceId ? await findRecord(db, body.attendanceId) : undefined;
-  const about = { employeeId: record?.employeeId ?? worker.id, attendanceId: record?.id ?? null };
   const times = await settleTimes(context, {
-    employeeId: about.employeeId,
+    employeeId: record?.employeeId ?? worker.id,
     record,
     stated: { ...body, inAt: body.reqIn, outAt: body.reqOut },
     fieldNames: REQUEST_FIELD_NAMES,
   });
 
+  const about = { ...filedUnder(record ?? times), attendanceId: record?.id ?? null };
   const rival = await findRival(context, about, times);
   if (rival && !lacksOnlyClockOut(rival, times)) {
     throw new Refusal(409, "correctionPending", {
@@ -61,7 +61,7 @@ export async function fileRequest(
 
   // The break is settled now, so that the owner approves exactly what they are shown.
   const request = {
-    workDate: record?.workDate ?? times.workDate,
+    ...about,
     reqIn: times.inAt,
     reqOut: times.outAt,
     breakMin: times.outAt === null ? null : times.breakMin,
@@ -71,7 +71,7 @@ export async function fileRequest(
   };
   const saved = await db
     .insert(corrections)
-    .values({ id: rival?.id, storeId: store.id, ...about, ...request, status: "pending" })
+    .values({ id: rival?.id, storeId: store.id, ...request, status: "pending" })
     .onConflictDoUpdate({
       target: corrections.id,
       set: { ...request, version: (rival?.version ?? 0) + 1 },

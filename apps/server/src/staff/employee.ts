@@ -26,13 +26,16 @@ export async function findEmployee(db: Db, id: string): Promise<EmployeeRow> {
   return only(await db.select().from(employees).where(eq(employees.id, id)));
 }
 
-/** Every employment of the same person in the same store, this one included. */
-export async function findSpells(db: Db, employeeId: string): Promise<EmployeeRow[]> {
-  const { storeId, phone } = await findEmployee(db, employeeId);
+/** Every employment of the same person in the same store, in the order that they end. */
+export function findSpells(
+  db: Db,
+  { storeId, phone }: Pick<EmployeeRow, "storeId" | "phone">,
+): Promise<EmployeeRow[]> {
   return db
     .select()
     .from(employees)
-    .where(and(eq(employees.storeId, storeId), eq(employees.phone, phone)));
+    .where(and(eq(employees.storeId, storeId), eq(employees.phone, phone)))
+    .orderBy(employees.endDate, employees.createdAt);
 }
 
 /** By name, leavers and the archived included: they are still owed for their work. */

@@ -6,7 +6,10 @@ import {
   MOST_STAFF,
   updateEmployee,
 } from "@staff-payroll/api/staff";
+import { plusDays } from "@staff-payroll/labour-law/calendar";
 
+import { refuseDaysOfOtherEmployment } from "../contracts/other-employment";
+import { findPricingContracts } from "../contracts/terms-in-force";
 import { only } from "../database/database";
 import { type EmployeeRow, employees } from "../database/tables/staff";
 import { badInput, Refusal } from "../http/refusal";
@@ -89,7 +92,16 @@ export const staffRoutes = [
       };
       throw new Refusal(409, "alreadyJoined", text, { field: "phone" });
     }
-    await checkProfile(context, { ...employee, ...body });
+    const changed = { ...employee, ...body };
+    const endsLater = employee.endDate !== null && !hasLeft(changed, plusDays(employee.endDate, 1));
+    if (newPhone || endsLater) {
+      const own = await findPricingContracts(db, {
+        storeId: employee.storeId,
+        employeeId: employee.id,
+      });
+      await refuseDaysOfOtherEmployment(db, changed, own, newPhone ? "phone" : "endDate");
+    }
+    await checkProfile(context, changed);
     const changes = {
       ...body,
       ...(newPhone && newInvite(now)),
@@ -107,7 +119,9 @@ export const staffRoutes = [
         en: "Set their end date first.",
       });
     }
-    await changeEmployee(db, employee.id, { archivedAt: now });
+    // Archiving is the only way to take back an invite that went to the wrong number.
+    const inviteExpires = employee.inviteExpires && Math.min(employee.inviteExpires, now);
+    await changeEmployee(db, employee.id, { archivedAt: now, inviteExpires });
     return {};
   }),
 ];

@@ -1,5 +1,5 @@
 import { setLocationConsent } from "@staff-payroll/api/accounts";
-import { addEmployee, joinStore } from "@staff-payroll/api/staff";
+import { addEmployee, joinStore, updateEmployee } from "@staff-payroll/api/staff";
 import { createStore } from "@staff-payroll/api/stores";
 
 import { newPhone } from "./server";
@@ -53,3 +53,7 @@ export function termsFrom(
   const days = weekdays.split(" ").map((weekday) => ({ weekday, start, end, breakMin }));
   return { startDate, payType: "hourly", wage: 12_000, weeklyHoliday: "sun", days, ...terms };
 }
+
+/** Null takes the end date back. */
+export const endEmployment = (owner, { id }, endDate) =>
+  owner.call(updateEmployee, { params: { id }, body: { endDate } });

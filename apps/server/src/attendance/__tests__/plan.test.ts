@@ -5,7 +5,8 @@ import { spanOn } from "@staff-payroll/labour-law/terms";
 import { expect, test } from "vitest";
 
 import { at } from "../../__tests__/support/server";
-import { placeClockIn, plannedBreakOf } from "../plan";
+import { termsFrom } from "../../__tests__/support/shop";
+import { placeClockIn, plannedBreakOf, plannedSpansOn } from "../plan";
 
 const planOf = (...shifts) => ({
   contracts: [],
@@ -74,4 +75,21 @@ test("a timed break always lies inside the minutes that pay counts", () => {
       );
     }
   }
+});
+
+test("publishing a contract day does not deduct a break that had not started", () => {
+  const hours = { start: "09:00", end: "18:00", breakMin: 60 };
+  const contract = termsFrom("2027-01-04", {
+    days: [{ weekday: "wed", ...hours, breakStart: "14:00" }],
+  });
+  const plan = { contracts: [contract], shifts: [{ id: "shift", date: "2027-01-06", ...hours }] };
+  expect(
+    plannedBreakOf(plannedSpansOn(plan, "2027-01-06"), worked("09:00", "13:45")).breakMin,
+  ).toBe(0);
+});
+
+test("a day that nothing plans takes no break, however long it is", () => {
+  const plan = { contracts: [termsFrom("2027-01-04", { weekdays: "mon tue" })], shifts: [] };
+  const spans = plannedSpansOn(plan, "2027-01-06");
+  expect(plannedBreakOf(spans, worked("09:00", "18:00")).breakMin).toBe(0);
 });

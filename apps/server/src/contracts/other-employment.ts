@@ -1,0 +1,49 @@
+import { dateText, inBothLanguages } from "@staff-payroll/labour-law/language";
+
+import type { Db } from "../database/database";
+import type { ContractRow } from "../database/tables/contracts";
+import type { EmployeeRow } from "../database/tables/staff";
+import { Refusal } from "../http/refusal";
+import { findSpells } from "../staff/employee";
+import { earlier, findPricingContracts, shareADay } from "./terms-in-force";
+
+function cutShort(contracts: readonly ContractRow[], { endDate }: EmployeeRow): ContractRow[] {
+  return contracts.map((contract) => ({
+    ...contract,
+    endDate: earlier(contract.endDate, endDate),
+  }));
+}
+
+function overlapsEmployment(
+  theirs: readonly ContractRow[],
+  other: EmployeeRow,
+  field: string,
+): Refusal {
+  const [start = ""] = theirs.map(({ startDate }) => startDate).sort();
+  const text = inBothLanguages((language) => {
+    const from = dateText(start, language, "full");
+    const to = other.endDate && dateText(other.endDate, language, "full");
+    return {
+      ko: `${from}부터${to ? ` ${to}까지` : ""}는 이 직원의 다른 근무 기간이에요. 날짜가 겹치지 않게 해 주세요.`,
+      en: `They have another employment here from ${from}${to ? ` to ${to}` : ""}. Keep the dates apart.`,
+    }[language];
+  });
+  return new Refusal(409, "overlapsEmployment", text, { field });
+}
+
+/** Someone hired again has a second employment, and no day may be paid under both. */
+export async function refuseDaysOfOtherEmployment(
+  db: Db,
+  employee: EmployeeRow,
+  contracts: readonly ContractRow[],
+  field: string,
+): Promise<void> {
+  const own = cutShort(contracts, employee);
+  for (const other of await findSpells(db, employee)) {
+    if (other.id === employee.id) continue;
+    const scope = { storeId: other.storeId, employeeId: other.id };
+    const theirs = cutShort(await findPricingContracts(db, scope), other);
+    if (own.some((one) => theirs.some((another) => shareADay(one, another))))
+      throw overlapsEmployment(theirs, other, field);
+  }
+}
