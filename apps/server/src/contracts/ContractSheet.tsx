@@ -13,7 +13,7 @@ const STYLE = `
 .pair > * { flex: 1; min-width: 0; }
 .pair:has([lang="en"]), .pair:has([lang="en"]) table { font-size: 8.5pt; }
 .pair table { margin-bottom: 5pt; }
-.pair th, .pair td { padding: 2.5pt 5pt; }
+.pair th, .pair td { padding: 2.5pt 4pt; overflow-wrap: normal; }
 .parties { margin-top: 14pt; break-before: avoid; break-inside: avoid; }
 .parties h2 { margin-top: 0; }
 .parties .boxes > * { display: flex; flex-direction: column; }

@@ -49,7 +49,7 @@ export const hoursClause: ClauseWriter = ({ terms, today }, language) => {
     { ko: "근로일과 근로시간", en: "Workdays and hours" },
     {
       ko: `소정근로시간은 휴게시간을 빼고 1주 ${days.length}일, ${week}이다.`,
-      en: `The contractual hours are ${week} a week without breaks, on the days above.`,
+      en: `The contractual hours are ${week} a week on the days above, not counting breaks.`,
     },
     days.some((day) => day.breakMin > 0) && {
       ko: "휴게시간은 근로시간 도중에 주며, 근로자가 자유롭게 이용한다. 쉬지 못하고 일한 시간은 근로시간으로 본다.",
@@ -80,7 +80,7 @@ export const holidaysClause: ClauseWriter = ({ terms }, language) => {
     { ko: "휴일", en: "Holidays" },
     entitled
       ? {
-          ko: `주휴일은 매주 ${holiday}이다. 1주의 소정근로일을 개근하면 ${paidDay}분을 유급으로 한다. 지각과 조퇴는 결근으로 보지 않는다.`,
+          ko: `주휴일은 매주 ${holiday}이다. 1주의 소정근로일을 개근하면 ${paidDay}을 유급으로 한다. 지각과 조퇴는 결근으로 보지 않는다.`,
           en: `The weekly holiday is ${holiday}. It is paid as ${paidDay} in a week with no absence. Lateness and leaving early are not absence.`,
         }
       : {
