@@ -5,19 +5,24 @@ import { endpoint } from "./endpoint";
 import { done, id, idParams, isoDate } from "./fields";
 import { finding } from "./findings";
 import { saying } from "./problems";
-import { shiftHours } from "./terms";
+import { hours } from "./terms";
 
 export const MOST_SHIFTS_AT_ONCE = 4000;
 export const MOST_SCHEDULE_DAYS = 366;
 
-export const shiftInput = shiftHours.safeExtend({
+export const shiftInput = hours.safeExtend({
   id: id.describe("Made by the client."),
   employeeId: id,
   date: isoDate.describe("The day on which it starts."),
 });
 export type ShiftInput = z.output<typeof shiftInput>;
 
-const plannedHours = z.object({ start: z.string(), end: z.string(), breakMin: z.number() });
+const plannedHours = z.object({
+  start: z.string(),
+  end: z.string(),
+  breakMin: z.number(),
+  breakStart: z.string().nullish(),
+});
 const placedShift = plannedHours.extend({
   id: z.string(),
   employeeId: z.string(),

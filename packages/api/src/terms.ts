@@ -8,9 +8,14 @@ import { saying } from "./problems";
 export const weekday = z.enum(WEEKDAYS);
 export const breakMinutes = wholeNumber(0, 24 * 60);
 
-/** The planned hours of a shift. Add to it with `safeExtend`. */
-export const shiftHours = z
-  .object({ start: clockTime, end: clockTime, breakMin: breakMinutes })
+/** The planned hours of a contract day or a shift. Add to it with `safeExtend`. */
+export const hours = z
+  .object({
+    start: clockTime,
+    end: clockTime,
+    breakMin: breakMinutes,
+    breakStart: clockTime.nullish(),
+  })
   .refine(
     (planned: Hours) => planned.breakMin < spanMinutes(planned),
     saying(
@@ -20,11 +25,7 @@ export const shiftHours = z
       },
       "breakMin",
     ),
-  );
-
-/** The planned hours of a contract day, whose break may have a time. */
-export const hours = shiftHours
-  .safeExtend({ breakStart: clockTime.nullish() })
+  )
   .refine(
     ({ start, end, breakMin, breakStart }: Hours) =>
       !breakStart || minutesUntil(start, breakStart) + breakMin <= spanMinutes({ start, end }),

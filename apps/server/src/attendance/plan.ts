@@ -67,9 +67,12 @@ export async function findPlanAround(db: Db, employee: EmployeeRow, at: Instant)
 export function plannedSpansOn({ shifts, contracts, endDate }: Plan, date: IsoDate): WorkSpan[] {
   if (endDate && date > endDate) return [];
   const day = contractDayOn(contracts, date);
-  // A shift has no break start of its own, so one that repeats the contract day keeps the contract's.
+  // A shift that repeats the contract day keeps the contract's break start, unless it has its own.
   const hoursOf = (shift: Hours): Hours =>
-    day?.start === shift.start && day.end === shift.end && day.breakMin === shift.breakMin
+    !shift.breakStart &&
+    day?.start === shift.start &&
+    day.end === shift.end &&
+    day.breakMin === shift.breakMin
       ? day
       : shift;
   const published = shifts

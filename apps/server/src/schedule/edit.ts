@@ -94,6 +94,7 @@ export async function putShifts(
         start: sql`excluded.start`,
         end: sql`excluded.end`,
         breakMin: sql`excluded.break_min`,
+        breakStart: sql`excluded.break_start`,
         version: sql`${shifts.version} + 1`,
       },
     });

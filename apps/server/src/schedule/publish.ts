@@ -25,8 +25,9 @@ function contentIn({
   start,
   end,
   breakMin,
+  breakStart,
 }: typeof shifts | typeof publishedShifts): SQL {
-  return sql`(${employeeId}, ${date}, ${start}, ${end}, ${breakMin})`;
+  return sql`(${employeeId}, ${date}, ${start}, ${end}, ${breakMin}, ${breakStart})`;
 }
 
 async function findChanges(db: Db, storeId: string): Promise<Changes> {

@@ -17,8 +17,15 @@ export function isAmong(column: Column, ids: readonly string[]): SQL {
 }
 
 /** The same for two shifts exactly when they ask the same of the same person. */
-export function contentOf({ employeeId, date, start, end, breakMin }: ShiftInput): string {
-  return [employeeId, date, start, end, breakMin].join();
+export function contentOf({
+  employeeId,
+  date,
+  start,
+  end,
+  breakMin,
+  breakStart,
+}: ShiftInput): string {
+  return [employeeId, date, start, end, breakMin, breakStart].join();
 }
 
 export function overlap(one: ShiftInput, other: ShiftInput): boolean {

@@ -11,6 +11,7 @@ const shiftColumns = () => ({
   start: text().notNull(),
   end: text().notNull(),
   breakMin: integer().notNull(),
+  breakStart: text(),
 });
 
 /** The schedule as the owner and managers are editing it. */

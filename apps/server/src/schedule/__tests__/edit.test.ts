@@ -22,7 +22,7 @@ test("a shift is added and changed by its id, as people type it", async () => {
   const shift = shiftFor(await invite(), "2027-01-11");
 
   expect((await save(owner, [shift])).body).toEqual([
-    { ...shift, state: "draft", publishedAt: null, version: 1 },
+    { ...shift, breakStart: null, state: "draft", publishedAt: null, version: 1 },
   ]);
   await save(owner, [{ ...shift, id: shift.id.toUpperCase(), start: " 9:30", end: "24:00" }]);
 
@@ -123,6 +123,9 @@ test("bad input is refused by the name of its field", async () => {
 
   expect(fieldOf(await save(owner, [{ ...shift, breakMin: 540 }]))).toBe("shifts.0.breakMin");
   expect(fieldOf(await save(owner, [{ ...shift, date: "2027-02-30" }]))).toBe("shifts.0.date");
+  expect(fieldOf(await save(owner, [{ ...shift, breakStart: "17:30" }]))).toBe(
+    "shifts.0.breakStart",
+  );
   expect(fieldOf(await save(owner, [shift, shift]))).toBe("shifts");
   expect(fieldOf(await range("2027-01-02", "2027-01-01"))).toBe("to");
   expect(fieldOf(await range("2027-01-01", "2028-01-02"))).toBe("to");

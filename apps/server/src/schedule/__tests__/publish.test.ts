@@ -2,6 +2,7 @@ import { listNotices } from "@staff-payroll/api/notices";
 import { deleteShift, listShifts, publishShifts, saveShifts } from "@staff-payroll/api/shifts";
 import { expect, test } from "vitest";
 
+import { clockBetween } from "../../__tests__/support/attendance";
 import { iso } from "../../__tests__/support/server";
 import { putOnSchedule, shiftFor } from "../../__tests__/support/shifts";
 import { openShop } from "../../__tests__/support/shop";
@@ -47,4 +48,16 @@ test("a shift moved out of the range is published once, with the deletion that m
   await owner.call(publishShifts, WEEK);
 
   expect(await seenBy(person)).toMatchObject([{ id: moved.id, date: "2027-01-19" }]);
+});
+
+test("someone who goes home before a shift's break starts loses no time to it", async () => {
+  const { owner, hire } = await openShop(server);
+  const person = await hire();
+  const shift = shiftFor(person, "2027-01-11");
+  await putOnSchedule(owner, shift);
+  await putOnSchedule(owner, { ...shift, breakStart: "14:00" });
+
+  const record = await clockBetween(server, person, "2027-01-11T09:00", "2027-01-11T13:45");
+
+  expect(record.breakMin).toBe(0);
 });
