@@ -19,6 +19,8 @@ interface Props<Value> {
   value: Value | readonly Value[] | undefined;
   /** Receives the chip that was tapped. */
   onChange: (value: Value) => void;
+  /** Shares one row equally between short labels, such as the seven weekdays. */
+  oneRow?: boolean;
 }
 
 export function Chips<Value extends string | number | boolean | null>({
@@ -26,11 +28,16 @@ export function Chips<Value extends string | number | boolean | null>({
   choices,
   value,
   onChange,
+  oneRow,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   const isMultiple = Array.isArray(value);
   return (
-    <View role={isMultiple ? "group" : "radiogroup"} aria-label={label} style={styles.group}>
+    <View
+      role={isMultiple ? "group" : "radiogroup"}
+      aria-label={label}
+      style={oneRow ? styles.row : styles.group}
+    >
       {choices.map((choice) => {
         const isChosen = isMultiple ? value.includes(choice.value) : value === choice.value;
         return (
@@ -39,9 +46,9 @@ export function Chips<Value extends string | number | boolean | null>({
             role={isMultiple ? "checkbox" : "radio"}
             aria-checked={isChosen}
             onPress={() => onChange(choice.value)}
-            style={styles.touchArea}
+            style={[styles.touchArea, oneRow && styles.share]}
           >
-            <View style={[styles.chip, isChosen && styles.chosen]}>
+            <View style={[styles.chip, oneRow && styles.narrowChip, isChosen && styles.chosen]}>
               <Text variant="label" align="center" colour={isChosen ? "onBrand" : "ink"}>
                 {choice.label}
               </Text>
@@ -52,6 +59,8 @@ export function Chips<Value extends string | number | boolean | null>({
     </View>
   );
 }
+
+const HALF_GAP = space.xs / 2;
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
@@ -71,5 +80,9 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  row: { flexDirection: "row", marginHorizontal: -HALF_GAP },
+  // The gaps lie inside the touch areas, which would otherwise be too narrow on a small phone.
+  share: { flex: 1, minWidth: 0, paddingHorizontal: HALF_GAP },
+  narrowChip: { paddingHorizontal: 0 },
   chosen: { borderColor: palette.brand, backgroundColor: palette.brand },
 }));

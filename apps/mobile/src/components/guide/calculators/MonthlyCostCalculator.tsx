@@ -92,7 +92,13 @@ export function MonthlyCostCalculator({ rates }: { rates: LegalRates }): ReactNo
     >
       <MonthSelector value={month.value} onChange={month.onChange} />
       <WageFields control={control} />
-      <ChipsEntry control={control} name="weekdays" label={t("weekdays")} choices={weekdays} />
+      <ChipsEntry
+        control={control}
+        name="weekdays"
+        label={t("weekdays")}
+        choices={weekdays}
+        oneRow
+      />
       <Columns>
         <TimeEntry control={control} name="start" label={t("start")} />
         <TimeEntry control={control} name="end" label={t("end")} />
@@ -103,6 +109,7 @@ export function MonthlyCostCalculator({ rates }: { rates: LegalRates }): ReactNo
         name="weeklyHoliday"
         label={t("weeklyHoliday")}
         choices={weekdays}
+        oneRow
       />
       <ToggleEntry control={control} name="worksOnHolidays" label={t("worksOnHolidays")} />
     </CalculatorPage>
