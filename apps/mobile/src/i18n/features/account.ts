@@ -109,8 +109,8 @@ export const account = {
     },
     band: { ko: "상시 근로자 수", en: "Headcount" },
     bandHint: {
-      ko: "사장님을 뺀 하루 평균 근무 인원이에요. 5인 이상이면 연장·야간·휴일 근로에 가산수당이 붙어요.",
-      en: "Staff at work on an average day, not counting you. From 5, overtime, night and holiday work earn extra.",
+      ko: "사장님을 빼고 5명 이상 일하는 날이 문 연 날의 절반을 넘으면 5인 이상이에요. 그러면 연장·야간·휴일 근로에 가산수당이 붙어요.",
+      en: "It is 5 or more if that many work, not counting you, on over half of your open days. Overtime, night and holiday work then earn extra.",
     },
     bandGuide: { ko: "인원 세는 법 보기", en: "How to count" },
     bandFrom: { ko: "적용 시작 월", en: "Applies from" },
