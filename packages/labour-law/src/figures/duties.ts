@@ -16,6 +16,14 @@ export const RECORD_YEARS = figure(3, "labourStandards", "42");
 /** Fixed terms that run longer than this become open-ended. */
 export const FIXED_TERM_YEARS = figure(2, "partTime", "4");
 
+/** The most overtime, in minutes, that a woman may do within `years` of giving birth. */
+export const NEW_MOTHER = {
+  years: figure(1, "labourStandards", "71"),
+  day: figure(2 * 60, "labourStandards", "71"),
+  week: figure(6 * 60, "labourStandards", "71"),
+  year: figure(150 * 60, "labourStandards", "71"),
+};
+
 /** How long dismissal stays barred after time off for a work injury or childbirth. */
 export const NO_DISMISSAL_DAYS = figure(30, "labourStandards", "23");
 

@@ -70,9 +70,16 @@ export const INSURED = {
   employmentMonths: figure(3, "employmentInsurance", "10"),
   /** The day from which employment insurance goes by pay rather than hours. */
   employmentByPayFrom: figure("2027-01-01", "employmentInsurance", "10"),
-  healthReportDays: figure(14, "health", "8", { confirmation: "secondHand" }),
+  healthReportDays: figure(14, "health", "9", { confirmation: "secondHand" }),
   /** The day of the next month by which the other three insurances are told. */
   reportDay: figure(15, "pension", "21", { confirmation: "secondHand" }),
+};
+
+/** Reports of each worker's pay, which were yearly to the insurer and half-yearly to the tax office. */
+export const PAY_REPORTS = {
+  monthlyFrom: figure("2027-01-01", "incomeTax", "164-3"),
+  /** The deadline of the last yearly total for employment and accident insurance. */
+  lastYearlyDue: figure("2027-03-15", "premiumCollection", "16-10"),
 };
 
 export const WITHHOLDING = {

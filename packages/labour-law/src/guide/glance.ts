@@ -1,4 +1,5 @@
-import { INSURANCE_RATES, LIMITS } from "../figures";
+import { yearOf } from "../calendar";
+import { INSURANCE_RATES, LIMITS, PAY_REPORTS } from "../figures";
 import { lowestSalary } from "../pay";
 import { provisional, see } from "./draft";
 import type { Glance, Headline, Note } from "./model";
@@ -66,10 +67,19 @@ function insuranceChanges({ t, percent, year }: Pen): Note[] {
   );
 }
 
+function reportChanges({ t, year }: Pen): Note[] {
+  if (year !== yearOf(PAY_REPORTS.monthlyFrom.value)) return [];
+  const text = t(
+    "직원에게 준 급여를 올해부터는 매달 신고해요.",
+    "From this year, what you paid staff is reported every month.",
+  );
+  return [see("insurance-and-tax", text)];
+}
+
 export function yearAtAGlance(pen: Pen): Glance {
   return {
     title: pen.t(`${pen.year}년 한눈에 보기`, `${pen.year} at a glance`),
     headline: minimumWageHeadline(pen),
-    changes: [...wageChanges(pen), ...insuranceChanges(pen)],
+    changes: [...wageChanges(pen), ...insuranceChanges(pen), ...reportChanges(pen)],
   };
 }

@@ -15,6 +15,8 @@ const STACK_ROUTES = { storeSettings: "stores/edit", settings: "settings" };
 
 /** What opens a topic's screen, or nothing for a role that may not see it. */
 export function openerOf(screen: GuideScreen, role: Role): (() => void) | undefined {
+  // The guide leads there for the consent to location, which an owner is never asked for.
+  if (screen === "settings" && role === "owner") return undefined;
   if (screen === "storeSettings" || screen === "settings") {
     const route = STACK_ROUTES[screen];
     return mayOpen(route, role) ? () => router.push(`/${route}`) : undefined;

@@ -67,7 +67,7 @@ export const guide = {
       contract: { ko: "계약서 보기", en: "Open the contract" },
       schedule: { ko: "근무표 고치기", en: "Change the schedule" },
       payroll: { ko: "급여 보기", en: "Open Payroll" },
-      storeSettings: { ko: "가게 규모 바꾸기", en: "Change the store's size" },
+      storeSettings: { ko: "상시 근로자 수 바꾸기", en: "Change the headcount" },
     },
   },
   calculators: {

@@ -139,6 +139,20 @@ test("a source names its act in Korean and links to the article, a penalty's inc
   );
 });
 
+test.each(["headcount", "overtime-and-night", "holidays"])(
+  "in %s, the prison term for unpaid premiums is marked as our reading",
+  (id) => {
+    const fiveYears = topicOf(english, id).penalties.filter(({ text }) => text.includes("5 years"));
+    expect(fiveYears).toMatchObject([{ marker: "ourReading" }]);
+  },
+);
+
+test("a new mother's overtime cap is given, with its article", () => {
+  const topic = topicOf(english, "overtime-and-night");
+  expect(textsOf(topic.rules).join()).toContain("2 h a day, 6 h a week and 150 h a year");
+  expect(topic.sources.map(({ article }) => article)).toContain("71");
+});
+
 test("a penalty reads as its maximum", () => {
   const outcomes = (guide) => topicOf(guide, "minimum-wage").penalties.map(({ text }) => text);
   expect(outcomes(korean)).toEqual([

@@ -75,6 +75,23 @@ test("a year with no insurance rates or holidays borrows none from another", () 
   expect(holidays.rules.at(-1)).toMatchObject({ marker: "provisional" });
 });
 
+test("the monthly reports are news in 2027 alone, as is the last yearly one", () => {
+  const mentions = (guide) => {
+    const rules = textsOf(topicOf(guide, "insurance-and-tax").rules).join();
+    return {
+      monthly: rules.includes("Monthly reports, from 2027"),
+      lastYearly: rules.includes("2026 is still due, by 15 Mar 2027"),
+      atAGlance: textsOf(guide.glance).join().includes("reported every month"),
+    };
+  };
+  expect(mentions(guideIn("en"))).toEqual({ monthly: true, lastYearly: true, atAGlance: true });
+  expect(mentions(guideIn("en", "2028-01-03", NEW_WAGE))).toEqual({
+    monthly: true,
+    lastYearly: false,
+    atAGlance: false,
+  });
+});
+
 test("2027's employment insurance rate is provisional wherever it shows, and 2026's is not", () => {
   const rateRow = (guide) =>
     blocksOf(topicOf(guide, "insurance-and-tax"), "table")[1].rows.find(

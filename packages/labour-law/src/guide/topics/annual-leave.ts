@@ -19,7 +19,7 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
   return {
     group: "time",
     title: t("연차휴가", "Annual leave"),
-    summary: t("누구에게, 며칠이 생기나", "Who earns it, and how much"),
+    summary: t("누구에게 며칠이 생길까요", "Who earns it, and how much"),
     searchWords: {
       ko: "연차, 월차, 휴가, 유급휴가, 연차수당, 반차, 여름휴가, 알바",
       en: "annual leave, paid leave, vacation, time off, PTO, half day, unused leave",
@@ -143,14 +143,14 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "유급휴가로 표시한 날은 일하지 않은 계약 시간만큼 ‘유급휴가수당’을 주고, 주휴수당도 유지해요. 월급은 그대로예요.",
-          "Pays a day marked as paid leave for its unworked contract hours, and keeps the week's holiday pay. A salary is unchanged.",
+          "급여 화면에서 직원의 ‘휴가·결근 표시’를 눌러 ‘유급휴가’를 고르면, 일하지 않은 계약 시간만큼 ‘유급휴가수당’을 계산해요. 주휴수당과 월급은 줄지 않아요.",
+          "Under the person in Payroll, “Mark a day” as “Paid leave” pays its unworked contract hours. Weekly holiday pay and a salary are unchanged.",
         ),
       ],
       leavesToYou: [
         t(
-          "남은 연차 일수와 미사용 연차수당은 계산하지 않아요. 따로 적어 관리해 주세요.",
-          "Leave balances and pay for unused leave are not calculated. Keep your own count.",
+          "남은 연차 일수와 미사용 연차수당은 계산하지 않아요. 따로 적어 두었다가, 수당은 명세서에 ‘항목 추가’로 넣어 주세요.",
+          "Leave balances and pay for unused leave are not calculated. Keep your own count, and pay it with “Add a line” on the payslip.",
         ),
       ],
       button: { label: t("급여에서 휴가 표시하기", "Mark leave in Payroll"), screen: "payroll" },

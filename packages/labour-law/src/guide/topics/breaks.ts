@@ -157,7 +157,7 @@ export const breaksTopic: TopicWriter = (pen) => {
           `Can record in the contract a request to skip the break on a day of ${waivable}.`,
         ),
         t(
-          "퇴근할 때 예정된 휴게를 빼요. 못 쉬었다면 직원이 수정을 요청할 수 있어요.",
+          "퇴근을 찍으면 계약서나 근무표의 휴게시간을 근무시간에서 빼요. 못 쉬었다면 직원이 정정을 요청할 수 있어요.",
           "Takes off the planned break at clock-out. Staff can ask for a correction if they missed it.",
         ),
         ourReading(

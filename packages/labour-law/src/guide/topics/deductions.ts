@@ -57,7 +57,7 @@ export const deductionsTopic: TopicWriter = (pen) => {
       heading(t("일하지 않은 시간은 달라요", "Time not worked is different")),
       list(
         t(
-          "시급 직원이 늦은 시간은 애초에 임금이 생기지 않아요. 딱 늦은 만큼만이에요.",
+          "시급 직원이 늦어서 일하지 않은 시간은 주지 않아도 돼요. 늦은 시간보다 더 빼면 안 돼요.",
           "An hourly worker earns nothing for minutes they missed. That means those minutes, and no more.",
         ),
         see(
@@ -75,7 +75,7 @@ export const deductionsTopic: TopicWriter = (pen) => {
           "Pay the wages in full, and raise the loss separately.",
         ),
         t(
-          "직원이 정말 자유롭게 동의했다면 뺄 수 있지만, 법원은 이를 아주 엄격하게 봐요.",
+          "직원이 정말 자유롭게 동의했다면 뺄 수 있지만, 법원은 그런 동의를 아주 엄격하게 따져요.",
           "Their truly free consent can allow a deduction, but courts judge that very strictly.",
         ),
       ),
@@ -117,8 +117,8 @@ export const deductionsTopic: TopicWriter = (pen) => {
           "Why does a negative line on a payslip bring a warning?",
         ),
         t(
-          "법이 허용하는 공제가 몇 가지 없어서예요. 세금과 보험료라면 공제 칸에 따로 넣으세요. 그 밖의 돈이라면 근거가 있는지 먼저 확인하세요.",
-          "The law allows very few deductions. Tax and insurance have their own fields. For anything else, check first that you have a legal ground.",
+          "법이 허용하는 공제가 몇 가지 없어서예요. 세금과 보험료라면 ‘공제액 입력’에 넣으세요. 그 밖의 돈이라면 근거가 있는지 먼저 확인하세요.",
+          "The law allows very few deductions. Tax and insurance go under “Enter deductions”. For anything else, check first that you have a legal ground.",
         ),
       ),
     ],

@@ -1,4 +1,13 @@
-import { AGES, type Figure, INSURED, LIMITS, PENALTIES, WITHHOLDING } from "../../figures";
+import { yearOf } from "../../calendar";
+import {
+  AGES,
+  type Figure,
+  INSURED,
+  LIMITS,
+  PAY_REPORTS,
+  PENALTIES,
+  WITHHOLDING,
+} from "../../figures";
 import { ask, checklist, heading, paragraph, see, type TopicWriter } from "../draft";
 import type { Text } from "../model";
 import { payExample, SHORT_DAY } from "../scenario";
@@ -10,6 +19,7 @@ export const firstHireTopic: TopicWriter = (pen) => {
   const byNextMonth = (day: Figure): Text =>
     t(`다음 달 ${dayOfMonth(day)}까지`, `By ${dayOfMonth(day)} of next month`);
   const healthDays = days(INSURED.healthReportDays);
+  const reportsFrom = yearOf(PAY_REPORTS.monthlyFrom.value);
   return {
     group: "hiring",
     title: t("첫 직원을 뽑았다면", "Your first hire"),
@@ -98,7 +108,7 @@ export const firstHireTopic: TopicWriter = (pen) => {
           see(
             "location-privacy",
             t(
-              "앱으로 출근을 찍기 전에 직원이 위치 이용에 동의해요.",
+              "앱으로 출근을 찍으려면 직원이 먼저 위치 이용에 동의해야 해요.",
               "They consent to the use of location before they first clock in.",
             ),
           ),
@@ -144,6 +154,16 @@ export const firstHireTopic: TopicWriter = (pen) => {
           ),
         ],
         [
+          t("다음 달 말일까지", "By the end of next month"),
+          see(
+            "insurance-and-tax",
+            t(
+              `누구에게 얼마를 줬는지 국세청에 신고해요. ${reportsFrom}년부터는 매달 해요.`,
+              `Report who was paid what to the tax office. From ${reportsFrom}, this is monthly.`,
+            ),
+          ),
+        ],
+        [
           t("해마다", "Every year"),
           t("성희롱 예방 교육을 해요.", "Give training against sexual harassment."),
         ],
@@ -152,7 +172,7 @@ export const firstHireTopic: TopicWriter = (pen) => {
     example: [
       paragraph(
         t(
-          "월~목 하루 5시간씩 최저시급으로 뽑았다면, 한 주 급여는 일한 20시간보다 많아요.",
+          "월~목 하루 5시간씩 최저시급으로 뽑았다면, 한 주에 20시간치 시급 말고도 주휴수당이 나가요.",
           "Hire someone on the minimum wage for 5 hours a day, Monday to Thursday, and a week costs more than the 20 hours worked.",
         ),
       ),

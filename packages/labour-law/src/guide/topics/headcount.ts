@@ -5,6 +5,7 @@ import {
   heading,
   list,
   oftenAsked,
+  ourReading,
   paragraph,
   see,
   sums,
@@ -43,7 +44,7 @@ function countedMonth(
 }
 
 export const headcountTopic: TopicWriter = (pen) => {
-  const { t, band, time } = pen;
+  const { t, band, time, penalty } = pen;
   const five = HEADCOUNT_THRESHOLD.value;
   const [yes, no] = [t("적용", "Yes"), t("없음", "No")];
   return {
@@ -73,15 +74,15 @@ export const headcountTopic: TopicWriter = (pen) => {
       under5: {
         reach: "partly",
         text: t(
-          "가산수당, 유급 공휴일, 연차는 의무가 아니에요. 최저임금, 주휴수당, 계약서, 퇴직금은 똑같이 지켜야 해요.",
-          "Premiums, paid public holidays and annual leave are optional. The minimum wage, weekly holiday pay, contracts and severance still bind you.",
+          "가산수당과 연차는 의무가 아니고, 공휴일은 노동절만 유급이에요. 최저임금, 주휴수당, 계약서, 퇴직금은 똑같이 지켜야 해요.",
+          "Premiums and annual leave are optional, and Labour Day is the only paid public holiday. The minimum wage, weekly holiday pay, contracts and severance still bind you.",
         ),
       },
       fivePlus: {
         reach: "applies",
         text: t(
-          `아래 표의 규정이 알바에게도 적용돼요. 다만 주 ${time(LIMITS.paidHolidayWeek)} 미만 직원은 주휴수당, 유급 공휴일, 연차, 퇴직금에서 빠져요.`,
-          `The table below applies to part-timers too. But under ${time(LIMITS.paidHolidayWeek)} a week there is no weekly holiday, paid public holiday, annual leave or severance.`,
+          `아래 표의 규정이 알바에게도 적용돼요. 다만 주 ${time(LIMITS.paidHolidayWeek)} 미만 직원에게는 주휴수당, 연차, 퇴직금이 없고, 공휴일은 노동절만 유급이에요.`,
+          `The table below applies to part-timers too. But under ${time(LIMITS.paidHolidayWeek)} a week there is no weekly holiday, annual leave or severance, and only Labour Day is a paid holiday.`,
         ),
       },
     },
@@ -89,7 +90,7 @@ export const headcountTopic: TopicWriter = (pen) => {
       heading(t("누구를 세나요", "Who counts")),
       list(
         t(
-          "그날 일한 직원은 모두 한 명이에요. 두 시간 일한 알바도 한 명이에요.",
+          "그날 일한 직원을 모두 세요. 두 시간만 일한 알바도 한 명으로 쳐요.",
           "Everyone who worked that day counts as one, even for two hours.",
         ),
         t(
@@ -103,7 +104,7 @@ export const headcountTopic: TopicWriter = (pen) => {
       ),
       paragraph(
         t(
-          `법은 날마다 일한 사람 수를 더해 문 연 날수로 나눈 평균에서 출발해요. 하지만 평균과 ${five}명 이상인 날의 비율이 엇갈리면 날의 비율을 따라요.`,
+          `법에서는 이 인원을 ‘상시 근로자 수’라고 불러요. 하루 평균 인원으로 따지는 게 원칙이지만, ${five}명 이상 일한 날이 절반을 넘는지로 따진 결과와 다르면 날수 쪽을 따라요.`,
           "The law starts from an average: each day's people added up, divided by the days open. Where the average and the share of days disagree, the share of days wins.",
         ),
       ),
@@ -123,7 +124,7 @@ export const headcountTopic: TopicWriter = (pen) => {
     example: [
       paragraph(
         t(
-          "쉬는 날 없이 여는 두 가게예요. 알아보기 쉽게 4주로 셌어요. 둘 다 평균과 결론이 달라요.",
+          "쉬는 날 없이 여는 두 가게예요. 알아보기 쉽게 4주로 셌어요. 둘 다 평균만 보면 거꾸로 판단하게 돼요.",
           "Two shops that open daily, counted over four weeks for simplicity. In both, the average misleads.",
         ),
       ),
@@ -150,7 +151,7 @@ export const headcountTopic: TopicWriter = (pen) => {
       ),
       ask(
         t(
-          "앱 설정과 출근 기록이 다르다는 알림이 떴어요.",
+          "앱 설정과 출근 기록이 다르다는 경고가 떴어요.",
           "The app says attendance contradicts my setting.",
         ),
         t(
@@ -162,14 +163,14 @@ export const headcountTopic: TopicWriter = (pen) => {
     penalties: [
       [
         t("잘못 세어서 수당을 덜 주면", "Underpaying because you miscounted"),
-        PENALTIES.unpaidWages,
+        ourReading(penalty(PENALTIES.unpaidWages)),
       ],
     ],
     app: {
       does: [
         t(
-          "가게 규모를 달마다 저장해 그달 급여에 적용하고, 출근 기록과 다르면 알려 줘요.",
-          "Keeps your size month by month, prices each month by it, and warns when attendance suggests otherwise.",
+          "가게 정보의 ‘상시 근로자 수’를 달마다 기억해 그달 급여에 적용하고, 출근 기록과 다르면 급여 화면에서 알려 줘요.",
+          "Keeps the store's “Headcount” month by month, prices each month by it, and warns in Payroll when attendance suggests otherwise.",
         ),
       ],
       leavesToYou: [
@@ -185,10 +186,10 @@ export const headcountTopic: TopicWriter = (pen) => {
           ),
         ),
       ],
-      button: { label: t("가게 규모 설정하기", "Set the shop's size"), screen: "storeSettings" },
+      button: { label: t("상시 근로자 수 설정하기", "Set the headcount"), screen: "storeSettings" },
     },
     calculator: "headcount",
     related: ["overtime-and-night", "holidays", "leaving-and-dismissal"],
-    sources: { labourStandards: ["11"], labourStandardsDecree: ["7", "7-2"] },
+    sources: { labourStandards: ["11", "107"], labourStandardsDecree: ["7", "7-2"] },
   };
 };

@@ -76,22 +76,26 @@ export const holidaysTopic: TopicWriter = (pen) => {
           "Hourly staff get a day's pay for the holiday. A salary already includes it.",
         ),
         t(
-          "원래 근무일이 아닌 날에 걸린 공휴일은 주지 않아도 돼요. 노동절은 그때도 주는 게 안전해요.",
+          "공휴일이 원래 쉬는 요일과 겹치면 따로 주지 않아도 돼요. 노동절만큼은 그때도 주는 게 안전해요.",
           "Nothing is owed for a public holiday on their usual day off. For Labour Day, it is safer to pay even then.",
         ),
-        t("유급휴일 둘이 한 날에 겹치면 한 번만 줘요.", "Two paid holidays on one date pay once."),
+        t("유급휴일이 같은 날에 겹치면 한 번만 줘요.", "Two paid holidays on one date pay once."),
       ),
-      heading(t(`일했다면(${band("fivePlus")})`, "If they work, with 5 or more staff")),
+      heading(t("일했다면", "If they work")),
       list(
         t(
-          `${day}까지는 휴일근로수당이 붙어 시급의 ${times(holidayWork)}, 넘긴 시간은 휴일 연장근로수당이 붙어 ${times(holidayOvertime)}예요. 야간수당은 따로 붙어요.`,
-          `The first ${day} pay ${times(holidayWork)}, and the rest, as holiday overtime, ${times(holidayOvertime)}. Night pay comes on top.`,
+          "유급휴일에 일한 시간의 임금은 하루치 임금이나 월급과 별도로 줘요. 작은 가게의 노동절도 마찬가지예요.",
+          "Hours worked on a paid holiday are paid on top of the day's pay or the salary. That holds for Labour Day in a small shop too.",
+        ),
+        t(
+          `${band("fivePlus")}이면 ${day}까지는 휴일근로수당이 붙어 시급의 ${times(holidayWork)}, 넘긴 시간은 휴일 연장근로수당이 붙어 ${times(holidayOvertime)}예요. 야간수당은 따로 붙어요.`,
+          `With 5 or more staff, the first ${day} pay ${times(holidayWork)}, and the rest, as holiday overtime, ${times(holidayOvertime)}. Night pay comes on top.`,
         ),
         see(
           "weekly-holiday-pay",
           t(
-            "주휴일에 일해도 휴일근로예요. 그냥 근무가 없는 날에 나온 것은 아니에요.",
-            "Work on the weekly holiday is holiday work too. Work on a mere day off is not.",
+            "주휴일에 일해도 휴일근로예요. 주휴일이 아닌 쉬는 날에 나온 건 휴일근로가 아니지만, 연장·초과근로가 될 수 있어요.",
+            "Work on the weekly holiday is holiday work too. Work on a mere day off is not, though it can be overtime or extra hours.",
           ),
         ),
       ),
@@ -133,8 +137,8 @@ export const holidaysTopic: TopicWriter = (pen) => {
           "Can they work the holiday and take another day off?",
         ),
         t(
-          "근로자 대표와 미리 서면으로 합의해야 바꿀 수 있어요. 노동절은 바꿀 수 있다고 보지 않는 게 안전해요.",
-          "Only by a written agreement with the workers' representative. Do not count on that for Labour Day.",
+          "근로자 대표와 미리 서면으로 합의해야 바꿀 수 있어요. 노동절은 바꾸지 말고, 일했다면 수당으로 주는 게 안전해요.",
+          "Only by a written agreement with the workers' representative. For Labour Day, it is safer to pay for the work than to swap it.",
         ),
       ),
       ask(
@@ -166,7 +170,7 @@ export const holidaysTopic: TopicWriter = (pen) => {
         ),
         ourReading(
           t(
-            `휴일 하루치는 주휴수당과 같은 시간과 그날 계약 시간(${time(LIMITS.day)}까지) 중 긴 쪽으로 줘요.`,
+            `유급휴일수당은 주휴수당 하루치와 그날 계약 시간의 임금(${time(LIMITS.day)}까지) 중 많은 쪽으로 계산해요.`,
             `Pays a holiday as the longer of a weekly holiday's hours and that day's contract hours, up to ${time(LIMITS.day)}.`,
           ),
         ),
@@ -177,7 +181,7 @@ export const holidaysTopic: TopicWriter = (pen) => {
           ),
         ),
         t(
-          `주휴일을 근무일과 맞바꾼 근무표를 ${SWAP_NOTICE_HOURS}시간 전까지 공유했다면 그날은 보통 날로 계산해요.`,
+          `주휴일을 근무일과 맞바꾼 근무표를 ${SWAP_NOTICE_HOURS}시간 전까지 게시했다면 그날은 보통 날로 계산해요.`,
           `Treats a weekly holiday swapped for a workday as ordinary, if the shift was published ${SWAP_NOTICE_HOURS} hours ahead.`,
         ),
       ],

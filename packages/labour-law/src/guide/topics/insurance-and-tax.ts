@@ -1,6 +1,38 @@
-import { INSURANCE_RATES, INSURED, LIMITS, PENALTIES, WITHHOLDING } from "../../figures";
+import { yearOf } from "../../calendar";
+import {
+  INSURANCE_RATES,
+  INSURED,
+  LIMITS,
+  PAY_REPORTS,
+  PENALTIES,
+  WITHHOLDING,
+} from "../../figures";
 import { ask, heading, list, paragraph, provisional, table, type TopicWriter } from "../draft";
 import { insuranceExample, insuranceRateTable } from "../insurance-sums";
+import type { Block } from "../model";
+import type { Pen } from "../pen";
+
+function monthlyReports({ t, date, year }: Pen): Block[] {
+  const [from, lastDue] = [PAY_REPORTS.monthlyFrom.value, PAY_REPORTS.lastYearlyDue.value];
+  const lastYearly = t(
+    `${yearOf(lastDue) - 1}년 한 해의 보수 총액은 예전처럼 ${date(lastDue)}까지 신고해요.`,
+    `The yearly total for ${yearOf(lastDue) - 1} is still due, by ${date(lastDue)}.`,
+  );
+  return [
+    heading(t(`${yearOf(from)}년부터 매달 하는 신고`, `Monthly reports, from ${yearOf(from)}`)),
+    list(
+      t(
+        "누구에게 얼마를 줬는지 적은 간이지급명세서를, 급여를 준 다음 달 말일까지 국세청에 내요.",
+        "Send the tax office a simplified statement of who was paid what, by the end of the month after you paid them.",
+      ),
+      t(
+        "고용·산재보험에도 직원별 보수를 매달 신고해요. 국세청에 낸 자료로 대신할 수 있어요.",
+        "Report each person's pay monthly for employment and accident insurance too. The tax filing can stand in for this.",
+      ),
+      ...(year <= yearOf(lastDue) ? [lastYearly] : []),
+    ),
+  ];
+}
 
 export const insuranceAndTaxTopic: TopicWriter = (pen) => {
   const { t, time, days, dayOfMonth, months, age, percent, roundWon, date, year } = pen;
@@ -30,13 +62,10 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
   return {
     group: "pay",
     title: t("4대 보험과 세금", "Insurance and tax"),
-    summary: t(
-      "누가 가입하고, 얼마를 떼고, 언제 내나",
-      "Who is covered, what to withhold, and when",
-    ),
+    summary: t("가입 대상, 떼는 금액, 신고 기한", "Who is covered, what to withhold, and when"),
     searchWords: {
-      ko: "4대 보험, 사대보험, 국민연금, 건강보험, 고용보험, 산재보험, 원천징수, 소득세, 3.3, 프리랜서, 실수령",
-      en: "insurance, pension, health, accident, tax, withholding, 3.3, freelancer, net pay",
+      ko: "4대 보험, 사대보험, 보수 신고, 간이지급명세서, 국민연금, 건강보험, 고용보험, 산재보험, 원천징수, 소득세, 3.3, 프리랜서, 실수령",
+      en: "insurance, pension, health, accident, tax, withholding, report, 3.3, freelancer, net pay",
     },
     headline: {
       label: t("국민연금·건강보험 가입 기준", "Pension and health cover start at"),
@@ -96,8 +125,8 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
       paragraph(
         provisional(
           t(
-            `고용보험 기준은 ${byPayFrom}부터 시간(월 ${hours}, 주 ${fifteen})이 아니라 보수예요. 기준 금액은 확인하지 못했으니 근로복지공단에 물어보세요.`,
-            `From ${byPayFrom}, employment insurance goes by pay instead of hours (${hours} a month, ${fifteen} a week). We could not confirm the amount, so ask the insurer.`,
+            `고용보험 기준은 ${byPayFrom}부터 시간(월 ${hours}, 주 ${fifteen})이 아니라 보수예요. 이미 가입한 직원은 그대로 유지돼요. 기준 금액은 확인하지 못했으니 근로복지공단에 물어보세요.`,
+            `From ${byPayFrom}, employment insurance goes by pay instead of hours (${hours} a month, ${fifteen} a week). Anyone already insured stays so. We could not confirm the amount, so ask the insurer.`,
           ),
         ),
       ),
@@ -124,6 +153,10 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
           `Report a new hire within ${healthDays} for health insurance, and by ${reportDay} of the next month for the rest.`,
         ),
         t(
+          "1일에 입사한 게 아니라면 국민연금과 건강보험료는 보통 다음 달 몫부터 내요. 고지되지 않은 달에는 떼지 마세요.",
+          "Unless they join on the 1st, pension and health premiums normally start the next month. Withhold none for a month that is not billed.",
+        ),
+        t(
           `소득세는 국세청 간이세액표에서 찾고, 그 ${percent(WITHHOLDING.localShare)}를 지방소득세로 더 떼요. 급여가 적으면 세금이 없어요.`,
           `Look up income tax in the tax office's withholding table, and add ${percent(WITHHOLDING.localShare)} of it as local tax. Low pay has none.`,
         ),
@@ -136,6 +169,7 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
           `If you provide no meals, a meal allowance is tax-free up to ${roundWon(WITHHOLDING.taxFreeMeals)} a month.`,
         ),
       ),
+      ...monthlyReports(pen),
     ],
     example: rates ? insuranceExample(pen, rates) : [noRates],
     mistakes: [
@@ -183,8 +217,8 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "넣어 주신 보험료와 세금을 명세서에 항목별로 적고 실수령액을 보여 줘요.",
-          "Prints the insurance and tax you enter on the payslip, and shows net pay.",
+          "명세서의 ‘공제액 입력’에 넣은 보험료와 세금을 항목별로 적고 실지급액을 보여 줘요.",
+          "Lists what you put into a payslip's “Enter deductions”, item by item, and shows net pay.",
         ),
       ],
       leavesToYou: [
@@ -193,18 +227,18 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
           "Insurance and tax are not calculated, filed or paid. Labour cost leaves out your share of the premiums.",
         ),
       ],
-      button: { label: t("명세서에 공제 넣기", "Enter deductions"), screen: "payroll" },
+      button: { label: t("급여 보기", "Open Payroll"), screen: "payroll" },
     },
     related: ["first-hire", "payslips", "deductions"],
     sources: {
       pension: ["8", "21", "88"],
       pensionDecree: ["2"],
-      health: ["6", "8", "73"],
+      health: ["6", "8", "9", "73"],
       healthDecree: ["9"],
       longTermCare: ["9"],
       employmentInsurance: ["10"],
-      premiumCollection: ["14"],
-      incomeTax: ["12", "128", "129"],
+      premiumCollection: ["14", "16-10"],
+      incomeTax: ["12", "128", "129", "164-3"],
       localTax: ["103-13"],
     },
   };

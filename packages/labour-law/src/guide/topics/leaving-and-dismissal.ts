@@ -48,8 +48,8 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
       ],
     },
     answer: t(
-      `직원이 그만두면 급여일과 상관없이 ${deadline} 안에 남은 돈을 모두 줘야 해요. 해고하려면 ${notice} 전에 알리거나 ${notice}치 통상임금을 줘야 해요.`,
-      `When someone leaves, pay all you owe within ${deadline}, whenever your pay day is. To dismiss someone, give ${notice} of notice or pay ${notice} of ordinary wages.`,
+      `직원이 그만두면 급여일이 멀었어도 ${deadline} 안에 남은 돈을 모두 줘야 해요. 해고하려면 ${notice} 전에 알리거나 ${notice}치 통상임금을 줘야 해요.`,
+      `When someone leaves, pay all you owe within ${deadline}, however far off pay day is. To dismiss someone, give ${notice} of notice or pay ${notice} of ordinary wages.`,
     ),
     forYourShop: {
       under5: {
@@ -80,8 +80,8 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
         [
           within,
           t(
-            "남은 임금과 수당을 명세서와 함께 줘요. 특별한 사정이 있고 직원이 합의해야만 미룰 수 있어요.",
-            "Pay the remaining wages and premiums, with a payslip. Only an agreement, for a special reason, extends this.",
+            "남은 임금과 수당을 명세서와 함께 줘요. 급여일이 먼저 오면 그날 주는 게 안전해요. 특별한 사정이 있고 직원이 합의해야만 미룰 수 있어요.",
+            "Pay the remaining wages and premiums, with a payslip. If pay day comes first, it is safest to pay then. Only an agreement, for a special reason, extends this.",
           ),
         ],
         [
@@ -181,7 +181,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
       [
         t("늦게 주면", "Paying after the deadline"),
         t(
-          `연 ${interest} 이자가 붙어요. 일부러, 오래 또는 많이 체불하면 법원이 퇴직금을 뺀 체불액의 ${LATE_PAY.damagesMultiple.value}배까지 물릴 수 있어요.`,
+          `연 ${interest} 이자가 붙어요. 일부러 안 줬거나 밀린 기간이나 금액이 크면 법원이 퇴직금을 뺀 체불액의 ${LATE_PAY.damagesMultiple.value}배까지 물릴 수 있어요.`,
           `Interest of ${interest} a year. For wilful, long or large arrears, a court may award up to ${LATE_PAY.damagesMultiple.value} times the sum, severance aside.`,
         ),
       ],
@@ -193,8 +193,8 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "퇴사일을 넣으면 마지막 명세서와 지급 기한을 보여 주고, 퇴직금이나 예고수당 대상일 수 있으면 알려 줘요.",
-          "Once you set an end date, opens the last payslip, shows its deadline, and warns if severance or notice pay may be due.",
+          "직원 화면에서 ‘퇴사일’을 넣으면 지급 기한을 보여 주고, 퇴직금이나 예고수당 대상일 수 있으면 알려 줘요. 마지막 명세서 초안은 퇴사일부터 열 수 있어요.",
+          "Once you set their “End date”, shows the deadline and warns if severance or notice pay may be due. Their last payslip opens on that date.",
         ),
       ],
       leavesToYou: [

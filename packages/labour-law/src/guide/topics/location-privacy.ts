@@ -71,8 +71,8 @@ export const locationPrivacyTopic: TopicWriter = (pen) => {
     example: [
       paragraph(
         t(
-          "동의하지 않은 직원이 최저시급으로 5시간 일했고, 사장님이 기록을 넣었어요. 위치 확인이 없다고 표시될 뿐 급여는 같아요.",
-          "Someone who has not consented works 5 hours on the minimum wage, and you enter the record. It shows as not verified by GPS, and pays the same.",
+          "동의하지 않은 직원이 최저시급으로 5시간 일했고, 사장님이 기록을 넣었어요. ‘GPS 미확인’으로 표시될 뿐 급여는 같아요.",
+          "Someone who has not consented works 5 hours on the minimum wage, and you enter the record. It shows as “Not GPS-verified”, and pays the same.",
         ),
       ),
       payExample(pen, t("직접 넣은 하루", "A day entered by hand"), {
@@ -96,8 +96,8 @@ export const locationPrivacyTopic: TopicWriter = (pen) => {
       ask(
         t("직원이 동의하지 않으면 어떻게 하나요?", "What if someone will not consent?"),
         t(
-          "그 직원은 GPS로 찍을 수 없어요. 직원이 빠진 기록을 요청하고 사장님이 승인하거나, 사장님이 직접 기록을 넣으면 돼요.",
-          "They cannot clock by GPS. They can request each record for you to approve, or you can enter it.",
+          "그 직원은 GPS로 찍을 수 없어요. 직원이 보낸 ‘빠진 기록 요청’을 승인하거나, 사장님이 직접 기록을 넣으면 돼요.",
+          "They cannot clock by GPS. They can “Request a missing record” for you to approve, or you can enter it.",
         ),
       ),
       ask(
@@ -130,7 +130,10 @@ export const locationPrivacyTopic: TopicWriter = (pen) => {
           "No app can stop every faked location. Talk through any record that looks wrong.",
         ),
       ],
-      button: { label: t("설정 열기", "Open Settings"), screen: "settings" },
+      button: {
+        label: t("설정에서 내 동의 보기", "See my consent in Settings"),
+        screen: "settings",
+      },
     },
     related: ["first-hire", "payslips"],
     sources: { location: ["15", "19", "23", "24"] },

@@ -73,7 +73,7 @@ export const minimumWageTopic: TopicWriter = (pen) => {
       heading(t("해가 바뀌면", "Each new year")),
       list(
         t(
-          "1월 1일에 일한 시간부터 새 금액이에요. 작년에 쓴 계약서의 시급이 더 낮으면 저절로 올라가요.",
+          "1월 1일 근무부터 새 금액이에요. 작년에 쓴 계약서의 시급이 더 낮아도 새 금액으로 줘야 해요.",
           "The new amount starts with work done on 1 January. A lower wage in an older contract rises to it by itself.",
         ),
         t(
@@ -179,7 +179,7 @@ export const minimumWageTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "시작하는 해의 최저임금보다 낮은 계약서는 보낼 수 없어요.",
+          "임금이 계약을 시작하는 해의 최저임금보다 낮으면 계약서를 보내지 못하게 막아요.",
           "Will not send a contract under the minimum of the year it starts.",
         ),
         t(

@@ -13,7 +13,7 @@ export const minorsTopic: TopicWriter = (pen) => {
   return {
     group: "hiring",
     title: t("청소년 직원", "Hiring under-18s"),
-    summary: t("서류 두 가지, 짧은 근무, 밤 근무 제한", "Two papers, shorter hours, no nights"),
+    summary: t("받아 둘 서류와 근무시간 제한", "Two papers, shorter hours, no nights"),
     searchWords: {
       ko: "청소년, 미성년자, 연소자, 고등학생, 중학생, 알바, 부모 동의서, 나이, 17세, 취직인허증",
       en: "minor, teenager, student, school, young, age, 17, under 18, parent, guardian, permit",
@@ -82,7 +82,7 @@ export const minorsTopic: TopicWriter = (pen) => {
     example: [
       paragraph(
         t(
-          "17시에 퇴근하는 최저시급 청소년이 합의하고 한 시간 더 일했어요. 휴게를 빼면 8시간이에요.",
+          "최저시급을 받는 청소년 직원이 사장님과 합의하고 평소보다 한 시간 늦은 18시까지 일했어요. 휴게를 빼면 8시간이에요.",
           "A minor on the minimum wage agrees to stay an hour past 17:00, making 8 hours of work.",
         ),
       ),
@@ -147,8 +147,8 @@ export const minorsTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "생년월일을 넣으면 나이, 근무시간, 야간·휴일 근무를 확인해 알려 줘요.",
-          "With a birth date on file, warns about age, hours, nights and holidays.",
+          "직원의 생년월일을 넣어 두면, 계약서와 근무표가 나이, 근무시간, 야간·휴일 제한에 걸릴 때 알려 줘요.",
+          "With a birth date on file, warns when a contract or schedule passes the limits on age, hours, nights or holidays.",
         ),
         t(
           `만 ${adult}가 되는 생일 전날까지 청소년 기준으로 연장수당을 계산해요.`,
@@ -161,7 +161,10 @@ export const minorsTopic: TopicWriter = (pen) => {
           "The papers, checking for middle school, and applying for approval. With no birth date, the app assumes an adult.",
         ),
       ],
-      button: { label: t("직원 생년월일 넣기", "Add a birth date"), screen: "staff" },
+      button: {
+        label: t("생년월일 넣을 직원 고르기", "Choose whose birth date to add"),
+        screen: "staff",
+      },
     },
     related: ["written-contract", "overtime-and-night", "breaks"],
     sources: { labourStandards: ["43", "64", "65", "66", "67", "68", "69", "70"] },

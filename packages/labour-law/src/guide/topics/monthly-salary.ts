@@ -70,12 +70,12 @@ export const monthlySalaryTopic: TopicWriter = (pen) => {
         ),
         t(
           "결근이나 무급으로 쉰 날은 그날 계약 시간만큼 ‘무급 시간’으로 빠져요. 결근한 주나 통째로 무급인 주는 주휴 몫도 빠져요.",
-          "An absence or unpaid day comes off as “unpaid time”. A week with an absence, or wholly unpaid, loses its weekly holiday too.",
+          "An absence or unpaid day comes off as “Unpaid time”. A week with an absence, or wholly unpaid, loses its weekly holiday too.",
         ),
         ourReading(
           t(
             "그렇게 줄인 월급이 최저임금에 못 미치면 차액을 ‘최저임금 보전’으로 채워요.",
-            "If what is left falls under the minimum wage for the hours, a “minimum wage top-up” makes it good.",
+            "If what is left falls under the minimum wage for the hours, a “Minimum wage top-up” makes it good.",
           ),
         ),
       ),
@@ -145,11 +145,11 @@ export const monthlySalaryTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "계약을 넘겨 일한 시간은 ‘기본급’ 줄로 더하고, 지각이나 조퇴로는 월급을 깎지 않아요.",
-          "Adds hours beyond the contract as base pay, and never cuts a salary for a short day.",
+          "계약을 넘겨 일한 시간과 유급휴일에 일한 시간은 ‘기본급’ 줄로 더하고, 지각이나 조퇴로는 월급을 깎지 않아요.",
+          "Adds hours beyond the contract, or on a paid holiday, as “Base pay”, and never cuts a salary for a short day.",
         ),
         t(
-          "월급이 그해 최저임금보다 낮아지면 올려서 계산해요.",
+          "최저임금이 올라 월급이 못 미치게 되면 최저임금에 맞춰 올려서 계산해요.",
           "Raises a salary that a new year's minimum has overtaken.",
         ),
       ],

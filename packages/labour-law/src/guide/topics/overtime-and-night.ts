@@ -1,22 +1,28 @@
 import { WEEKLY_CAP } from "../../checks";
-import { LIMITS, PENALTIES, PREMIUMS } from "../../figures";
+import { LIMITS, NEW_MOTHER, PENALTIES, PREMIUMS } from "../../figures";
 import { ask, heading, list, ourReading, paragraph, see, table, type TopicWriter } from "../draft";
 import { dayBar } from "../pictures";
 import { payInBothBands, shift } from "../scenario";
 
 export const overtimeAndNightTopic: TopicWriter = (pen) => {
-  const { t, time, clock, percent, times, band, penalty } = pen;
+  const { t, time, clock, percent, times, years, band, penalty } = pen;
   const { overtime, night, holidayWork, holidayOvertime } = PREMIUMS;
   const [day, week, cap] = [time(LIMITS.day), time(LIMITS.week), time(WEEKLY_CAP)];
   const [from, to] = [clock(LIMITS.nightStart), clock(LIMITS.nightEnd)];
   const holidayDay = time(LIMITS.holidayDay);
+  const sinceBirth = years(NEW_MOTHER.years);
+  const [motherDay, motherWeek, motherYear] = [
+    time(NEW_MOTHER.day),
+    time(NEW_MOTHER.week),
+    time(NEW_MOTHER.year),
+  ];
   return {
     group: "pay",
     title: t("연장·야간근로수당", "Overtime and night pay"),
     summary: t("오래 일하거나 밤에 일하면 더 줘요", "Long days, long weeks and late hours"),
     searchWords: {
-      ko: "연장, 야간, 야근, 심야, 새벽, 밤, 마감, 가산, 초과근무, 52시간, 포괄임금, 고정 수당",
-      en: "overtime, night, midnight, premium, time and a half, 52 hours, long shift, flat sum",
+      ko: "연장, 야간, 야근, 심야, 새벽, 밤, 마감, 가산, 초과근무, 52시간, 포괄임금, 고정 수당, 임신, 임산부, 출산",
+      en: "overtime, night, midnight, premium, time and a half, 52 hours, long shift, flat sum, pregnant, mother",
     },
     headline: {
       label: t(`${band("fivePlus")} 가게의 연장근로`, "Overtime, with 5 or more staff"),
@@ -35,8 +41,8 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
       under5: {
         reach: "exempt",
         text: t(
-          `가산수당도, 주 ${cap} 한도도 없어요. 더 일한 시간의 시급은 빠짐없이 줘야 해요.`,
-          `No premiums and no ${cap} cap. You still pay the plain wage for every extra minute.`,
+          `가산수당도, 주 ${cap} 한도도 없어요. 더 일한 시간의 시급은 빠짐없이 줘야 하고, 청소년과 임산부의 제한은 똑같이 지켜야 해요.`,
+          `No premiums and no ${cap} cap. You still pay the plain wage for every extra minute, and keep the limits for minors and mothers.`,
         ),
       },
       fivePlus: {
@@ -48,6 +54,9 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
       },
     },
     rules: [
+      heading(
+        t(`${band("fivePlus")}이면 시급의 몇 배인가요`, "What an hour pays, with 5 or more staff"),
+      ),
       table(
         [t("일한 시간", "The hour"), t("낮", "By day"), t("야간", "At night")],
         [t("보통 근무", "Ordinary"), times(), times(night)],
@@ -89,7 +98,7 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
           ),
         ),
       ),
-      heading(t(`주 ${cap} 한도`, `The ${cap} cap`)),
+      heading(t(`주 ${cap} 한도와 동의`, `The ${cap} cap, and consent`)),
       list(
         t(
           `연장근로는 직원과 합의해야 하고, 주 ${week}에 더해 ${time(LIMITS.weeklyOvertime)}까지만 돼요. 휴일 근무도 포함이고, 직원이 원해도 넘길 수 없어요.`,
@@ -99,11 +108,22 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
           "여성 직원에게 야간이나 휴일 근무를 맡기려면 본인 동의를 받으세요.",
           "Get a woman's consent before giving her night or holiday work.",
         ),
+      ),
+      heading(t("가게 규모와 상관없는 제한", "Limits that bind every shop")),
+      list(
+        t(
+          "임신 중인 직원에게는 연장근로를 시킬 수 없어요.",
+          "A pregnant worker may do no overtime at all.",
+        ),
+        t(
+          `출산한 지 ${sinceBirth}이 안 된 직원의 연장근로는 하루 ${motherDay}, 주 ${motherWeek}, 한 해 ${motherYear}까지예요.`,
+          `For ${sinceBirth} after giving birth, overtime stops at ${motherDay} a day, ${motherWeek} a week and ${motherYear} a year.`,
+        ),
         see(
           "minors",
           t(
-            "청소년과 임산부의 야간·휴일 근무는 가게 규모와 상관없이 본인 동의와 고용노동부 인가가 필요해요. 임신 중인 직원은 본인이 직접 요청해야 하고, 연장근로는 아예 시킬 수 없어요.",
-            "In any shop, night or holiday work by minors and pregnant or new mothers needs their consent and the ministry's approval. A pregnant worker must ask for it herself, and may do no overtime at all.",
+            "청소년과 임산부의 야간·휴일 근무에는 본인 동의와 고용노동부 인가가 필요해요. 임신 중이라면 본인이 직접 요청해야 해요.",
+            "Night or holiday work by minors and pregnant or new mothers needs their consent and the ministry's approval. A pregnant worker must ask for it herself.",
           ),
         ),
       ),
@@ -170,7 +190,13 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
         t("가산수당을 주지 않으면", "Not paying a premium"),
         ourReading(penalty(PENALTIES.unpaidWages)),
       ],
-      [t(`주 ${cap}을 넘겨 일을 시키면`, `Work past ${cap} a week`), PENALTIES.workingConditions],
+      [
+        t(
+          `주 ${cap} 한도나 임산부의 제한을 어기면`,
+          `Work past ${cap} a week, or past a mother's limits`,
+        ),
+        PENALTIES.workingConditions,
+      ],
     ],
     app: {
       does: [
@@ -191,13 +217,13 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "탄력근로제 같은 유연근무제는 계산하지 않아요.",
-          "Flexible-hours schemes are not calculated.",
+          "임산부의 제한은 확인하지 않고, 탄력근로제 같은 유연근무제는 계산하지 않아요.",
+          "The limits for mothers are not checked, and flexible-hours schemes are not calculated.",
         ),
         see(
           "monthly-salary",
           t(
-            "매달 따로 주는 수당은 가산수당의 기준 시급을 올리는데, 앱은 이를 반영하지 않아요.",
+            "매달 따로 주는 수당은 가산수당의 기준 시급을 올리는데, 앱은 거기까지 계산하지 않아요.",
             "A regular allowance raises the rate behind premiums. The app does not add that in.",
           ),
         ),
@@ -207,7 +233,7 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
     calculator: "monthlyCost",
     related: ["headcount", "part-time-extra", "holidays", "breaks"],
     sources: {
-      labourStandards: ["50", "53", "56", "70", "74", "107"],
+      labourStandards: ["50", "53", "56", "70", "71", "74", "107"],
       labourStandardsDecree: ["6", "7"],
     },
   };

@@ -49,11 +49,11 @@ export const partTimeExtraTopic: TopicWriter = (pen) => {
     rules: [
       paragraph(
         t(
-          "단시간 직원은 같은 일을 하는 풀타임 직원보다 주 계약 시간이 짧은 사람이에요.",
+          "단시간 직원은 같은 일을 하는 풀타임 직원보다 주 계약 시간이 짧은 사람이에요. 알바는 대부분 여기에 들어요.",
           "A part-timer has shorter agreed weekly hours than a full-timer doing the same work.",
         ),
       ),
-      heading(t("앱은 이렇게 계산해요", "How the app counts it")),
+      heading(t(`${band("fivePlus")}이면 이렇게 계산해요`, "What it pays, with 5 or more staff")),
       table(
         [t("이런 경우", "Case"), t("그 시간은", "Those hours")],
         [t("계약보다 늦게까지 일함", "Stayed past the agreed hours"), raised],
@@ -153,7 +153,7 @@ export const partTimeExtraTopic: TopicWriter = (pen) => {
         ),
         ourReading(
           t(
-            "같은 주 안에서 맞바꾼 날은 계약한 하루 길이까지 초과로 보지 않아요.",
+            "같은 주 안에서 근무일을 맞바꿨다면, 계약한 하루 근무시간까지는 초과근로로 보지 않아요.",
             "Treats a day swapped within the week as agreed time, up to the length of a contract day.",
           ),
         ),

@@ -13,7 +13,7 @@ export const payslipsTopic: TopicWriter = (pen) => {
   return {
     group: "pay",
     title: t("급여명세서와 급여일", "Payslips and pay day"),
-    summary: t("급여를 줄 때마다 명세서도 함께", "A payslip with every payment"),
+    summary: t("급여를 줄 때마다 명세서도 줘요", "A payslip with every payment"),
     searchWords: {
       ko: "명세서, 임금명세서, 급여일, 월급날, 임금대장, 보관, 체불, 현금, 퇴근 누락, 기록",
       en: "payslip, pay stub, statement, pay day, ledger, records, overdue, cash, missing clock-out",
@@ -50,7 +50,7 @@ export const payslipsTopic: TopicWriter = (pen) => {
       heading(t("명세서에 꼭 들어갈 여섯 가지", "The six things on a payslip")),
       list(
         t(
-          "누구의 것인지: 이름, 생년월일이나 사번",
+          "직원의 이름, 생년월일, 사번처럼 누구인지 알 수 있는 정보",
           "Whose it is: a name, birth date or staff number",
         ),
         t("지급일", "The pay date"),
@@ -113,7 +113,7 @@ export const payslipsTopic: TopicWriter = (pen) => {
           "They forgot to clock out. Is that day unpaid?",
         ),
         t(
-          "아니요. 일한 시간은 줘야 해요. 앱은 퇴근 시각이 없는 날을 0분으로 두고 명세서 확정을 막아요. 직원의 수정 요청을 승인하거나 실제 퇴근 시각을 넣어 주세요.",
+          "아니요. 일한 시간은 줘야 해요. 앱은 퇴근 시각이 없는 날을 0분으로 두고 명세서 확정을 막아요. 직원의 정정 요청을 승인하거나 실제 퇴근 시각을 넣어 주세요.",
           "No, the hours are owed. The app counts that record as 0 minutes and holds the payslip until you approve their correction or enter the real time.",
         ),
       ),
@@ -131,7 +131,7 @@ export const payslipsTopic: TopicWriter = (pen) => {
         PENALTIES.paperwork,
       ],
       [
-        t("명세서를 처음 위반했을 때", "A first payslip offence"),
+        t("명세서 의무를 처음 어겼을 때의 과태료", "A first payslip offence"),
         t(
           `직원 한 명당 안 주면 ${notGiven}, 빠뜨리거나 틀리게 적으면 ${incomplete}`,
           `For each worker, ${notGiven} if not given, or ${incomplete} if incomplete or false`,
@@ -142,8 +142,8 @@ export const payslipsTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "달이 끝나면 여섯 가지가 든 명세서 초안을 만들고, 급여일까지 보내지 않으면 알려 줘요.",
-          "Drafts a payslip with all six once the month ends, and warns if it is unsent on pay day.",
+          "한 달이 끝나면 필수 항목 여섯 가지가 든 명세서 초안을 만들고, 보낼 때까지 급여 화면에서 알려 줘요. 급여일이 되도록 안 보내면 ‘우리 가게 점검’에도 떠요.",
+          "Drafts a payslip with all six once the month ends, and reminds you in Payroll. If it is unsent on pay day, “Your shop” warns too.",
         ),
         t(
           "보낸 명세서는 수정본까지 모두 남고, 임금대장은 엑셀에서 여는 파일로 내보내요.",
@@ -156,7 +156,7 @@ export const payslipsTopic: TopicWriter = (pen) => {
           "The transfer itself, and entering tax and insurance. Only calendar months are supported as pay periods.",
         ),
       ],
-      button: { label: t("명세서 보러 가기", "Open Payroll"), screen: "payroll" },
+      button: { label: t("급여 보기", "Open Payroll"), screen: "payroll" },
     },
     related: ["deductions", "insurance-and-tax", "leaving-and-dismissal"],
     sources: {

@@ -87,6 +87,10 @@ export const severanceTopic: TopicWriter = (pen) => {
           `하루 평균임금은 퇴직 전 ${averaged}의 임금을 그 기간의 달력 날수로 나눈 값이에요. 주휴수당도 넣어요.`,
           `The average daily wage is the pay of the last ${averaged}, holiday pay included, divided by their calendar days.`,
         ),
+        t(
+          "그 사이의 휴업, 출산휴가, 육아휴직, 다쳐서 쉬거나 허락받고 쉰 기간은 날수와 임금에서 모두 빼요. 넣으면 퇴직금이 모자라게 돼요.",
+          "Leave out both the days and the pay of any closure, maternity or parental leave, injury or approved time off. Counting them makes severance too low.",
+        ),
         see(
           "monthly-salary",
           t(
@@ -135,7 +139,7 @@ export const severanceTopic: TopicWriter = (pen) => {
     ],
     questions: [
       ask(
-        t("1년 반을 일했으면 1년 치만 주나요?", "After a year and a half, is only one year owed?"),
+        t("1년 반을 일했으면 1년치만 주나요?", "After a year and a half, is only one year owed?"),
         t(
           `아니요. ${year}을 채웠다면 재직한 날수 전체만큼 줘요.`,
           `No. Once they reach ${year}, every day employed counts.`,
@@ -158,7 +162,7 @@ export const severanceTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "퇴사일을 넣을 때 퇴직금 대상일 수 있으면 알려 줘요. 지난 명세서에서 평균임금을 낼 자료를 볼 수 있어요.",
+          "퇴사일을 넣을 때 퇴직금 대상일 수 있으면 알려 줘요. 평균임금은 지난 명세서의 금액으로 계산하면 돼요.",
           "Warns that severance may be due when you set an end date. Past payslips give you the pay to average.",
         ),
       ],
@@ -171,6 +175,10 @@ export const severanceTopic: TopicWriter = (pen) => {
       button: { label: t("직원 보기", "Open Staff"), screen: "staff" },
     },
     related: ["leaving-and-dismissal", "annual-leave"],
-    sources: { retirementBenefit: ["3", "4", "8", "9", "10"], labourStandards: ["2"] },
+    sources: {
+      retirementBenefit: ["3", "4", "8", "9", "10"],
+      labourStandards: ["2"],
+      labourStandardsDecree: ["2"],
+    },
   };
 };

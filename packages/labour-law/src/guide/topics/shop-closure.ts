@@ -24,7 +24,7 @@ export const shopClosureTopic: TopicWriter = (pen) => {
       ],
     },
     answer: t(
-      `가게 사정으로 직원을 쉬게 하면, ${band("fivePlus")} 가게는 그 시간에 평균임금의 ${share} 이상을 줘야 해요. 어느 가게든 그날은 결근이 아니라서, 나머지 날에 나왔다면 주휴수당도 그대로예요.`,
+      `가게 사정으로 직원을 쉬게 하면, ${band("fivePlus")} 가게는 쉰 시간만큼 평균임금의 ${share} 이상을 줘야 해요. 어느 가게든 그날은 결근이 아니라서, 나머지 날에 나왔다면 주휴수당도 그대로예요.`,
       `If you call off work for the shop's own reasons, with 5 or more staff you owe at least ${share} of the average wage for that time. In any shop it is no absence, so working the other days keeps weekly holiday pay whole.`,
     ),
     forYourShop: {
@@ -100,8 +100,8 @@ export const shopClosureTopic: TopicWriter = (pen) => {
       ask(
         t("직원이 먼저 쉬겠다고 한 날도 줘야 하나요?", "Do I pay when they asked for the day off?"),
         t(
-          "아니요. 직원 사정으로 쉰 날은 휴업이 아니에요. 허락한 휴무나 유급휴가로 표시하세요.",
-          "No, that is not a closure. Mark it as an agreed day off, or as paid leave.",
+          "아니요. 직원 사정으로 쉰 날은 휴업이 아니에요. ‘합의한 휴무’나 ‘유급휴가’로 표시하세요.",
+          "No, that is not a closure. Mark it “Agreed day off” or “Paid leave”.",
         ),
       ),
       ask(
@@ -117,8 +117,8 @@ export const shopClosureTopic: TopicWriter = (pen) => {
       does: [
         ourReading(
           t(
-            `${band("fivePlus")}이면 휴업으로 표시한 시간에 평소 임금 전액을 줘요. 법정 최소보다 많을 수 있지만 모자라지는 않아요.`,
-            "With 5 or more staff, pays time marked as closed at the full ordinary wage. That may be above the legal least, and is never under it.",
+            `${band("fivePlus")}이면 ‘가게 사정으로 쉼’으로 표시한 날의 못 한 시간을 평소 임금 전액으로 계산해요. 법정 최소보다 많을 수 있지만 모자라지는 않아요.`,
+            "With 5 or more staff, pays the hours lost on a day marked “Shop cancelled” at the full ordinary wage. That may be above the legal least, and is never under it.",
           ),
         ),
         t(
@@ -127,15 +127,15 @@ export const shopClosureTopic: TopicWriter = (pen) => {
         ),
         ourReading(
           t(
-            `${band("under5")} 가게가 한 주를 통째로 쉬면 그 주의 주휴수당은 계산하지 않아요. 정해진 해석이 없는 부분이라, 주려면 명세서에 직접 추가하세요.`,
-            "Under 5, a week closed from start to end gets no weekly holiday pay. The law is unsettled here; to pay it, add a line to the payslip.",
+            `${band("under5")} 가게가 한 주를 통째로 쉬면 그 주의 주휴수당은 계산하지 않아요. 정해진 해석이 없어서, 다툼을 피하려면 명세서에 ‘항목 추가’로 넣어 주는 게 안전해요.`,
+            "Under 5, a week closed from start to end gets no weekly holiday pay. The law is unsettled here, so it is safer to pay it with “Add a line” on the payslip.",
           ),
         ),
       ],
       leavesToYou: [
         t(
-          "가게가 쉰 날과 일찍 보낸 날은 직접 표시해 주세요. 표시가 없으면 휴업수당이 계산되지 않아요.",
-          "Marking the days you closed or sent someone home. With no mark, no closure pay is calculated.",
+          "급여 화면에서 직접 표시해야 휴업수당이 계산돼요. 모두 쉰 날은 ‘가게 쉬는 날 표시’로, 한 명만 쉬거나 일찍 보낸 날은 그 직원의 ‘휴가·결근 표시’로 하세요. 근무표에서 지우는 것만으로는 안 돼요.",
+          "Closure pay needs a mark in Payroll: “Shop closed for a day” for everyone, or “Mark a day” for one person, even if you only sent them home early. Deleting the shift is not enough.",
         ),
       ],
       button: {

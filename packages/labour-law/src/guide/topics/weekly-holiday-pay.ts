@@ -89,9 +89,11 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
           "마지막 주는 주휴일까지 재직해야 생겨요. 일요일이 주휴일인데 금요일 자로 퇴사하면 없어요.",
           "A last week earns it only if employment lasts to the weekly holiday. If that is Sunday and the job ends on Friday, none is owed.",
         ),
-        t(
-          "두 달에 걸친 주는 주휴일이 들어 있는 달에 줘요.",
-          "A week that spans two months is paid in the month of its weekly holiday.",
+        ourReading(
+          t(
+            "두 달에 걸친 주는 주휴일이 들어 있는 달에 줘요.",
+            "A week that spans two months is paid in the month of its weekly holiday.",
+          ),
         ),
         t(
           "근무일을 전부 휴가나 휴일로 쉰 주에는 주지 않아도 돼요.",
@@ -147,8 +149,8 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
           "She was late twice; do I still owe weekly holiday pay?",
         ),
         t(
-          "네, 전액 줘야 해요. 지각과 조퇴는 결근이 아니에요. 늦어서 일하지 않은 시간의 시급만 빠져요.",
-          "Yes, in full. Arriving late or leaving early is not an absence. She only goes unpaid for the minutes she missed.",
+          "네, 전액 줘야 해요. 지각과 조퇴는 결근이 아니에요. 시급 직원이라면 늦은 만큼의 시급만 빠져요.",
+          "Yes, in full. Arriving late or leaving early is not an absence. On an hourly wage, only the minutes she missed go unpaid.",
         ),
       ),
       ask(
@@ -157,18 +159,18 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
           `The contract is under ${fifteen}, but they keep working more.`,
         ),
         t(
-          `어쩌다 한 번이면 생기지 않아요. 하지만 늘 넘긴다면 그게 실제로 약속한 시간이라고 볼 수 있어서, 주휴수당과 퇴직금을 나중에 청구받을 수 있어요. 계약서를 실제 시간대로 새로 쓰세요.`,
+          `어쩌다 한 번이면 생기지 않아요. 하지만 늘 넘긴다면 그게 실제로 약속한 시간이라고 볼 수 있어서, 나중에 주휴수당과 퇴직금을 한꺼번에 줘야 할 수 있어요. 계약서를 실제 시간대로 새로 쓰세요.`,
           "A one-off changes nothing. If it is the norm, those may be taken as the hours you really agreed, with holiday pay and severance claimed later. Write a new contract for the real hours.",
         ),
       ),
       ask(
         t(
-          "‘기록 없는 근무일’은 왜 확인해야 하나요?",
+          "급여 화면의 ‘근무일인데 기록 없음’은 왜 정리해야 하나요?",
           "Why must I settle a workday with no record?",
         ),
         t(
-          "결근인지, 허락한 휴무인지, 휴가인지, 가게가 쉰 날인지에 따라 주휴수당이 달라져서예요. 급여 화면에서 이유를 골라 주세요. 출근하고 찍는 걸 잊었다면 기록을 추가하면 돼요.",
-          "Holiday pay turns on whether it was an absence, an agreed day off, leave or a closure. Choose which in Payroll. If they worked and forgot to clock, add the record.",
+          "왜 안 나왔는지에 따라 주휴수당이 달라져서예요. 그 날짜를 눌러 ‘결근’, ‘합의한 휴무’, ‘유급휴가’, ‘가게 사정으로 쉼’ 중에서 골라 주세요. 일하고 찍는 것만 잊었다면 ‘예정대로 일했어요’를 누르면 돼요.",
+          "Holiday pay turns on why they were away. Tap the day in Payroll and choose “Absent”, “Agreed day off”, “Paid leave” or “Shop cancelled”. If they only forgot to clock, choose “Worked as planned”.",
         ),
       ),
     ],
@@ -186,31 +188,34 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
           "Works it out for each week, and says why it was or was not earned.",
         ),
         ourReading(
-          t("주 중간에 입사한 첫 주에도 전액을 줘요.", "Pays it in full for a short first week."),
-        ),
-        ourReading(
           t(
-            "사장님이 허락한 무급 휴무는 결근으로 보지 않아요.",
-            "Treats an unpaid day off that you agreed to as no absence.",
+            "주 중간에 입사한 첫 주도 전액으로 계산해요.",
+            "Pays it in full for a short first week.",
           ),
         ),
         ourReading(
           t(
-            "일했거나 유급휴가, 유급 휴업인 날이 하루라도 있는 주에 줘요.",
-            "Pays it for a week with at least one day of work, paid leave or paid closure.",
+            "‘합의한 휴무’로 표시한 날은 무급이지만 결근으로 보지 않아요.",
+            "Treats an “Agreed day off” as unpaid, but as no absence.",
           ),
         ),
         ourReading(
           t(
-            `주 ${fifteen} 미만 계약인데 계속 넘겨 일하면 위험하다고 보고 알려 줘요.`,
-            `Flags a contract under ${fifteen} that keeps running over as a risk.`,
+            "결근이 없다면, 일했거나 유급휴가·유급 휴업인 날이 하루만 있어도 그 주 몫을 줘요.",
+            "Pays it for a week with no absence and at least one day of work, paid leave or paid closure.",
+          ),
+        ),
+        ourReading(
+          t(
+            `주 ${fifteen} 미만 계약인데 최근 ${averaged} 평균이 ${fifteen} 이상이면 ‘우리 가게 점검’에서 알려 줘요.`,
+            `Warns in “Your shop” when someone contracted for under ${fifteen} has averaged that or more over ${averaged}.`,
           ),
         ),
       ],
       leavesToYou: [
         t(
-          `앱은 지금 계약서의 주 시간으로 판단하고 ${averaged} 평균은 내지 않아요. 시간이 바뀌면 계약서를 새로 보내 주세요.`,
-          `The app goes by the contract in force and does not average over ${averaged}. Send a new contract when the hours change.`,
+          `주휴수당은 ${averaged} 평균이 아니라 계약서에 적힌 시간으로 계산해요. 근무시간이 바뀌면 계약서를 새로 보내 주세요.`,
+          `The pay itself goes by the contract in force, not by an average over ${averaged}. Send a new contract when the hours change.`,
         ),
       ],
       button: { label: t("급여 보기", "Open Payroll"), screen: "payroll" },
