@@ -2,6 +2,7 @@ import { getContract, listContracts } from "@staff-payroll/api/contracts";
 
 import { openShop } from "../../apps/server/src/__tests__/support/shop";
 import { expect, test } from "../support/fixtures";
+import { nextPrintedDocument } from "../support/printing";
 import { drawSignature } from "../support/signature";
 
 test("acceptance check 2: once signed, the owner's PDF has both signatures", async ({
@@ -27,18 +28,9 @@ test("acceptance check 2: once signed, the owner's PDF has both signatures", asy
 
   const signed = await owner.call(getContract, { params: { id } });
   expect(signed).toMatchObject({ status: "signed", signedAt: "2027-01-06T00:00:00.000Z" });
-  // The printed frame is removed as soon as printing ends, so it is read as it is added.
-  const printed = owners.evaluateHandle(
-    () =>
-      new Promise((resolve) =>
-        new MutationObserver(() => {
-          const frame = document.querySelector("iframe");
-          if (frame) resolve(frame.srcdoc);
-        }).observe(document.body, { childList: true }),
-      ),
-  );
+  const printed = nextPrintedDocument(owners);
   await owners.getByRole("button", { name: "Open or share PDF" }).click();
-  const html = await (await printed).jsonValue();
+  const html = await printed;
   expect(html).toContain(`<img src="${signed.ownerSignUrl}"`);
   expect(html).toContain(`<img src="${signed.empSignUrl}"`);
 });

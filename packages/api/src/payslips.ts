@@ -56,6 +56,11 @@ export const statement = z.object({
 });
 export type Statement = z.infer<typeof statement>;
 
+/** With no wage set, a total of 0 would be false. */
+export function isUnpriced({ lines, unpricedMinutes }: Statement): boolean {
+  return lines.length === 0 && unpricedMinutes > 0;
+}
+
 export const payslipSummary = z.object({
   id: z.string(),
   employeeId: z.string(),

@@ -17,7 +17,7 @@ export default function PayslipsRoute(): ReactNode {
       read={read}
       items={read.data}
       keyOf={({ id }) => id}
-      renderItem={(payslip) => <PayslipCard payslip={payslip} />}
+      renderItem={(payslip) => <PayslipCard payslip={payslip} among={read.data ?? []} />}
       empty={<NoPayslips />}
     />
   );

@@ -6,6 +6,7 @@ import { type Db, only } from "../database/database";
 import { attendance, type AttendanceRow, recordChanges } from "../database/tables/attendance";
 import { isoOf } from "../http/replies";
 import type { StoreContext } from "../http/route";
+import { tellOfOutdatedPayslips } from "../payslips/outdated-notice";
 import { type Proposal, refuseIfVoided, settleTimes } from "./proposal";
 import { changeRecord, timesReply } from "./record";
 
@@ -45,6 +46,7 @@ export async function applyProposal(
           .returning(),
       );
   await writeHistory(context, cause, record, saved);
+  await tellOfOutdatedPayslips(context, saved);
   return saved;
 }
 
@@ -57,6 +59,7 @@ export async function applyVoid(
   const changes = { voidedAt: context.now, source: "corrected" as const };
   const voided = await changeRecord(context.db, record.id, changes);
   await writeHistory(context, { kind: "voided", reason }, record, voided);
+  await tellOfOutdatedPayslips(context, voided);
   return voided;
 }
 

@@ -1,5 +1,5 @@
 import type { PayslipStatus } from "@staff-payroll/api/payroll";
-import type { Statement } from "@staff-payroll/api/payslips";
+import { isUnpriced, type Statement } from "@staff-payroll/api/payslips";
 import type { Month } from "@staff-payroll/labour-law/calendar";
 import { DEDUCTION_NAMES, type Language, type Localized } from "@staff-payroll/labour-law/language";
 import { LINE_FACTS } from "@staff-payroll/labour-law/pay";
@@ -26,6 +26,14 @@ function hours(minutes?: number): Cell {
   return minutes === undefined ? null : Number((minutes / 60).toFixed(2));
 }
 
+/**
+ * Keeps what a person typed from being read as a formula, a number or a date. The library's
+ * `escape_formulas` knows only the first, and would turn a negative amount into text as well.
+ */
+function asText(typed: string): string {
+  return /^[=+\-@＝＋－＠]|^[\d\s.,:/%()+\-eE]+$/.test(typed) ? `'${typed}` : typed;
+}
+
 function amountOf(lines: readonly { kind: string; amount: number }[], kind: string): number {
   return sumOf(lines.filter((line) => line.kind === kind));
 }
@@ -37,7 +45,7 @@ const COLUMNS: readonly Column[] = [
   [{ ko: "사원번호", en: "Staff number" }, (s) => s.staffNumber],
   [{ ko: "생년월일", en: "Birth date" }, (s) => s.birthDate],
   [{ ko: "고용 연월일", en: "Hired on" }, (s) => s.hiredOn],
-  [{ ko: "종사 업무", en: "Duties" }, (s) => s.duties],
+  [{ ko: "종사 업무", en: "Duties" }, (s) => asText(s.duties)],
   [{ ko: "임금 계산 기초", en: "Basis of pay" }, (s) => s.basis],
   [{ ko: "근로일수", en: "Days worked" }, (s) => s.daysWorked],
   [{ ko: "근로시간", en: "Hours worked" }, (s) => hours(s.workedMinutes)],
@@ -48,7 +56,7 @@ const COLUMNS: readonly Column[] = [
   [{ ko: "추가 항목", en: "Added lines" }, (s) => sumOf(s.adjustments)],
   [
     { ko: "추가 항목 내역", en: "Added lines in detail" },
-    (s) => s.adjustments.map(({ label, amount }) => `${label} ${amount}`).join("; "),
+    (s) => asText(s.adjustments.map(({ label, amount }) => `${label} ${amount}`).join("; ")),
   ],
   [{ ko: "임금 총액", en: "Total" }, (s) => (isUnpriced(s) ? null : s.total)],
   ...DEDUCTION_KINDS.map((kind): Column => [
@@ -59,11 +67,6 @@ const COLUMNS: readonly Column[] = [
   [{ ko: "실지급액", en: "Net pay" }, (s) => (isUnpriced(s) ? null : s.net)],
   [{ ko: "지급일", en: "Pay date" }, (s) => s.payDate],
 ];
-
-/** With no wage set, a total of 0 would be false. */
-function isUnpriced({ lines, unpricedMinutes }: Statement): boolean {
-  return lines.length === 0 && unpricedMinutes > 0;
-}
 
 const MONTH: Localized = { ko: "귀속 월", en: "Month" };
 const STATE: Localized = { ko: "명세서", en: "Payslip" };
@@ -84,7 +87,7 @@ export async function writeLedger(
   const frozen = await findFrozenStatements(pricing.db, pricing.store.id, month, language);
 
   const rowOf = ({ status, revision, statement }: LedgerEntry): Cell[] => [
-    statement.employeeName,
+    asText(statement.employeeName),
     month,
     STATES[status][language],
     revision,
@@ -94,7 +97,7 @@ export async function writeLedger(
     const entry = frozen.get(history.employee.id);
     if (entry) return [rowOf(entry)];
     if (!payslip && !isOnPayroll(history, month)) return [];
-    if (problem) return [[history.employee.name, month, problem[language]]];
+    if (problem) return [[asText(history.employee.name), month, problem[language]]];
     const statement = statementOf(pricing, history, pay, detailsOf(payslip), language);
     return [rowOf({ status: "draft", statement })];
   });
@@ -105,7 +108,5 @@ export async function writeLedger(
     header: true,
     columns: headings.map((heading) => heading[language]),
     record_delimiter: "windows",
-    // Not `escape_formulas`, which would turn a negative amount into text as well.
-    cast: { string: (text) => text.replace(/^[=+\-@＝＋－＠]/, "'$&") },
   });
 }

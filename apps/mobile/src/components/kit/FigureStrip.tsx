@@ -18,9 +18,10 @@ interface Props {
 /** How many characters fit across a small phone at full size. */
 const ROOMY_LENGTH = 27;
 
-/** Up to three centred figures over their captions. They wrap rather than split an amount. */
+/** Centred figures over their captions, three to a row. They wrap rather than split an amount. */
 export function FigureStrip({ figures, onHeadline }: Props): ReactNode {
-  const isCrowded = figures.map(({ value }) => value).join("").length > ROOMY_LENGTH;
+  const isCrowded =
+    figures.length > 3 || figures.map(({ value }) => value).join("").length > ROOMY_LENGTH;
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value }) => (

@@ -1,8 +1,8 @@
 import { getPayrollTrend } from "@staff-payroll/api/payroll";
-import type { Month } from "@staff-payroll/labour-law/calendar";
+import { firstDayOf, type Month } from "@staff-payroll/labour-law/calendar";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-chart-kit";
 
 import { Card, Loaded, Section } from "@/components/kit";
@@ -10,7 +10,10 @@ import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
 import { typeface, usePalette } from "@/theme";
 
-const HEIGHT = 180;
+const HEIGHT = 170;
+/** The chart sets a bar half its own width into its slot, so only a bar of half the slot is centred. */
+const barPercentage = (slot: number): number => slot / 2 / 32;
+const LABELS = { fontFamily: typeface(400).fontFamily, fontSize: 12 };
 /** Korean counts large sums in 만, and English in millions. */
 const UNITS = { ko: { won: 10_000, decimals: 0 }, en: { won: 1_000_000, decimals: 2 } };
 
@@ -40,13 +43,17 @@ export function CostTrend({ month }: { month: Month }): ReactNode {
               {width > 0 && (
                 <BarChart
                   fromZero
+                  showValuesOnTopOfBars
                   showBarTops={false}
+                  withInnerLines={false}
+                  withHorizontalLabels={false}
+                  style={styles.chart}
                   width={width}
                   height={HEIGHT}
                   yAxisLabel=""
                   yAxisSuffix=""
                   data={{
-                    labels: months.map((each) => each.month.slice(2).replace("-", ".")),
+                    labels: months.map((each) => format.date(firstDayOf(each.month), "shortMonth")),
                     datasets: [{ data: months.map(({ total }) => total / unit.won) }],
                   }}
                   chartConfig={{
@@ -54,12 +61,12 @@ export function CostTrend({ month }: { month: Month }): ReactNode {
                     backgroundGradientTo: palette.card,
                     fillShadowGradientFromOpacity: 1,
                     fillShadowGradientToOpacity: 1,
-                    barPercentage: 0.6,
-                    decimalPlaces: unit.decimals,
+                    barPercentage: barPercentage(width / months.length),
+                    formatTopBarValue: (value) => value.toFixed(unit.decimals),
                     color: () => palette.brand,
                     labelColor: () => palette.muted,
-                    propsForBackgroundLines: { stroke: palette.line },
-                    propsForLabels: { fontFamily: typeface(400).fontFamily, fontSize: 11 },
+                    propsForLabels: LABELS,
+                    propsForTopLabels: { ...LABELS, fill: palette.ink, dy: -3 },
                   }}
                 />
               )}
@@ -70,3 +77,6 @@ export function CostTrend({ month }: { month: Month }): ReactNode {
     </Section>
   );
 }
+
+// The chart takes its left margin from `paddingRight`.
+const styles = StyleSheet.create({ chart: { paddingRight: 0 } });

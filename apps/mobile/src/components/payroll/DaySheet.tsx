@@ -23,7 +23,8 @@ export function DaySheet({ employeeId, employeeName, date, topic, onClose }: Pro
   const { t } = useTranslation();
   const times = useTimesText();
   const today = useToday();
-  const label = `${employeeName} · ${useFormat().date(date)}`;
+  const format = useFormat();
+  const label = `${employeeName} · ${format.date(date)}`;
   const read = useRead(getDayChoices, { query: { employeeId, date } });
   const { choose, setShopClosed, refusal } = useSettleDay({ employeeId, date, label }, onClose);
 
@@ -42,8 +43,8 @@ export function DaySheet({ employeeId, employeeName, date, topic, onClose }: Pro
       const href = { pathname: "/records/new", params: { employeeId, date } } as const;
       return [{ text: t("payroll.day.otherTimes"), href }];
     }
-    return records.map(({ id, ...ends }) => ({
-      text: t("payroll.day.editRecord", { times: times.range(ends) }),
+    return records.map(({ id, inAt }) => ({
+      text: t("payroll.day.editRecord", { time: format.time(inAt) }),
       href: `/records/${id}`,
     }));
   }

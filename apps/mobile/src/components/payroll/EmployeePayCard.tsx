@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Caption, Card, Icon, Rise, Row, Tappable, Text } from "@/components/kit";
-import { StandingBadge } from "@/components/payslips/StandingBadge";
+import { StandingBadge, standingOnPayroll } from "@/components/payslips/StandingBadge";
 import { corner, size, space, themedStyles } from "@/theme";
 
 import { EmployeePayPanel, type EmployeePayProps } from "./EmployeePayPanel";
@@ -20,7 +20,7 @@ export function EmployeePayCard(props: EmployeePayProps): ReactNode {
   const signedWon = useSignedWon();
   const [isOpen, setOpen] = useState(false);
   const { row } = props;
-  const { payslipId, payslipStatus, added } = row;
+  const { payslipId, added } = row;
   const toggle = { "aria-expanded": isOpen, onPress: () => setOpen(!isOpen) };
   const opens = payslipId ? { onPress: () => router.push(`/payslips/${payslipId}`) } : toggle;
   const notes = [
@@ -46,13 +46,7 @@ export function EmployeePayCard(props: EmployeePayProps): ReactNode {
       </Tappable>
       <Row style={styles.foot}>
         <Row wrap gap="xxs" style={styles.badges}>
-          {payslipStatus && (
-            <StandingBadge
-              status={payslipStatus}
-              isSeen={row.payslipSeen}
-              isOutdated={row.payslipOutdated}
-            />
-          )}
+          <StandingBadge standing={standingOnPayroll(row)} />
           {row.unsignedContractId && <Badge tone="amber" label={t("payroll.unsigned.badge")} />}
         </Row>
         <Tappable

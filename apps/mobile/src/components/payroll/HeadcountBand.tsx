@@ -3,9 +3,18 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Findings } from "@/components/contracts/Findings";
-import { Card, GuideLink, Row, Section, Text } from "@/components/kit";
+import { Banner, Card, GuideLink, Row, Section, Text } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
+
+const changeBand = (): void => router.push("/stores/edit");
+
+/** The wrong band misprices everyone, so this goes above their pay. */
+export function BandWarnings({ payroll: { headcount } }: { payroll: Payroll }): ReactNode {
+  const action = { label: useTranslation().t("payroll.band.action"), onPress: changeBand };
+  return headcount?.warnings.map(({ message, topic }) => (
+    <Banner key={message} tone="amber" message={message} topic={topic} action={action} />
+  ));
+}
 
 /** The band that prices the month, beside the one that attendance suggests. */
 export function HeadcountBand({ payroll: { band, headcount } }: { payroll: Payroll }): ReactNode {
@@ -15,9 +24,8 @@ export function HeadcountBand({ payroll: { band, headcount } }: { payroll: Payro
     <Section
       testID="headcount"
       title={t("payroll.band.title")}
-      action={{ label: t("payroll.band.action"), onPress: () => router.push("/stores/edit") }}
+      action={{ label: t("payroll.band.action"), onPress: changeBand }}
     >
-      <Findings findings={headcount?.warnings} />
       <Card>
         <Text variant="heading">{format.band(band)}</Text>
         {headcount && (

@@ -10,11 +10,16 @@ import { useFormat } from "@/hooks/useFormat";
 export function PayFigures({ pay }: { pay: EmployeePay }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isInSalary =
+    pay.columns.holidayPay === 0 && pay.weeks.some(({ verdict }) => verdict === "inSalary");
   const figures = [
     { label: t("payroll.hours"), value: format.duration(pay.workedMinutes) },
     ...PAY_COLUMNS.map((column) => ({
       label: t(`payroll.columns.${column}`),
-      value: format.won(pay.columns[column]),
+      value:
+        column === "holidayPay" && isInSalary
+          ? t("payroll.verdicts.inSalary")
+          : format.won(pay.columns[column]),
     })),
   ];
   return <FigureStrip figures={figures} />;

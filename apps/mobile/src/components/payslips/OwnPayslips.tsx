@@ -24,7 +24,7 @@ export function OwnPayslips(): ReactNode {
           ) : (
             payslips
               .slice(0, LATEST_SHOWN)
-              .map((payslip) => <PayslipCard key={payslip.id} payslip={payslip} />)
+              .map((payslip) => <PayslipCard key={payslip.id} payslip={payslip} among={payslips} />)
           )
         }
       </Loaded>

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Card, IconButton, Row, Section, Text, ValueLine } from "@/components/kit";
+import { Button, Card, Columns, IconButton, Row, Section, Text, ValueLine } from "@/components/kit";
 import { useSignedWon } from "@/components/payroll/useSignedWon";
 import { useFormat } from "@/hooks/useFormat";
 
@@ -70,9 +70,12 @@ export function OwnersEntries({
         <Card testID="payment">
           <ValueLine label={t("payslips.total")} value={format.won(payslip.total)} />
           {deductions.map(({ kind, label, amount }) => (
-            <ValueLine key={kind} quiet label={label} value={format.won(amount)} />
+            <ValueLine key={kind} quiet label={label} value={format.won(-amount)} />
           ))}
-          <ValueLine label={t("payslips.deductions.sum")} value={format.won(payslip.deducted)} />
+          <ValueLine
+            label={t("payslips.deductions.sum")}
+            value={format.won(0 - payslip.deducted)}
+          />
           <ValueLine total label={t("payslips.net")} value={format.won(payslip.net)} />
           {deductions.length === 0 && (
             <Text variant="note" colour="muted">
@@ -80,8 +83,12 @@ export function OwnersEntries({
             </Text>
           )}
         </Card>
-        {opener(t("payslips.deductions.enter"), "deductions")}
-        {opener(t("payslips.changePayDate"), "payDate")}
+        {isDraft && (
+          <Columns>
+            {opener(t("payslips.deductions.enter"), "deductions")}
+            {opener(t("payslips.changePayDate"), "payDate")}
+          </Columns>
+        )}
       </Section>
       {typeof editing === "number" && <AddedLineSheet {...sheet} place={editing} />}
       {editing === "deductions" && <DeductionsSheet {...sheet} />}

@@ -7,11 +7,15 @@ import { PayBreakdown, useAmountText } from "@/components/payroll/PayBreakdown";
 import { PayCaveats } from "@/components/payroll/PayCaveats";
 import { PayFigures } from "@/components/payroll/PayFigures";
 import { useFormat } from "@/hooks/useFormat";
+import { useSession } from "@/hooks/useSession";
 
 export function PaySoFar({ pay }: { pay: EmployeePay & { month: string } }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const amountText = useAmountText();
+  const hasLeft = useSession().membership?.role === "leaver";
+  // The months after someone has left owe them nothing, which is no missing wage.
+  if (hasLeft && pay.total === null && pay.unpricedMinutes === 0 && !pay.problem) return null;
   return (
     <>
       <HeadlineCard

@@ -7,7 +7,7 @@ import { MessageCard, RecordCard } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { useSession } from "@/hooks/useSession";
 
-import { StandingBadge } from "./StandingBadge";
+import { StandingBadge, standingAmong } from "./StandingBadge";
 
 /** The employee's name and, on a revision, its number. */
 export function useWhoseText(): (payslip: PayslipSummary) => string {
@@ -16,16 +16,22 @@ export function useWhoseText(): (payslip: PayslipSummary) => string {
     revision > 1 ? `${employeeName} · ${t("payslips.revision", { revision })}` : employeeName;
 }
 
-export function PayslipCard({ payslip }: { payslip: PayslipSummary }): ReactNode {
+interface Props {
+  payslip: PayslipSummary;
+  /** The list that it is in, where a later revision may have replaced it. */
+  among: readonly PayslipSummary[];
+}
+
+export function PayslipCard({ payslip, among }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const whoseText = useWhoseText();
-  const { id, month, status, total, net, sentAt, seenAt } = payslip;
+  const { id, month, total, net, sentAt } = payslip;
   return (
     <RecordCard
       title={format.month(month)}
       subtitle={whoseText(payslip)}
-      badge={<StandingBadge status={status} isSeen={seenAt !== null} />}
+      badge={<StandingBadge standing={standingAmong(payslip, among)} />}
       figures={
         total === null || net === null
           ? undefined

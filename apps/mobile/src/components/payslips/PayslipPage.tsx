@@ -1,17 +1,9 @@
-import { getPayslipDocument, type Payslip } from "@staff-payroll/api/payslips";
+import { getPayslipDocument, isUnpriced, type Payslip } from "@staff-payroll/api/payslips";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SharePdfButton } from "@/components/contracts/SharePdfButton";
-import {
-  Banner,
-  Card,
-  HeadlineCard,
-  Page,
-  type Readable,
-  Section,
-  ValueLine,
-} from "@/components/kit";
+import { Banner, Card, Page, type Readable, Section, ValueLine } from "@/components/kit";
 import { useMarkSeen } from "@/components/notices/useInbox";
 import { PayLineRow } from "@/components/payroll/PayLineRow";
 import { useFormat } from "@/hooks/useFormat";
@@ -19,9 +11,9 @@ import { useSession } from "@/hooks/useSession";
 
 import { OwnersEntries } from "./OwnersEntries";
 import { PayslipCard, useWhoseText } from "./PayslipCard";
+import { PayslipHeadline } from "./PayslipHeadline";
 import { ReviewBanners } from "./ReviewBanners";
 import { RevisionBanner } from "./RevisionBanner";
-import { StandingBadge } from "./StandingBadge";
 import { ReopenButton, StepButtons } from "./StepButtons";
 import { usePayslipSteps } from "./usePayslipSteps";
 import { WorkDone } from "./WorkDone";
@@ -53,41 +45,36 @@ export function PayslipPage({ payslip, read }: { payslip: Payslip; read: Readabl
 
   return (
     <Page title={title} subtitle={subtitle} read={read} footer={footer}>
-      <HeadlineCard
-        testID="payslip-headline"
-        label={t("payslips.total")}
-        value={format.won(payslip.total)}
-        badge={<StandingBadge status={status} isSeen={payslip.seenAt !== null} />}
-        figures={[
-          { label: t("payslips.net"), value: format.won(payslip.net) },
-          { label: t("payslips.payDate"), value: format.date(payslip.payDate) },
-        ]}
-      />
+      <PayslipHeadline payslip={payslip} />
       <RevisionBanner payslip={payslip} />
       <ReviewBanners payslip={payslip} steps={steps} />
-      <Section
-        title={t("payslips.calculated")}
-        hint={status === "draft" ? t("payslips.calculatedHint") : undefined}
-      >
-        <Card>
-          {payslip.lines.map((line) => (
-            <PayLineRow key={`${line.kind} ${line.rate}`} line={line} />
-          ))}
-          <ValueLine
-            total
-            label={t("payslips.calculated")}
-            value={format.won(payslip.calculated)}
-          />
-        </Card>
-      </Section>
-      <OwnersEntries payslip={payslip} isWaiting={steps.isWaiting} />
+      {!isUnpriced(payslip) && (
+        <>
+          <Section
+            title={t("payslips.calculated")}
+            hint={status === "draft" ? t("payslips.calculatedHint") : undefined}
+          >
+            <Card>
+              {payslip.lines.map((line) => (
+                <PayLineRow key={`${line.kind} ${line.rate}`} line={line} />
+              ))}
+              <ValueLine
+                total
+                label={t("payslips.subtotal")}
+                value={format.won(payslip.calculated)}
+              />
+            </Card>
+          </Section>
+          <OwnersEntries payslip={payslip} isWaiting={steps.isWaiting} />
+        </>
+      )}
       <WorkDone statement={payslip} />
       {revisions.length > 1 && (
         <Section title={t("payslips.revisions")}>
           {revisions
             .filter((other) => other.id !== id)
             .map((other) => (
-              <PayslipCard key={other.id} payslip={other} />
+              <PayslipCard key={other.id} payslip={other} among={revisions} />
             ))}
         </Section>
       )}

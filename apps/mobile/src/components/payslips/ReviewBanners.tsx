@@ -31,6 +31,7 @@ export function ReviewBanners({
       {difference !== null && (
         <Banner
           tone="amber"
+          topic="payslips"
           title={t("payslips.outdated.title")}
           message={
             difference === 0
@@ -40,7 +41,9 @@ export function ReviewBanners({
           action={steps.isWaiting ? undefined : recalculate}
         />
       )}
-      {payslip.net < 0 && <Banner tone="red" message={t("payslips.negativeNet")} />}
+      {payslip.net < 0 && (
+        <Banner tone="red" topic="payslips" message={t("payslips.negativeNet")} />
+      )}
       <Findings findings={warnings} />
       {unsignedContractId && <UnsignedBanner contractId={unsignedContractId} />}
       <LooseEnds

@@ -47,6 +47,10 @@ export const payroll = {
       ko: "급여일은 {{date}}이에요. 급여를 줄 때 명세서도 꼭 함께 줘야 해요.",
       en: "Pay day is {{date}}. The law asks for a payslip with each payment.",
     },
+    overdue: {
+      ko: "급여일인 {{date}}이 지났어요. 지금이라도 명세서를 보내 주세요.",
+      en: "Pay day was {{date}}. The law asks for a payslip with each payment.",
+    },
     action: { ko: "마감하러 가기", en: "Close the month" },
   },
   columns: {
@@ -142,7 +146,7 @@ export const payroll = {
       en: "Weekly holiday pay waits until the week is settled",
     },
     otherTimes: { ko: "근무 시간 직접 입력", en: "Enter other times" },
-    editRecord: { ko: "{{times}} 기록 고치기", en: "Edit the record {{times}}" },
+    editRecord: { ko: "{{time}} 출근 기록 고치기", en: "Edit the {{time}} record" },
     review: { ko: "요청 자세히 보기", en: "Open the request" },
   },
   closure: {

@@ -21,6 +21,7 @@ export const payslips = {
     sent: { ko: "보냄", en: "Sent" },
     unseen: { ko: "보냄 · 안 읽음", en: "Sent, not yet seen" },
     outdated: { ko: "다시 계산 필요", en: "Pay has changed" },
+    replaced: { ko: "수정본으로 대체", en: "Replaced" },
     fresh: { ko: "새 명세서", en: "New" },
   },
   revision: { ko: "{{revision}}차", en: "Revision {{revision}}" },
@@ -34,6 +35,7 @@ export const payslips = {
   payDate: { ko: "지급일", en: "Pay date" },
   changePayDate: { ko: "지급일 바꾸기", en: "Change the pay date" },
   calculated: { ko: "계산된 급여", en: "Calculated pay" },
+  subtotal: { ko: "소계", en: "Subtotal" },
   calculatedHint: {
     ko: "계약과 근무 기록으로 계산해서 여기서는 고칠 수 없어요.",
     en: "These come from the contract and records, and cannot be edited here.",
@@ -64,7 +66,7 @@ export const payslips = {
     },
     enter: { ko: "공제액 입력", en: "Enter deductions" },
     same: { ko: "지난달과 같게", en: "Same as last month" },
-    sum: { ko: "공제 합계", en: "Deductions" },
+    sum: { ko: "공제 합계", en: "Total deductions" },
   },
   negativeNet: {
     ko: "빼는 금액이 급여보다 많아서 확정할 수 없어요. 추가 항목이나 공제액을 고쳐 주세요.",

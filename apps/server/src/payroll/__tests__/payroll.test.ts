@@ -62,6 +62,11 @@ test("the ledger keeps Korean, a name that looks like a formula, numbers and wha
   ]);
 });
 
+test("the ledger keeps a name of digits from being read as a number", async () => {
+  await hireForAWeek(shop, { name: "007" });
+  expect(await owner.call(getWageLedger, december)).toContain("\r\n'007,2026-12,");
+});
+
 test("expected cost follows published shifts, and pay to date follows attendance", async () => {
   const worker = await shop.hire();
   await putUnderContract(owner, worker, termsFrom("2027-01-06", { weekdays: "wed" }));

@@ -209,6 +209,16 @@ describe("sending", () => {
     });
   });
 
+  test("has the owner told when a record then changes its pay, and not otherwise", async () => {
+    const told = async () =>
+      (await owner.call(listNotices)).filter(({ subjectId }) => subjectId === params.id);
+    await issuePayslip(owner, params.id);
+    await enterDay(owner, worker, "2026-11-30");
+    expect(await told()).toEqual([]);
+    await workAnExtraDay();
+    expect(await told()).toMatchObject([{ title: "A payslip needs recalculating" }]);
+  });
+
   test("leaves it read-only", async () => {
     await issuePayslip(owner, params.id);
     expectRefusal(await change({ adjustments: [BONUS] }), "payslipIsSent");

@@ -1,0 +1,33 @@
+import { isUnpriced, type Payslip } from "@staff-payroll/api/payslips";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HeadlineCard } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
+
+import { StandingBadge, standingAmong } from "./StandingBadge";
+
+export function PayslipHeadline({ payslip }: { payslip: Payslip }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { total, net, payDate, unpricedMinutes, revisions } = payslip;
+  const won = (amount: number): string =>
+    isUnpriced(payslip) ? t("payroll.wageNotSet") : format.won(amount);
+  return (
+    <HeadlineCard
+      testID="payslip-headline"
+      label={t("payslips.total")}
+      value={won(total)}
+      note={
+        unpricedMinutes > 0
+          ? t("payroll.unpriced", { time: format.duration(unpricedMinutes) })
+          : undefined
+      }
+      badge={<StandingBadge standing={standingAmong(payslip, revisions)} />}
+      figures={[
+        { label: t("payslips.net"), value: won(net) },
+        { label: t("payslips.payDate"), value: format.date(payDate) },
+      ]}
+    />
+  );
+}
