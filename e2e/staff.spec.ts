@@ -1,3 +1,8 @@
+import {
+  hireForAWeek,
+  issuePayslip,
+  payrollRowOf,
+} from "../apps/server/src/__tests__/support/payroll";
 import { openShop } from "../apps/server/src/__tests__/support/shop";
 import { expect, test } from "./support/fixtures";
 
@@ -34,4 +39,39 @@ test("an owner invites someone, ends their employment and archives them", async 
   await page.getByRole("dialog").getByRole("button", { name: "Archive" }).click();
   await page.getByRole("radio", { name: "Archived" }).click();
   await expect(page.getByRole("button", { name: /박예시.*Archived/ })).toBeVisible();
+});
+
+test("promotion, leaving and being hired again each change the other phone at once", async ({
+  server,
+  phoneOf,
+}) => {
+  const shop = await openShop(server);
+  const worker = await hireForAWeek(shop);
+  await issuePayslip(shop.owner, (await payrollRowOf(shop.owner, worker)).payslipId);
+  const page = await phoneOf(shop.owner, { path: `/employees/${worker.id}` });
+  const workers = await phoneOf(worker);
+  const press = (name) => page.getByRole("button", { name }).last().click();
+  const tabs = workers.getByRole("tab");
+
+  await page.getByRole("switch", { name: "Manager" }).click();
+  await expect(tabs).toHaveText([/Home/, /Clock/, /Schedule/, /Pay/i, /Guide/i]);
+  await tabs.first().click();
+
+  await press("End date");
+  await page.getByRole("textbox", { name: "Last day of employment" }).fill("2026-12-20");
+  await press("Save");
+  await expect(tabs).toHaveText([/Pay/i, /Guide/i]);
+  await expect(workers.getByText("Your last day has passed")).toBeVisible();
+  await expect(workers.getByRole("button", { name: /December 2026/ })).toBeVisible();
+
+  await press("Hire again");
+  await press("Create invite code");
+  const code = await page.getByText(/^[A-Z\d]{6}$/).innerText();
+  await workers.getByRole("button", { name: "Enter a new invite code" }).click();
+  await workers.getByRole("textbox", { name: "Invite code" }).fill(code);
+  await workers.keyboard.press("Enter");
+  await expect(tabs).toHaveText([/Clock/, /Schedule/, /Pay/i, /Guide/i]);
+  await tabs.nth(2).click();
+  await expect(workers.getByRole("button", { name: /December 2026/ })).toBeVisible();
+  await expect(workers.getByRole("button", { name: /Hourly wage ₩12,000/ })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { OwnContracts } from "@/components/contracts/OwnContracts";
 import { LinkRow, Loaded, Page, RowGroup } from "@/components/kit";
 import { OwnPayslips } from "@/components/payslips/OwnPayslips";
 import { PaySoFar } from "@/components/payslips/PaySoFar";
+import { LeaverBanner } from "@/components/staff/LeaverBanner";
 import { useRead } from "@/hooks/useRead";
 
 export default function PayRoute(): ReactNode {
@@ -14,6 +15,7 @@ export default function PayRoute(): ReactNode {
   const read = useRead(getOwnPay);
   return (
     <Page title={t("common.tabs.pay")} read={read}>
+      <LeaverBanner />
       <Loaded read={read} cards={2}>
         {(pay) => <PaySoFar pay={pay} />}
       </Loaded>

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ContractEditor } from "@/components/contracts/ContractEditor";
-import { successorTo } from "@/components/contracts/standing";
+import { pricesDays, successorTo } from "@/components/contracts/standing";
 import { LoadedPage } from "@/components/kit";
 import { useRead } from "@/hooks/useRead";
 import { useToday } from "@/hooks/useServerNow";
@@ -31,7 +31,7 @@ export default function NewContractRoute(): ReactNode {
           <ContractEditor
             employeeId={employeeId}
             initial={inputFrom(basis, dates)}
-            note={basis && t("contracts.editor.takesOver")}
+            note={basis && pricesDays(basis) ? t("contracts.editor.takesOver") : undefined}
           />
         );
       }}

@@ -1,10 +1,13 @@
-import { type Contract, listContracts } from "@staff-payroll/api/contracts";
+import { type Contract, draftContract, listContracts } from "@staff-payroll/api/contracts";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { Loaded, RecordCard } from "@/components/kit";
+import { Badge, Loaded, RecordCard } from "@/components/kit";
+import { useWaitingWrites } from "@/hooks/useQueue";
 import { useRead } from "@/hooks/useRead";
 
+import { pricesDays } from "./standing";
 import { useContractSummary } from "./useContractSummary";
 
 function ContractCard({ contract }: { contract: Contract }): ReactNode {
@@ -26,16 +29,33 @@ export function ContractCards({
   empty,
 }: {
   employeeId?: string;
+  /** Shown until one has been sent: drafts and withdrawn ones do not count. */
   empty: ReactNode;
 }): ReactNode {
+  const { t } = useTranslation();
   const read = useRead(listContracts, { query: { employeeId } });
+  const unsent = useWaitingWrites(draftContract).filter(
+    ({ request }) => request.body.employeeId === employeeId,
+  );
   return (
-    <Loaded read={read} cards={1}>
-      {(contracts) =>
-        contracts.length === 0
-          ? empty
-          : contracts.map((contract) => <ContractCard key={contract.id} contract={contract} />)
-      }
-    </Loaded>
+    <>
+      {unsent.map(({ key }) => (
+        <RecordCard
+          key={key}
+          title={t("contracts.editor.new")}
+          badge={<Badge label={t("sync.badge")} tone="amber" />}
+        />
+      ))}
+      <Loaded read={read} cards={1}>
+        {(contracts) => (
+          <>
+            {unsent.length === 0 && !contracts.some(pricesDays) && empty}
+            {contracts.map((contract) => (
+              <ContractCard key={contract.id} contract={contract} />
+            ))}
+          </>
+        )}
+      </Loaded>
+    </>
   );
 }

@@ -5,6 +5,9 @@ import { View } from "react-native";
 import { Text } from "@/components/kit";
 import { corner, space, themedStyles } from "@/theme";
 
+/** Weekday, start, end (which may be the next day's), break (which may have a start) and hours. */
+const COLUMN_SHARES = [6, 8, 10, 13, 10];
+
 function HoursTable({ head, rows }: NonNullable<Clause["table"]>): ReactNode {
   const styles = useStyles();
   return (
@@ -17,7 +20,7 @@ function HoursTable({ head, rows }: NonNullable<Clause["table"]>): ReactNode {
               role={row === 0 ? "columnheader" : "cell"}
               variant={row === 0 ? "caption" : "note"}
               colour={row === 0 ? "muted" : "ink"}
-              style={column === 0 ? styles.weekday : styles.cell}
+              style={{ flex: COLUMN_SHARES[column] }}
             >
               {cell}
             </Text>
@@ -57,7 +60,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.strip,
     backgroundColor: palette.inset,
   },
-  row: { flexDirection: "row", gap: space.xxs },
-  weekday: { flex: 2 },
-  cell: { flex: 3 },
+  row: { flexDirection: "row", gap: space.xs },
 }));

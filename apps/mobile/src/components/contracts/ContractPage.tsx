@@ -7,10 +7,12 @@ import { Banner, Button, Card, HeadlineCard, Page, type Readable, Section } from
 import { useFormat } from "@/hooks/useFormat";
 import { useSession } from "@/hooks/useSession";
 
+import { AwaitingBanner } from "./AwaitingBanner";
 import { ContractClauses } from "./ContractClauses";
 import { PartyCard } from "./PartyCard";
 import { SharePdfButton } from "./SharePdfButton";
 import { SignButton } from "./SignButton";
+import { pricesDays } from "./standing";
 import { useContractSummary } from "./useContractSummary";
 import { WithdrawButton } from "./WithdrawButton";
 
@@ -48,18 +50,13 @@ export function ContractPage({
   return (
     <Page title={text.title} subtitle={text.worker.name} read={read} footer={mainAction()}>
       <HeadlineCard label={payType} value={wage} note={period} badge={badge} figures={figures} />
-      {status === "sent" && (
-        <Banner
-          tone="amber"
-          icon="time"
-          message={t(isOwner ? "contracts.awaitingWorker" : "contracts.awaitingYou")}
-          topic="written-contract"
-        />
-      )}
-      {replacedFrom ? (
+      {status === "sent" && <AwaitingBanner offer={contract} isOwner={isOwner} />}
+      {replacedFrom && (signedAt || status === "sent") ? (
         <Banner
           tone="blue"
-          message={t("contracts.replacedFrom", { date: format.date(replacedFrom, "full") })}
+          message={t(pricesDays(contract) ? "contracts.replacedFrom" : "contracts.replacedWholly", {
+            date: format.date(replacedFrom, "full"),
+          })}
         />
       ) : null}
       <Section title={t("contracts.text")}>

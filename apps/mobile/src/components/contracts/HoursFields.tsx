@@ -52,6 +52,14 @@ export function HoursFields({ form, preview }: FieldsProps): ReactNode {
   const { control, getValues, setValue } = form;
   const [weekdays, perDay] = useWatch({ control, name: ["weekdays", "perDay"] });
   const week = WEEKDAYS.map((value) => ({ value, label: format.weekday(value) }));
+  const daysOff = week.filter(({ value }) => !weekdays.includes(value));
+
+  function keepHolidayOff(): void {
+    const { weekdays: worked, weeklyHoliday } = getValues();
+    const lastOff = WEEKDAYS.findLast((weekday) => !worked.includes(weekday));
+    if (lastOff && worked.includes(weeklyHoliday))
+      setValue("weeklyHoliday", lastOff, { shouldValidate: true });
+  }
 
   function setPerDay(on: boolean): void {
     // Days that have no times of their own yet start from the shared ones.
@@ -71,6 +79,15 @@ export function HoursFields({ form, preview }: FieldsProps): ReactNode {
         name="weekdays"
         label={t("contracts.workdays")}
         choices={week}
+        oneRow
+        onChanged={keepHolidayOff}
+      />
+      <ChipsEntry
+        control={control}
+        name="weeklyHoliday"
+        label={t("contracts.weeklyHoliday")}
+        hint={t(daysOff.length > 0 ? "contracts.editor.holidayHint" : "contracts.editor.noDayOff")}
+        choices={daysOff}
       />
       <ToggleRow label={t("contracts.editor.perDay")} value={perDay} onChange={setPerDay} />
       {perDay ? (
@@ -101,13 +118,6 @@ export function HoursFields({ form, preview }: FieldsProps): ReactNode {
           hint={t("contracts.editor.waiverHint")}
         />
       )}
-      <ChipsEntry
-        control={control}
-        name="weeklyHoliday"
-        label={t("contracts.weeklyHoliday")}
-        hint={t("contracts.editor.holidayHint")}
-        choices={week}
-      />
     </Section>
   );
 }

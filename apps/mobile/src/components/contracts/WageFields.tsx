@@ -27,7 +27,7 @@ export interface FieldsProps {
   preview?: ContractPreview;
 }
 
-export function WageFields({ form: { control }, preview }: FieldsProps): ReactNode {
+export function WageFields({ form: { control, setValue }, preview }: FieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [payType, startDate] = useWatch({ control, name: ["payType", "startDate"] });
@@ -44,6 +44,8 @@ export function WageFields({ form: { control }, preview }: FieldsProps): ReactNo
           { value: "hourly", label: t("contracts.editor.byHour") },
           { value: "monthly", label: t("contracts.editor.byMonth") },
         ]}
+        // A salary left in the field would pass every check as an hourly wage.
+        onChanged={() => setValue("wage", "")}
       />
       <MoneyEntry
         control={control}

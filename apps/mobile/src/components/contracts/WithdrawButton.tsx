@@ -2,7 +2,7 @@ import { type Contract, withdrawContract } from "@staff-payroll/api/contracts";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, useConfirm } from "@/components/kit";
+import { Banner, Button, goBack, useConfirm } from "@/components/kit";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useWrite } from "@/hooks/useWrite";
 
@@ -29,7 +29,8 @@ export function WithdrawButton({ contract }: { contract: Contract }): ReactNode 
     )
       return;
     const outcome = await send({ params: { id } }, { basedOn: contract, label });
-    setProblem(outcome.status === "refused" ? outcome.error.message : undefined);
+    if (outcome.status === "refused") setProblem(outcome.error.message);
+    else goBack();
   }
 
   return (

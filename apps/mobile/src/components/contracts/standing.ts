@@ -24,8 +24,23 @@ export function standingOf(
 }
 
 /** Awaiting a signature or signed, and with days of its own. */
-function pricesDays({ status, signedAt, startDate, replacedFrom }: Contract): boolean {
+export function pricesDays({ status, signedAt, startDate, replacedFrom }: Contract): boolean {
   return (status === "sent" || signedAt !== null) && !(replacedFrom && replacedFrom <= startDate);
+}
+
+/** Its end date, or the day before a later contract took over. */
+export function lastDayUnder({ startDate, endDate, replacedFrom }: Contract): IsoDate | null {
+  return replacedFrom && replacedFrom > startDate ? plusDays(replacedFrom, -1) : endDate;
+}
+
+/** Whether signing the offer would take days from a contract that is already signed. */
+export function replacesSigned(offer: Contract, contracts: readonly Contract[]): boolean {
+  const reaches = (one: Contract, { startDate }: Contract): boolean =>
+    startDate <= (lastDayUnder(one) ?? startDate);
+  return contracts.some(
+    (other) =>
+      other.signedAt && pricesDays(other) && reaches(other, offer) && reaches(offer, other),
+  );
 }
 
 export interface Successor extends Pick<Contract, "startDate" | "endDate"> {
@@ -43,11 +58,12 @@ export function successorTo(
   from?: IsoDate,
 ): Successor {
   const standing = contracts.filter(pricesDays);
-  const [latest] = standing;
-  const redoesLatest = latest && (latest.status === "sent" || latest.startDate > today);
+  // With nothing else to go on, a withdrawn contract spares typing the terms again.
+  const latest = standing[0] ?? contracts[0];
+  const redoesLatest = latest && (!latest.signedAt || latest.startDate > today);
   const startDate = from ?? (redoesLatest ? latest.startDate : today);
   const next = standing.findLast((contract) => contract.startDate > startDate);
-  const basis = standing.find((contract) => contract.startDate <= startDate) ?? next;
+  const basis = standing.find((contract) => contract.startDate <= startDate) ?? next ?? latest;
   if (next) return { basis, startDate, endDate: plusDays(next.startDate, -1) };
   return {
     basis,

@@ -1,13 +1,14 @@
-import type { Contract } from "@staff-payroll/api/contracts";
+import { type Contract, redraftContract, withdrawContract } from "@staff-payroll/api/contracts";
 import { WEEKDAY_FULL_NAMES } from "@staff-payroll/labour-law/language";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, type Figure } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
+import { useWaitingWrites } from "@/hooks/useQueue";
 import { useToday } from "@/hooks/useServerNow";
 
-import { STANDING_TONES, standingOf } from "./standing";
+import { lastDayUnder, STANDING_TONES, standingOf } from "./standing";
 
 interface Summary {
   payType: string;
@@ -22,13 +23,22 @@ export function useContractSummary(contract: Contract): Summary {
   const format = useFormat();
   const standing = standingOf(contract, useToday());
   const from = format.date(contract.startDate, "full");
+  const lastDay = lastDayUnder(contract);
+  const isUnsent = [
+    ...useWaitingWrites(redraftContract),
+    ...useWaitingWrites(withdrawContract),
+  ].some(({ request }) => request.params.id === contract.id);
   return {
     payType: t(`contracts.payTypes.${contract.payType}`),
     wage: format.won(contract.wage),
-    period: contract.endDate
-      ? t("contracts.fromTo", { from, to: format.date(contract.endDate, "full") })
+    period: lastDay
+      ? t("contracts.fromTo", { from, to: format.date(lastDay, "full") })
       : t("contracts.from", { from }),
-    badge: <Badge label={t(`contracts.standing.${standing}`)} tone={STANDING_TONES[standing]} />,
+    badge: isUnsent ? (
+      <Badge label={t("sync.badge")} tone="amber" />
+    ) : (
+      <Badge label={t(`contracts.standing.${standing}`)} tone={STANDING_TONES[standing]} />
+    ),
     figures: [
       {
         label: t("contracts.workdays"),

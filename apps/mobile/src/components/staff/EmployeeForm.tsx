@@ -26,7 +26,7 @@ export function EmployeeForm({ from, edits }: Props): ReactNode {
   const adding = useWrite(addEmployee);
   const updating = useWrite(updateEmployee);
   const edited = edits ? from : undefined;
-  const title = t(edited ? "staff.edit" : "staff.add");
+  const title = t(edited ? "staff.edit" : from ? "staff.rehire" : "staff.add");
   const hasJoined = edited?.inviteCode === null;
 
   const form = useSchemaForm({

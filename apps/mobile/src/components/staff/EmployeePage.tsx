@@ -57,7 +57,7 @@ export function EmployeePage({
         />
       }
     >
-      {status === "invited" && inviteCode && inviteExpires ? (
+      {!employee.archived && inviteCode && inviteExpires ? (
         <InviteCard employee={employee} code={inviteCode} expires={inviteExpires} />
       ) : (
         <HeadlineCard

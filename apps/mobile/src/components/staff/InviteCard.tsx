@@ -9,6 +9,8 @@ import { useSession } from "@/hooks/useSession";
 import { useWrite } from "@/hooks/useWrite";
 import { ports } from "@/infrastructure/wiring";
 
+import { EmploymentBadge } from "./EmploymentBadge";
+
 interface Props {
   employee: Employee;
   code: string;
@@ -48,10 +50,11 @@ export function InviteCard({ employee, code, expires }: Props): ReactNode {
         value={code}
         note={t(hasExpired ? "staff.invite.expiredNote" : "staff.invite.until", { until })}
         badge={
-          <Badge
-            label={t(hasExpired ? "staff.invite.expired" : "staff.status.invited")}
-            tone={hasExpired ? "red" : "amber"}
-          />
+          hasExpired && employee.status === "invited" ? (
+            <Badge label={t("staff.invite.expired")} tone="red" />
+          ) : (
+            <EmploymentBadge employee={employee} />
+          )
         }
       />
       <Columns>

@@ -13,6 +13,7 @@ import {
   RecordCard,
   SearchBox,
 } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useRead } from "@/hooks/useRead";
 
@@ -23,14 +24,22 @@ const searchable = (words: string): string =>
 
 function EmployeeCard({ employee }: { employee: Employee }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { phone, endDate, isManager, status } = employee;
+  // The date tells apart the two employments of someone hired again.
+  const leaving = endDate
+    ? `\n${t("staff.leaving.on", { date: format.date(endDate, "full") })}`
+    : "";
   return (
     <RecordCard
       title={employee.name}
-      subtitle={phoneText(employee.phone)}
+      subtitle={phoneText(phone) + leaving}
       onPress={() => router.push(`/employees/${employee.id}`)}
       badge={
         <>
-          {employee.isManager && <Badge label={t("common.roles.manager")} tone="blue" />}
+          {isManager && status !== "ended" && (
+            <Badge label={t("common.roles.manager")} tone="blue" />
+          )}
           <EmploymentBadge employee={employee} />
         </>
       }

@@ -3,7 +3,7 @@ import type { Wording } from "../wording";
 export const contracts = {
   title: { ko: "근로계약서", en: "Employment contract" },
   list: { ko: "근로계약서", en: "Contracts" },
-  none: { ko: "아직 계약서가 없어요", en: "No contract yet" },
+  none: { ko: "아직 맺은 계약이 없어요", en: "No contract yet" },
   noneForWorker: {
     ko: "사장님이 계약서를 보내면 여기에서 읽고 서명할 수 있어요.",
     en: "When your owner sends one, you can read and sign it here.",
@@ -45,6 +45,14 @@ export const contracts = {
   awaitingYou: {
     ko: "끝까지 읽어 보고, 약속한 내용과 같으면 서명해 주세요.",
     en: "Read it to the end, and sign if it is what you agreed.",
+  },
+  oldTermsStand: {
+    ko: "서명 전까지는 이전 계약대로 급여를 계산해요",
+    en: "Until this is signed, pay follows the earlier contract",
+  },
+  replacedWholly: {
+    ko: "{{date}}부터 새 계약을 따르므로, 이 계약으로 계산하는 날은 없어요.",
+    en: "A newer contract applies from {{date}}, so no day is paid under this one.",
   },
   replacedFrom: {
     ko: "{{date}}부터는 새 계약을 따라요. 그 전날까지의 급여는 이 계약으로 계산해요.",
@@ -120,8 +128,12 @@ export const contracts = {
     breakStart: { ko: "휴게 시작", en: "Break starts" },
     perDay: { ko: "요일마다 시간이 달라요", en: "Different times by day" },
     holidayHint: {
-      ko: "근무일이 아닌 요일로 골라 주세요.",
-      en: "Choose a day that is not a workday.",
+      ko: "쉬는 요일 가운데 하루를 골라 주세요.",
+      en: "Choose one of their days off.",
+    },
+    noDayOff: {
+      ko: "일주일에 하루는 쉬어야 해요. 근무일을 하나 빼 주세요.",
+      en: "They need one day off a week. Take out a workday.",
     },
     weekNote: {
       ko: "주 {{days}}일, 휴게시간 제외",

@@ -78,6 +78,12 @@ export const staff = {
       ko: "고용이 끝나는 날이에요. 마지막 출근일보다 뒤일 수 있어요. 비워 두면 계속 재직해요.",
       en: "This may be later than their last shift. Leave it blank to keep them on.",
     },
+    on: { ko: "퇴사일 {{date}}", en: "Last day {{date}}" },
+    forLeaver: {
+      ko: "퇴사일이 지났어요. 내 근무 기록, 급여명세서, 계약서는 계속 볼 수 있어요.",
+      en: "Your last day has passed. You can still read your records, payslips and contracts.",
+    },
+    joinAgain: { ko: "새 초대 코드 입력", en: "Enter a new invite code" },
     lastPayslip: { ko: "마지막 급여명세서 열기", en: "Open their last payslip" },
   },
   archive: {
