@@ -1,14 +1,20 @@
 import { createStore } from "zustand/vanilla";
 
 import { backoffMs } from "@/domain/backoff";
-import { followersOf, isWaiting, type QueuedWrite, queuedWrite } from "@/domain/queued-write";
+import {
+  followersOf,
+  isWaiting,
+  type QueuedWrite,
+  queuedWrite,
+  type TypedInput,
+} from "@/domain/queued-write";
 import { isTemporary, type RequestError } from "@/domain/request-error";
 import type { Answer } from "@/domain/server";
 import type { StoragePort } from "@/domain/storage";
 
 import { parseStored } from "./stored-json";
 
-export type WriteOutcome<Reply = unknown> = Answer<Reply> | { status: "queued" };
+export type WriteOutcome<Reply = unknown> = Answer<Reply> | { status: "queued"; key: string };
 
 export interface QueueState {
   /** Waiting and refused, oldest first. */
@@ -85,6 +91,10 @@ export class WriteQueue {
     return this.sending;
   }
 
+  keepTyped(key: string, typed: TypedInput): Promise<void> {
+    return this.inTurn(() => this.amend(key, { typed }));
+  }
+
   async dismiss(key: string): Promise<void> {
     await this.inTurn(() => this.remove(key));
     void this.flush();
@@ -134,13 +144,14 @@ export class WriteQueue {
     const sender = this.senders.get(write.key);
     if (answer.status === "done") {
       // Followers first: after a crash between the two steps, the write is replayed harmlessly.
-      for (const follower of followersOf(write, answer.reply, this.writes))
-        if (follower.key !== write.key) await this.replace(follower);
+      for (const { key, basedOn } of followersOf(write, answer.reply, this.writes))
+        if (key !== write.key) await this.amend(key, { basedOn });
       await this.remove(write.key, [write]);
     } else if (sender?.isPresent()) await this.remove(write.key);
-    else await this.replace({ ...write, refusal: answer.error });
+    else await this.amend(write.key, { refusal: answer.error });
 
     this.failures = 0;
+    this.state.setState({ pausedBy: null });
     this.senders.delete(write.key);
     sender?.resolve(answer);
     void this.needs.refresh().then(() => {
@@ -153,7 +164,7 @@ export class WriteQueue {
       // One that is still being saved has yet to have its try.
       if (!this.writes.some((write) => write.key === key)) continue;
       this.senders.delete(key);
-      sender.resolve({ status: "queued" });
+      sender.resolve({ status: "queued", key });
     }
   }
 
@@ -161,10 +172,12 @@ export class WriteQueue {
     return this.needs.storage.write(this.prefix + write.key, JSON.stringify(write));
   }
 
-  private async replace(changed: QueuedWrite): Promise<void> {
+  private async amend(key: string, change: Partial<QueuedWrite>): Promise<void> {
+    const write = this.writes.find((each) => each.key === key);
+    if (!write || this.closed) return;
+    const changed = { ...write, ...change };
     await this.save(changed);
-    const writes = this.writes.map((write) => (write.key === changed.key ? changed : write));
-    this.state.setState({ writes, pausedBy: null });
+    this.state.setState({ writes: this.writes.map((each) => (each === write ? changed : each)) });
   }
 
   private async remove(key: string, saved: QueuedWrite[] = []): Promise<void> {

@@ -8,7 +8,18 @@ export type BasedOn = z.infer<typeof versioned>;
 
 const requestError = errorReply.extend({ status: z.number() });
 
-/** A write as it is stored. Phones hold these across updates: a new shape needs a new `format`. */
+const screen = z.object({ pathname: z.string(), params: z.record(z.string(), z.string()) });
+export type Screen = z.infer<typeof screen>;
+
+/** What a form held when it made a write, and where that form is. */
+const typedInput = z.object({
+  screen,
+  sheet: z.string().optional(),
+  values: z.record(z.string(), z.unknown()),
+});
+export type TypedInput = z.infer<typeof typedInput>;
+
+/** A write as it is stored. Phones hold these across updates, so format 1 must always open. */
 export const queuedWrite = z.object({
   format: z.literal(1),
   /** The idempotency key, the same on every try. */
@@ -23,7 +34,9 @@ export const queuedWrite = z.object({
   storeId: z.string().optional(),
   basedOn: versioned.optional(),
   label: z.string().optional(),
-  /** Once set, the write is never sent again, and is kept only to be read and dismissed. */
+  // The write matters more than the way back to its form.
+  typed: typedInput.optional().catch(undefined),
+  /** Once set, the write is never sent again, and is kept only until dismissed or typed anew. */
   refusal: requestError.optional(),
 });
 export type QueuedWrite = z.infer<typeof queuedWrite>;

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { createStore, useStore } from "zustand";
 
 import { EMPTY_QUEUE, type QueueState } from "@/application/write-queue";
-import { isWaiting, type QueuedWrite } from "@/domain/queued-write";
+import { isWaiting, type QueuedWrite, type TypedInput } from "@/domain/queued-write";
 import type { RequestError } from "@/domain/request-error";
 import { services } from "@/infrastructure/wiring";
 
@@ -23,6 +23,7 @@ export interface Queue {
   pausedBy: RequestError | null;
   retry: () => void;
   dismiss: (key: string) => void;
+  keepTyped: (key: string, typed: TypedInput) => void;
 }
 
 /** The account's unsent writes, in all of its stores. */
@@ -34,6 +35,9 @@ export function useQueue(): Queue {
     pausedBy,
     retry: () => void services.session.signedIn?.queue.flush(),
     dismiss: (key) => void services.session.signedIn?.queue.dismiss(key),
+    // On a full phone the write still goes; only its form could not be filled in again.
+    keepTyped: (key, typed) =>
+      void services.session.signedIn?.queue.keepTyped(key, typed).catch(() => undefined),
   };
 }
 

@@ -18,6 +18,8 @@ interface Props {
   message: string;
   icon?: IconName;
   action?: Action;
+  /** The link that puts it away, after the others. */
+  dismiss?: Action;
   /** Links to the guide's page on this. */
   topic?: TopicId | null;
   testID?: string;
@@ -30,7 +32,16 @@ const ICONS: Record<BannerTone, IconName> = {
   green: "checkmark-circle",
 };
 
-export function Banner({ tone, title, message, icon, action, topic, testID }: Props): ReactNode {
+export function Banner({
+  tone,
+  title,
+  message,
+  icon,
+  action,
+  dismiss,
+  topic,
+  testID,
+}: Props): ReactNode {
   const backgroundColor = usePalette().wash[tone];
   return (
     <View
@@ -42,10 +53,11 @@ export function Banner({ tone, title, message, icon, action, topic, testID }: Pr
       <View style={styles.words}>
         {title ? <Text variant="label">{title}</Text> : null}
         <Text variant="note">{message}</Text>
-        {(action ?? topic) && (
+        {(action ?? topic ?? dismiss) && (
           <View style={styles.links}>
             {action && <TextLink {...action} />}
             {topic && <GuideLink topic={topic} />}
+            {dismiss && <TextLink {...dismiss} />}
           </View>
         )}
       </View>

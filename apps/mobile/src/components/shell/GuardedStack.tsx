@@ -2,6 +2,7 @@ import { Stack, useSitemap } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ShellSlotsContext } from "@/components/kit";
+import { KeptInput } from "@/components/sync/KeptInput";
 import { SyncBar } from "@/components/sync/SyncBar";
 import { useSession } from "@/hooks/useSession";
 
@@ -10,7 +11,7 @@ import { mayOpen } from "./access";
 /** Someone turned away from a screen lands on the first of these that they may open. */
 const STARTS = ["sign-in", "welcome", "(tabs)"];
 
-const SLOTS = { status: <SyncBar /> };
+const SLOTS = { status: <SyncBar />, FormStatus: KeptInput };
 
 /** Every route under `app/`, each behind the guard of its folder. */
 export function GuardedStack(): ReactNode {

@@ -21,6 +21,13 @@ export const sync = {
     en: "It won't be sent again, and the changes behind it will go on.",
   },
   refused: { ko: "저장하지 못했어요: {{label}}", en: "Not saved: {{label}}" },
-  dismiss: { ko: "확인", en: "Dismiss" },
-  dismissAndNext: { ko: "확인 ({{more}}건 더 있어요)", en: "Dismiss ({{more}} more)" },
+  editAgain: { ko: "다시 고치기", en: "Edit again" },
+  goThere: { ko: "그 화면으로 가기", en: "Go there" },
+  keptInSheet: {
+    ko: "‘{{sheet}}’ 창을 다시 열면 입력한 내용을 불러올 수 있어요.",
+    en: "Open “{{sheet}}” again to get back what you entered.",
+  },
+  fillIn: { ko: "입력했던 내용 불러오기", en: "Fill in what you entered" },
+  dismiss: { ko: "닫기", en: "Dismiss" },
+  dismissAndNext: { ko: "닫기 ({{more}}건 더 있어요)", en: "Dismiss ({{more}} more)" },
 } as const satisfies Wording;

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 
 import { Page, type PageProps } from "../page/Page";
+import { ShellSlotsContext } from "../page/shell-slots";
 import { SubmitBar, type SubmitProps } from "./SubmitBar";
 import { useLeaveGuard } from "./useLeaveGuard";
 
@@ -10,8 +11,10 @@ export function FormPage({
   action,
   dimmed,
   footer,
+  children,
   ...page
 }: PageProps & SubmitProps): ReactNode {
+  const { FormStatus } = use(ShellSlotsContext);
   useLeaveGuard(form);
   return (
     <Page
@@ -22,6 +25,9 @@ export function FormPage({
           {footer}
         </>
       }
-    />
+    >
+      {FormStatus && <FormStatus form={form} />}
+      {children}
+    </Page>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 
 import { Sheet, type SheetProps } from "../overlay/Sheet";
+import { ShellSlotsContext } from "../page/shell-slots";
 import { SubmitBar, type SubmitProps } from "./SubmitBar";
 import { useDiscardQuestion } from "./useDiscardQuestion";
 
@@ -10,9 +11,11 @@ export function FormSheet({
   action,
   dimmed,
   footer,
+  children,
   onClose,
   ...sheet
 }: SheetProps & SubmitProps): ReactNode {
+  const { FormStatus } = use(ShellSlotsContext);
   const askThen = useDiscardQuestion(form);
   return (
     <Sheet
@@ -24,6 +27,9 @@ export function FormSheet({
           {footer}
         </>
       }
-    />
+    >
+      {FormStatus && <FormStatus form={form} sheet={sheet.title} />}
+      {children}
+    </Sheet>
   );
 }

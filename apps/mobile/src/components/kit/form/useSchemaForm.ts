@@ -1,5 +1,5 @@
 import type { ErrorReply } from "@staff-payroll/api/problems";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import {
   type DefaultValues,
   type FieldError,
@@ -12,11 +12,19 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
 import { schemaResolver } from "./schema-resolver";
+import { changedValues, layOver } from "./typed-values";
 import { useSeenRecord, type Versioned } from "./useSeenRecord";
 
 type Problem = Pick<ErrorReply, "message" | "fields" | "topic"> & { code?: string };
 type Refused = { status: "refused"; error: Problem };
-type Outcome = Refused | { status: "done" | "queued" };
+type Outcome = Refused | { status: "done" } | { status: "queued"; key: string };
+
+export interface SavedInput {
+  /** Of an edit, only the fields that were changed. */
+  values: FieldValues;
+  /** The write's key, if the server has yet to answer it. */
+  waitingKey?: string;
+}
 
 interface Options<Values, Parsed, Result, Edited> {
   schema: z.ZodType<Parsed, Values>;
@@ -39,6 +47,8 @@ export interface Submittable {
   hasUnsavedInput: () => boolean;
   /** Why the last attempt failed, to show above the main button. */
   problem: Problem | undefined;
+  fillIn: (values: FieldValues) => void;
+  watchSaves: (watcher: (saved: SavedInput) => void) => () => void;
 }
 
 export type SchemaForm<Values extends FieldValues, Parsed = Values> = UseFormReturn<
@@ -78,6 +88,7 @@ export function useSchemaForm<
   const [refusal, setRefusal] = useState<Problem>();
   const isSaved = useRef(false);
   const isInFlight = useRef(false);
+  const saveWatcher = useRef<(saved: SavedInput) => void>(undefined);
   // Someone who is typing must hear of a change made elsewhere before they can save over it.
   const mayRefill = !isDirty || refusal?.code === "changedSinceRead";
   const seen = useSeenRecord(form, { record: record as Edited, initial }, mayRefill);
@@ -104,6 +115,10 @@ export function useSchemaForm<
         form.setError(field as FieldPath<Values>, { message }, { shouldFocus: place === 0 }),
       );
     } else if (outcome) {
+      saveWatcher.current?.({
+        values: seen ? changedValues(form) : form.getValues(),
+        waitingKey: outcome.status === "queued" ? outcome.key : undefined,
+      });
       form.reset(form.getValues());
       isSaved.current = true;
       await onSaved?.(outcome as Exclude<Result, Refused>);
@@ -120,12 +135,19 @@ export function useSchemaForm<
       .finally(() => (isInFlight.current = false));
   }
 
+  const watchSaves = useCallback<Submittable["watchSaves"]>((watcher) => {
+    saveWatcher.current = watcher;
+    return () => (saveWatcher.current = undefined);
+  }, []);
+
   const invalid = Object.keys(errors).length > 0 && {
     message: homelessMessage(errors) ?? t("common.form.checkFields"),
   };
   return {
     ...form,
     submit,
+    watchSaves,
+    fillIn: (values) => layOver(form, values),
     isSaving: isSubmitting,
     isDirty,
     hasUnsavedInput: () => isDirty && !isSaved.current,

@@ -1,10 +1,20 @@
-import { createContext, type ReactNode } from "react";
+import { type ComponentType, createContext, type ReactNode } from "react";
+
+import type { Submittable } from "../form/useSchemaForm";
+
+export interface FormSlotProps {
+  form: Submittable;
+  /** The title of the sheet that the form is in. A page has none. */
+  sheet?: string;
+}
 
 interface ShellSlots {
   /** Shown under every header: offline, and writes that wait or were refused. */
   status?: ReactNode;
   /** Set only inside the tabs: the buttons at the right of a tab's header. */
   tabActions?: ReactNode;
+  /** Shown first in every form: the offer of what was typed for a refused write. */
+  FormStatus?: ComponentType<FormSlotProps>;
 }
 
 /** What the app's shell puts on every page, so that the kit imports no feature. */

@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner, type FormSlotProps, type SavedInput } from "@/components/kit";
+import { useQueue } from "@/hooks/useQueue";
+import { useSession } from "@/hooks/useSession";
+
+import { isShowing, useScreen } from "./useScreen";
+import { useWriteName } from "./useWriteName";
+
+/** Keeps a form's input with its waiting write, and gives it back if the server refuses that. */
+export function KeptInput({ form, sheet }: FormSlotProps): ReactNode {
+  const { t } = useTranslation();
+  const nameOf = useWriteName();
+  const screen = useScreen();
+  const storeId = useSession().membership?.storeId;
+  const { refused, keepTyped, dismiss } = useQueue();
+  const { refill: askedFor, ...params } = screen.params;
+  const [takenKey, setTakenKey] = useState(askedFor);
+
+  const ofThisForm = refused.filter(
+    ({ typed, ...write }) =>
+      typed &&
+      write.storeId === storeId &&
+      typed.sheet === sheet &&
+      isShowing(screen, typed.screen),
+  );
+  const taken = ofThisForm.find(({ key }) => key === takenKey);
+  const takenValues = taken?.typed?.values;
+
+  const fillIn = useEffectEvent(form.fillIn);
+  useEffect(() => {
+    if (takenValues) fillIn(takenValues);
+  }, [takenValues]);
+
+  const onSaved = useEffectEvent(({ waitingKey, values }: SavedInput) => {
+    if (taken) dismiss(taken.key);
+    if (waitingKey) keepTyped(waitingKey, { screen: { ...screen, params }, sheet, values });
+  });
+  const { watchSaves } = form;
+  useEffect(() => watchSaves((saved) => onSaved(saved)), [watchSaves]);
+
+  const [offered] = ofThisForm;
+  if (taken || !offered) return null;
+  return (
+    <Banner
+      tone="blue"
+      message={t("sync.refused", { label: nameOf(offered) })}
+      action={{ label: t("sync.fillIn"), onPress: () => setTakenKey(offered.key) }}
+    />
+  );
+}
