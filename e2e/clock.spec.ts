@@ -32,6 +32,37 @@ test("a first day: consent, clock in with a double tap, clock out with the break
   await expect(phone.getByTestId("day-record")).toContainText(/8 h worked.*09:00.*18:00.*1 h/);
 });
 
+test("a lost reply ends in the first answer, by a retry or by itself", async ({
+  server,
+  phoneOf,
+}) => {
+  const { owner, hire } = await openShop(server);
+  const phone = await phoneOf(await hire(), { path: "/clock" });
+  await expect(phone.getByText("You are at the shop")).toBeVisible();
+  let repliesToLose = 1;
+  let isReadHeld = true;
+  await phone.route("**/api/attendance/clock", async (route) => {
+    if (route.request().method() === "GET") return isReadHeld ? route.abort() : route.fallback();
+    if (repliesToLose-- <= 0) return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await button(phone, "Clock in").click();
+  await expect(button(phone, "Request a missing record")).toBeVisible();
+  server.setNow("2027-01-06T09:01");
+  await button(phone, "Clock in").click();
+  await expect(phone.getByText("Clocked in at 09:00")).toBeVisible();
+
+  isReadHeld = false;
+  repliesToLose = 1;
+  server.setNow("2027-01-06T13:00");
+  await phone.reload();
+  await button(phone, "Clock out").click();
+  await expect(phone.getByText("Clocked out at 13:00")).toBeVisible();
+  await expect(phone.getByRole("alert")).toHaveCount(0);
+  expect(await owner.call(listRecords)).toHaveLength(1);
+});
+
 test("a rough fix is explained, and the explanation goes once the fix improves", async ({
   server,
   phoneOf,

@@ -84,6 +84,7 @@ export const clock = endpoint({
   summary: "Clock in or out at the store, at the server's time",
   access: "worker",
   mode: "online",
+  measured: ["lat", "lng", "accuracy", "mocked", "fixAgeMs"],
   body: z.object({
     direction: z.enum(CLOCK_DIRECTIONS),
     lat: latitude,

@@ -31,6 +31,8 @@ export interface Endpoint {
   mode: "read" | "queued" | "online";
   /** Input fields that hold a record's id. One that the caller may not see answers 404. */
   names?: Readonly<Record<string, RecordKind>>;
+  /** Body fields that are measured anew for each try, and so do not make it another write. */
+  measured?: readonly string[];
   params?: z.ZodObject;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -56,6 +58,13 @@ export type ParsedRequestOf<E extends Endpoint> = {
 };
 
 export type ReplyOf<E extends Endpoint> = z.output<E["reply"]>;
+
+/** What must be the same for two requests to be tries of one write. */
+export function steadyPartOf({ measured }: Endpoint, request: { body?: unknown }): unknown {
+  if (!measured) return request;
+  const steady = Object.entries(request.body ?? {}).filter(([field]) => !measured.includes(field));
+  return { ...request, body: Object.fromEntries(steady) };
+}
 
 export function pathOf(
   { path }: Pick<Endpoint, "path">,

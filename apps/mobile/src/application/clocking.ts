@@ -25,6 +25,18 @@ export function verdictOn(fix: Fix, area: ClockArea): FixVerdict {
   return judgeFix({ ...fix, fixAgeMs: fixAgeMs(fix) }, area);
 }
 
+/** The record that a clock-in or clock-out has made since `before`, if there is one. */
+export function recordMadeBy(
+  direction: ClockDirection,
+  before: readonly AttendanceRecord[],
+  after: readonly AttendanceRecord[],
+): AttendanceRecord | undefined {
+  return after.find(({ id, source, outAt }) => {
+    const earlier = before.find((record) => record.id === id);
+    return source === "gps" && (direction === "in" ? !earlier : earlier?.outAt === null && outAt);
+  });
+}
+
 /** A position that the server would refuse never leaves the phone. */
 export async function attemptClocking(
   direction: ClockDirection,
@@ -38,7 +50,17 @@ export async function attemptClocking(
   const { fix } = whereabouts;
   const { lat, lng, accuracy, mocked } = fix;
   const outcome = await send({
-    body: { direction, lat, lng, accuracy, mocked, fixAgeMs: fixAgeMs(fix) },
+    body: {
+      direction,
+      lat,
+      lng,
+      accuracy,
+      mocked,
+      // Read as the request leaves, which may be well after it has waited its turn.
+      get fixAgeMs() {
+        return fixAgeMs(fix);
+      },
+    },
   });
   if (outcome.status === "done") return { status: "clocked", record: outcome.reply };
   return outcome.status === "refused" ? outcome : { status: "held" };

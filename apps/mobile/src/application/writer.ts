@@ -1,4 +1,4 @@
-import type { Endpoint } from "@staff-payroll/api/endpoint";
+import { type Endpoint, steadyPartOf } from "@staff-payroll/api/endpoint";
 import type { Language } from "@staff-payroll/labour-law/language";
 
 import type { BasedOn } from "@/domain/queued-write";
@@ -13,6 +13,8 @@ export interface WriteOptions {
   basedOn?: BasedOn;
   /** What the list of waiting changes calls this one, in the person's language. */
   label?: string;
+  /** Tells apart writes that read alike, so that tomorrow's clock-in is no retry of today's. */
+  occasion?: string;
 }
 
 interface Write extends WriteOptions {
@@ -46,12 +48,20 @@ export class Writer {
     };
   }
 
-  send(request: RequestParts = {}, { basedOn, label }: WriteOptions = {}): Promise<WriteOutcome> {
+  send(
+    request: RequestParts = {},
+    { basedOn, label, occasion }: WriteOptions = {},
+  ): Promise<WriteOutcome> {
     const storeId = membershipOf(this.needs.session.signedIn)?.storeId;
     // Callers may pass a whole record as `basedOn`.
     const base = basedOn && { id: basedOn.id, version: basedOn.version };
     const write = { request, storeId, basedOn: base, label };
-    const identity = JSON.stringify([request, storeId, base]);
+    const identity = JSON.stringify([
+      steadyPartOf(this.endpoint, request),
+      storeId,
+      base,
+      occasion,
+    ]);
     // A double tap joins the first tap's write.
     const outcome =
       this.underWay.get(identity) ??

@@ -1,3 +1,4 @@
+import { steadyPartOf } from "@staff-payroll/api/endpoint";
 import { seoulDateOf } from "@staff-payroll/labour-law/calendar";
 import { sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
@@ -64,7 +65,7 @@ export async function runRoute(
   const { reply, saved } = await db.transaction(async (transaction) => {
     await takeTurn(transaction, storeId ?? caller.user.id);
     const inTransaction = { ...signedIn, db: transaction };
-    const asked = [endpoint.method, endpoint.path, storeId, input];
+    const asked = [endpoint.method, endpoint.path, storeId, steadyPartOf(endpoint, input)];
     const reply = await answerOnce(
       inTransaction,
       headerOf(request, "idempotency-key"),

@@ -3,7 +3,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { attemptClocking, type ClockOutcome } from "@/application/clocking";
+import { attemptClocking, type ClockOutcome, recordMadeBy } from "@/application/clocking";
 import type { PositionTracker } from "@/application/position-tracker";
 import { useConfirm } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
@@ -13,6 +13,13 @@ import { useWrite } from "@/hooks/useWrite";
 /** The button turns into its opposite, which the second half of a double tap must not press. */
 const REST_AFTER_CLOCKING_MS = 1000;
 
+interface Attempt {
+  direction: ClockDirection;
+  /** The day's records when the button was pressed. */
+  before: ClockState["records"];
+  outcome: ClockOutcome;
+}
+
 interface ClockButton {
   press: (direction: ClockDirection) => Promise<void>;
   underWay: ClockDirection | undefined;
@@ -20,7 +27,7 @@ interface ClockButton {
 }
 
 export function useClockButton(
-  { area, records }: ClockState,
+  { area, workDate, records }: ClockState,
   tracker: PositionTracker,
 ): ClockButton {
   const { t } = useTranslation();
@@ -29,9 +36,9 @@ export function useClockButton(
   const isOnline = useOnline();
   const { send } = useWrite(clock);
   const [underWay, setUnderWay] = useState<ClockDirection>();
-  const [outcome, setOutcome] = useState<ClockOutcome>();
+  const [attempt, setAttempt] = useState<Attempt>();
   const isPressed = useRef(false);
-  useFocusEffect(useCallback(() => () => setOutcome(undefined), []));
+  useFocusEffect(useCallback(() => () => setAttempt(undefined), []));
 
   async function isMeant(direction: ClockDirection): Promise<boolean> {
     const inProgress = records.find(({ status }) => status === "atWork");
@@ -47,14 +54,24 @@ export function useClockButton(
     if (!(await isMeant(direction)) || isPressed.current) return;
     isPressed.current = true;
     setUnderWay(direction);
-    setOutcome(undefined);
-    const result = await attemptClocking(direction, { area, tracker, isOnline, send });
-    setOutcome(result);
-    if (result.status === "clocked")
+    setAttempt(undefined);
+    const occasion = `${workDate} ${records.length}`;
+    const outcome = await attemptClocking(direction, {
+      area,
+      tracker,
+      isOnline,
+      send: (request) => send(request, { occasion }),
+    });
+    setAttempt({ direction, before: records, outcome });
+    if (outcome.status === "clocked")
       await new Promise((rested) => setTimeout(rested, REST_AFTER_CLOCKING_MS));
     setUnderWay(undefined);
     isPressed.current = false;
   }
 
-  return { press, underWay, outcome };
+  // After a lost reply the button turns all the same, and "try again" would then undo the clocking.
+  const record =
+    attempt?.outcome.status === "refused" &&
+    recordMadeBy(attempt.direction, attempt.before, records);
+  return { press, underWay, outcome: record ? { status: "clocked", record } : attempt?.outcome };
 }

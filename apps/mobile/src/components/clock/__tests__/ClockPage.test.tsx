@@ -166,6 +166,22 @@ test.each([
   expect(clockCalls()).toEqual([]);
 });
 
+test("a fix's age includes the wait behind an earlier write", async () => {
+  await show();
+  await fixArrives({ ageMs: 1000 });
+  jest
+    .spyOn(services.session.signedIn!.queue, "flush")
+    .mockReturnValue(new Promise((sent) => setTimeout(sent, 9000)));
+  let sentAgeMs = 0;
+  mockServer.mockImplementationOnce(async ({ request }) => {
+    sentAgeMs = (request?.body as { fixAgeMs: number }).fixAgeMs;
+    return { status: "refused", error: { status: 0, code: "offline", message: "" } };
+  });
+  await press("Clock in");
+  await pass(9000);
+  expect(sentAgeMs).toBeGreaterThanOrEqual(10_000);
+});
+
 test("a visitor to the demo chooses where to stand, and GPS is never read", async () => {
   services.status.state.setState({ demo: {} as never });
   await show();
