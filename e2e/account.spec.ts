@@ -176,6 +176,7 @@ test("settings are kept, and consent to location can be withdrawn", async ({ ser
   await expect(title(page)).toHaveText("설정");
   await expect(page.getByRole("main")).toHaveCSS("background-color", "rgb(11, 18, 32)");
   await expect(page.getByRole("switch", { name: "근무표" })).not.toBeChecked();
+  await expect.poll(() => worker.call(getAccount)).toMatchObject({ locale: "ko" });
 });
 
 test("one account moves between owning a store and working in another", async ({

@@ -1,11 +1,15 @@
 import { getAccount, signOutOthers } from "@staff-payroll/api/accounts";
+import { listContracts } from "@staff-payroll/api/contracts";
 import { addEmployee, joinStore } from "@staff-payroll/api/staff";
 import { getStore, updateStore } from "@staff-payroll/api/stores";
 import { eq } from "drizzle-orm";
 
+import { clientOf } from "../apps/server/src/__tests__/support/client";
+import { putOnSchedule, shiftFor } from "../apps/server/src/__tests__/support/shifts";
 import { openShop, STORE } from "../apps/server/src/__tests__/support/shop";
 import { stores } from "../apps/server/src/database/tables/stores";
 import { expect, signIn, test } from "./support/fixtures";
+import { drawSignature } from "./support/signature";
 
 const STORE_ROUTE = "**/api/stores/*";
 
@@ -115,6 +119,50 @@ test("409: the reason stays until dismissed, and later writes go on", async ({
   await expect.poll(() => saved(shop)).toMatchObject({ name: "다시 수정" });
 });
 
+test("a contract refused after waiting comes back as it was typed", async ({ server, phoneOf }) => {
+  const { owner, invite } = await openShop(server);
+  const page = await phoneOf(owner, { path: `/employees/${(await invite()).id}` });
+  await button(page, "New contract").click();
+  await field(page, "Duties").fill("계산과 진열");
+  await goOffline(page);
+  await field(page, "Hourly wage").fill("9000");
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+  await drawSignature(page);
+  await button(page, "Sign and send").click();
+  await expect(syncBar(page)).toContainText("1 change waiting");
+
+  await page.context().setOffline(false);
+  await page.goto("/");
+  await expect(refusal(page)).toContainText("minimum wage");
+  await button(refusal(page), "Edit again").click();
+  await expect(field(page, "Hourly wage")).toHaveValue("9,000");
+  await field(page, "Hourly wage").fill("11000");
+  await button(page, "Save draft").click();
+  await expect(refusal(page)).toBeHidden();
+  expect(await owner.call(listContracts)).toMatchObject([{ wage: 11_000, duties: "계산과 진열" }]);
+});
+
+test("a sheet offers what was typed in it before a conflict", async ({ server, phoneOf }) => {
+  const { owner, hire } = await openShop(server);
+  const shift = shiftFor(await hire(), "2027-01-07");
+  await putOnSchedule(owner, shift);
+  const page = await phoneOf(owner, { path: "/schedule" });
+  await button(page, /09:00/).click();
+  await goOffline(page);
+  await field(page, "End").fill("20:00");
+  await button(page, "Save").click();
+  await page.getByRole("tab", { name: "Home" }).click();
+  await putOnSchedule(owner, { ...shift, start: "10:00" });
+
+  await page.context().setOffline(false);
+  await button(refusal(page), "Go there").click();
+  await button(page, /10:00/).click();
+  await button(page, "Fill in what you entered").click();
+  await button(page, "Save").click();
+  await expect(button(page, /10:00.*20:00/)).toBeVisible();
+  await expect(refusal(page)).toBeHidden();
+});
+
 test("403: a lost role takes effect, and the server's reason shows", async ({
   server,
   phoneOf,
@@ -166,7 +214,7 @@ test("401: back to sign-in, and the queue waits for its own account", async ({
   await expect.poll(() => saved(shop)).toMatchObject({ name: "돌아온 뒤에" });
 });
 
-test("signing out warns of unsent changes, and leaves nothing behind", async ({
+test("signing out offline leaves nothing behind, and the token is revoked on reconnect", async ({
   server,
   phoneOf,
 }) => {
@@ -174,6 +222,7 @@ test("signing out warns of unsent changes, and leaves nothing behind", async ({
   await visitStore(page);
   await goOffline(page);
   await editStore(page, "Store name", "버릴 수정");
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.session));
 
   await page.getByRole("button", { name: "Sign out", exact: true }).click();
   await expect(page.getByRole("dialog")).toContainText("1 change has not been sent");
@@ -186,6 +235,12 @@ test("signing out warns of unsent changes, and leaves nothing behind", async ({
       ),
     )
     .toEqual([]);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(token);
+
+  const statusOfToken = async () => (await clientOf(server.url, token).ask(getAccount)).status;
+  expect(await statusOfToken()).toBe(200);
+  await page.context().setOffline(false);
+  await expect.poll(statusOfToken).toBe(401);
 });
 
 test("a write that the server keeps failing on can be discarded", async ({ server, phoneOf }) => {

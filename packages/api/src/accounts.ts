@@ -59,6 +59,16 @@ export const signOut = endpoint({
   reply: done,
 });
 
+export const revokeSession = endpoint({
+  method: "POST",
+  path: "/auth/revoke",
+  summary: "Revoke a session whose token the phone has already given up",
+  access: "public",
+  mode: "online",
+  body: z.object({ tokenDigest: z.hash("sha256").describe("The token's SHA-256, in hex.") }),
+  reply: done,
+});
+
 export const signOutOthers = endpoint({
   method: "POST",
   path: "/auth/sign-out-others",

@@ -5,14 +5,15 @@ import {
   type Membership,
   signOut,
 } from "@staff-payroll/api/accounts";
-import type { Language } from "@staff-payroll/labour-law/language";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
-import type { Answer, Call, ServerPort } from "@/domain/server";
-import type { ReadCachePort, StoragePort } from "@/domain/storage";
+import type { Answer, Call } from "@/domain/server";
+import type { DocumentsPort } from "@/domain/sharing";
+import type { ReadCachePort } from "@/domain/storage";
 
+import { type RevocationNeeds, Revocations } from "./revocations";
 import { parseStored } from "./stored-json";
 import { WriteQueue } from "./write-queue";
 
@@ -34,12 +35,9 @@ export interface SessionState {
   signedIn: SignedIn | null;
 }
 
-export interface SessionNeeds {
-  server: ServerPort;
-  storage: StoragePort;
+export interface SessionNeeds extends RevocationNeeds {
   cache: ReadCachePort;
-  language(): Language;
-  isOnline(): boolean;
+  documents: Pick<DocumentsPort, "erase">;
 }
 
 /** The chosen store while the account still has it; otherwise one that they have not left. */
@@ -56,10 +54,13 @@ export function membershipOf(signedIn: SignedIn | null): Membership | null {
 /** Who is signed in, with the cache and the queue that belong to them. */
 export class Session {
   readonly state = createStore<SessionState>(() => ({ isRestored: false, signedIn: null }));
+  private readonly revocations: Revocations;
   private accountReads = 0;
   private newestAccountRead = 0;
 
-  constructor(private readonly needs: SessionNeeds) {}
+  constructor(private readonly needs: SessionNeeds) {
+    this.revocations = new Revocations(needs);
+  }
 
   get signedIn(): SignedIn | null {
     return this.state.getState().signedIn;
@@ -72,6 +73,7 @@ export class Session {
     } finally {
       this.state.setState({ isRestored: true });
     }
+    void this.revocations.flush();
   }
 
   signIn = async (token: string, account: Account): Promise<void> => {
@@ -83,8 +85,9 @@ export class Session {
   signOut = async (): Promise<void> => {
     const leaving = this.signedIn;
     if (!leaving) return;
-    void this.call({ endpoint: signOut });
-    await Promise.all([leaving.queue.erase(), this.close()]);
+    const told = this.call({ endpoint: signOut });
+    await Promise.all([this.revocations.add(leaving.token), leaving.queue.erase(), this.close()]);
+    void told.then(() => this.revocations.flush());
   };
 
   /** The server no longer knows the token. The queue stays, for when the same person returns. */
@@ -127,6 +130,13 @@ export class Session {
     await Promise.all([this.refreshAccount(), this.needs.cache.refresh()]);
   }
 
+  /** The server may be within reach again. */
+  catchUp(): void {
+    void this.revocations.flush();
+    void this.signedIn?.queue.flush();
+    void this.refresh();
+  }
+
   private async open(stored: StoredSession): Promise<void> {
     const { storage, cache } = this.needs;
     const queue = new WriteQueue({
@@ -151,6 +161,7 @@ export class Session {
     this.signedIn?.queue.close();
     this.state.setState({ signedIn: null });
     await Promise.all([this.needs.storage.remove(STORAGE_KEY), this.needs.cache.erase()]);
+    this.needs.documents.erase();
   }
 
   private async update(change: Partial<StoredSession>): Promise<void> {

@@ -1,7 +1,9 @@
-/** Each `name` is the file's, without its extension. Both reject when no file can be made. */
+/** Each `name` is the file's, without its extension. Sharing rejects when no file can be made. */
 export interface DocumentsPort {
   sharePdf(html: string, name: string): Promise<void>;
   shareCsv(csv: string, name: string): Promise<void>;
+  /** Removes the document last shared, which is kept while the app that got it may be reading. */
+  erase(): void;
 }
 
 export interface SharingPort {

@@ -1,4 +1,5 @@
 import { updateAccount } from "@staff-payroll/api/accounts";
+import type { RequestOf } from "@staff-payroll/api/endpoint";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
@@ -24,15 +25,17 @@ async function start(): Promise<void> {
 
 function catchUp(): void {
   void status.check();
-  void session.signedIn?.queue.flush();
-  void session.refresh();
+  session.catchUp();
+}
+
+/** Not queued: nobody typed it, and the next start of the app says it again. */
+async function tellAccount(request: RequestOf<typeof updateAccount>): Promise<void> {
+  await session.call({ endpoint: updateAccount, request, idempotencyKey: services.newKey() });
 }
 
 async function registerForPush(): Promise<void> {
   const pushToken = await push.register();
-  if (!pushToken || !session.signedIn) return;
-  const request = { body: { pushToken } };
-  await session.call({ endpoint: updateAccount, request, idempotencyKey: services.newKey() });
+  if (pushToken && session.signedIn) await tellAccount({ body: { pushToken } });
 }
 
 /** Restores the session, then keeps the cache and the queue in step with the server. */
@@ -60,6 +63,11 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
   useEffect(() => {
     if (token) void registerForPush();
   }, [token]);
+
+  useEffect(() => {
+    if (token && isOnline && session.signedIn?.account.locale !== language)
+      void tellAccount({ body: { locale: language } });
+  }, [token, isOnline, language]);
 
   useEffect(() => {
     if (token && isOnline) return followChanges(services, token, language);

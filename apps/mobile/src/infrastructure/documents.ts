@@ -6,15 +6,24 @@ import { type DocumentsPort, fileNameOf, withByteOrderMark } from "@/domain/shar
 
 const A4_POINTS = { width: 595, height: 842 };
 
+const outgoingFolder = (): Directory => new Directory(Paths.cache, "outgoing");
+
+function erase(): void {
+  const folder = outgoingFolder();
+  if (folder.exists) folder.delete();
+}
+
 /** Only the file last shared is kept, so payslips do not pile up on the phone. */
 function outgoingFile(name: string): File {
-  const folder = new Directory(Paths.cache, "outgoing");
-  if (folder.exists) folder.delete();
+  erase();
+  const folder = outgoingFolder();
   folder.create();
   return new File(folder, name);
 }
 
 export const documents: DocumentsPort = {
+  erase,
+
   async sharePdf(html, name) {
     const printed = await printToFileAsync({ html, ...A4_POINTS });
     const file = outgoingFile(fileNameOf(name, "pdf"));

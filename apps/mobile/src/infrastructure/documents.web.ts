@@ -2,11 +2,17 @@ import { type DocumentsPort, fileNameOf, withByteOrderMark } from "@/domain/shar
 
 const FRAME_ID = "printed-document";
 
+/** Not every browser says when printing is over, so the last frame may still be there. */
+function erase(): void {
+  document.getElementById(FRAME_ID)?.remove();
+}
+
 export const documents: DocumentsPort = {
+  erase,
+
   /** The browser's print dialog saves the PDF. */
   async sharePdf(html, name) {
-    // Not every browser says when printing is over, so the last frame may still be there.
-    document.getElementById(FRAME_ID)?.remove();
+    erase();
     const frame = document.createElement("iframe");
     // No `allow-scripts`: nothing in a document can run.
     frame.sandbox.add("allow-same-origin", "allow-modals");

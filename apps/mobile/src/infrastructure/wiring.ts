@@ -1,5 +1,5 @@
 import type { Language } from "@staff-payroll/labour-law/language";
-import { randomUUID } from "expo-crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 
 import { createPreferences } from "@/application/preferences";
 import { ServerStatus } from "@/application/server-status";
@@ -38,7 +38,15 @@ const cache = new ReadCache();
 
 /** The server and what is kept of it, for the data hooks. */
 export const services = {
-  session: new Session({ server, storage, cache, language, isOnline: status.isOnline }),
+  session: new Session({
+    server,
+    storage,
+    cache,
+    documents,
+    language,
+    isOnline: status.isOnline,
+    sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  }),
   live: liveSocket(API_URL, () => connectivity.recheck()),
   push: ports.push,
   queryClient: cache.client,

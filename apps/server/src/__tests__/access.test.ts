@@ -8,7 +8,7 @@ import { serverForFile } from "./support/use-server";
 // What a guest, another store's owner, a colleague, a manager and a leaver get. Every id in the
 // path is a third employee's; "in" is any answer that lets them through to the route.
 const TABLE = {
-  "in in in in in": ["GET /health", "POST /auth/code", "POST /auth/verify"],
+  "in in in in in": ["GET /health", "POST /auth/code", "POST /auth/verify", "POST /auth/revoke"],
   "401 in in in in": [
     "POST /auth/sign-out",
     "POST /auth/sign-out-others",

@@ -1,4 +1,10 @@
-import { requestCode, signOut, signOutOthers, verifyCode } from "@staff-payroll/api/accounts";
+import {
+  requestCode,
+  revokeSession,
+  signOut,
+  signOutOthers,
+  verifyCode,
+} from "@staff-payroll/api/accounts";
 import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
 import { and, eq, gt, lt, ne, sql } from "drizzle-orm";
 
@@ -99,6 +105,12 @@ export const signInRoutes = [
   }),
 
   route(signOut, async ({ db, tokenHash }) => {
+    await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+    return {};
+  }),
+
+  route(revokeSession, async ({ db, body }) => {
+    const tokenHash = Buffer.from(body.tokenDigest, "hex").toString("base64url");
     await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
     return {};
   }),

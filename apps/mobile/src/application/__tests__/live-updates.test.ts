@@ -26,6 +26,8 @@ async function follow() {
     server: { call: () => new Promise(() => undefined) },
     storage: deviceStorage,
     cache,
+    documents: { erase: jest.fn() },
+    sha256: jest.fn(),
     language: () => "en",
     isOnline: () => true,
   });

@@ -32,6 +32,13 @@ test("a PDF is printed on A4 and shared under its own name, as often as asked", 
   expect(jest.mocked(shareAsync).mock.lastCall![1]).toMatchObject({ mimeType: "application/pdf" });
 });
 
+test("erasing removes the file last shared", async () => {
+  await documents.sharePdf("", "payslip");
+  expect(sharedFile().exists).toBe(true);
+  documents.erase();
+  expect(sharedFile().exists).toBe(false);
+});
+
 test("a typed name cannot choose the folder or outgrow the file system", async () => {
   await documents.sharePdf("", `../../a/b?#%${"가".repeat(300)}`);
 
