@@ -10,7 +10,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
 import { typeface, usePalette } from "@/theme";
 
-const HEIGHT = 170;
+const HEIGHT = 184;
 /** The chart sets a bar half its own width into its slot, so only a bar of half the slot is centred. */
 const barPercentage = (slot: number): number => slot / 2 / 32;
 const LABELS = { fontFamily: typeface(400).fontFamily, fontSize: 12 };

@@ -48,7 +48,7 @@ export function PayLineRow({ line }: { line: Line }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: size.touch, justifyContent: "center", gap: 2 },
+  head: { minHeight: size.touch, justifyContent: "center", gap: 2, paddingVertical: space.xxs },
   formula: { alignItems: "flex-start" },
   fill: { flex: 1 },
   detail: { gap: space.xxs, paddingTop: space.xs, paddingLeft: space.sm },
