@@ -1,7 +1,7 @@
-import { type IsoDate, MINUTE_MS, weekdayOf } from "../calendar";
+import { type IsoDate, MINUTE_MS, monthOf, weekdayOf } from "../calendar";
 import { AGES, type YearlyFigures } from "../figures";
 import { durationText, type Localized } from "../language";
-import type { BandHistory } from "../pay/band";
+import { type BandHistory, bandIn } from "../pay/band";
 import { isPaidHoliday } from "../pay/paid-holiday";
 import { earnsPaidHolidays } from "../pay/paid-hours";
 import { SWAP_NOTICE_HOURS } from "../pay/timesheet";
