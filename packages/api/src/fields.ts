@@ -6,13 +6,19 @@ import { saying } from "./problems";
 /** Longer than any typed number or code, so that oversized input is refused before it is read. */
 const typed = z.string().max(64, { abort: true });
 
+/** Every kind of dash, and the vowel ㅡ (as normalised) that Korean keyboards use for one. */
+const DASH = /[\p{Pd}−\u1173]/gu;
+
 /** Full-width characters become plain ones; spaces and invisible marks from pasting go. */
 function compact(value: string): string {
-  return value.normalize("NFKC").replace(/[\s\p{Cf}]/gu, "");
+  return value
+    .normalize("NFKC")
+    .replace(/[\s\p{Cf}]/gu, "")
+    .replace(DASH, "-");
 }
 
 function withoutSeparators(value: string): string {
-  return compact(value).replace(/[\p{Pd}−.()]/gu, "");
+  return compact(value).replace(/[-.()]/g, "");
 }
 
 export const id = z.guid().toLowerCase();
@@ -21,11 +27,14 @@ export const idParams = z.object({ id });
 /** The reply of a write that has nothing to report. */
 export const done = z.object({});
 
+/** These draw nothing, or turn the words after them around. Joiners stay: emoji need them. */
+const UNSEEN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069\u00AD\u200B\u2060\u3164\uFFA0]/gu;
+
 export function text(most: number, least = 1): z.ZodString {
   return z
     .string()
     .normalize("NFC")
-    .overwrite((value) => value.replace(/\s+/g, " ").trim())
+    .overwrite((value) => value.replace(UNSEEN, "").replace(/\s+/g, " ").trim())
     .min(least)
     .max(most)
     .refine(
@@ -58,7 +67,7 @@ function hasCheckDigit(bizNumber: string): boolean {
     (total, weight, place) => total + weight * digit(place),
     Math.floor((digit(8) * 5) / 10),
   );
-  return (sum + digit(9)) % 10 === 0;
+  return sum > 0 && (sum + digit(9)) % 10 === 0;
 }
 
 /** 사업자등록번호, as ten digits. */
@@ -102,18 +111,21 @@ type TypedNumber = z.ZodType<number, number | string>;
 /** Commas must group thousands: "10,5" could mean either 105 or 10.5. */
 const NUMERAL = /^[+-]?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
 
-/** "50.000" is fifty thousand to much of the world, so it must not pass as 50 won. */
-const AMOUNT = new RegExp(`^(?!.*\\.000$)${NUMERAL.source}`);
+/** "50.000" is fifty thousand to much of the world, so it must not pass as 50. */
+const WHOLE_NUMERAL = new RegExp(`^(?!.*\\.000$)${NUMERAL.source}`);
 
-function typedNumber(range: z.ZodNumber, unit?: RegExp): TypedNumber {
+/** Before the digits or after them. Korean keyboards type the won sign as a backslash. */
+const CURRENCY = /^([+-]?)(?:[₩\\]|krw)|(?:[₩\\원]|krw|won)$/gi;
+
+function typedNumber(range: z.ZodNumber, form: RegExp, unit?: RegExp): TypedNumber {
   const numeral = (value: number | string): string => {
-    const plain = compact(String(value)).replace("−", "-");
-    return unit ? plain.replace(unit, "") : plain;
+    const plain = compact(String(value));
+    return unit ? plain.replace(unit, "$1") : plain;
   };
   return z
     .union([z.number(), typed])
     .refine(
-      (value) => typeof value === "number" || (unit ? AMOUNT : NUMERAL).test(numeral(value)),
+      (value) => typeof value === "number" || form.test(numeral(value)),
       saying({ ko: "숫자로 입력해 주세요.", en: "Enter a number." }),
     )
     .transform((value) => Number(numeral(value).replaceAll(",", "")))
@@ -121,7 +133,7 @@ function typedNumber(range: z.ZodNumber, unit?: RegExp): TypedNumber {
 }
 
 export function decimal(least: number, most: number): TypedNumber {
-  return typedNumber(z.number().min(least).max(most));
+  return typedNumber(z.number().min(least).max(most), NUMERAL);
 }
 
 function wholeRange(least: number, most: number): z.ZodNumber {
@@ -130,14 +142,13 @@ function wholeRange(least: number, most: number): z.ZodNumber {
 }
 
 export function wholeNumber(least: number, most: number): TypedNumber {
-  return typedNumber(wholeRange(least, most));
+  return typedNumber(wholeRange(least, most), WHOLE_NUMERAL);
 }
 
 export const MOST_WON = 100_000_000;
 
-/** Whole won. Korean keyboards type the won sign as a backslash. */
 export function won(least = 0, most = MOST_WON): TypedNumber {
-  return typedNumber(wholeRange(least, most), /[₩\\]|원$|krw|won$/gi);
+  return typedNumber(wholeRange(least, most), WHOLE_NUMERAL, CURRENCY);
 }
 
 export const latitude = decimal(-90, 90);
@@ -170,7 +181,7 @@ export const month = typed
   );
 
 export const clockTime = typed
-  .overwrite((value) => compact(value).padStart(5, "0").replace("24:00", "00:00"))
+  .overwrite((value) => compact(value).replace(/^\d:/, "0$&").replace("24:00", "00:00"))
   .refine(
     (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
     saying({ ko: "시각을 09:00처럼 입력해 주세요.", en: "Enter a time, such as 09:00." }),

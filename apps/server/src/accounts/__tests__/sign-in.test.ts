@@ -1,6 +1,9 @@
+import { hash } from "node:crypto";
+
 import {
   getAccount,
   requestCode,
+  revokeSession,
   signOut,
   signOutOthers,
   verifyCode,
@@ -14,6 +17,7 @@ import {
 } from "@staff-payroll/api/staff";
 import { expect, test } from "vitest";
 
+import { clientOf } from "../../__tests__/support/client";
 import { newPhone } from "../../__tests__/support/server";
 import { openShop } from "../../__tests__/support/shop";
 import { serverForFile } from "../../__tests__/support/use-server";
@@ -68,6 +72,17 @@ test("signing out revokes sessions", async () => {
   expect((await first.ask(getAccount)).status).toBe(401);
   await second.call(signOut);
   expect((await second.ask(getAccount)).status).toBe(401);
+});
+
+test("a token's digest ends that session alone, and cannot be used as the token", async () => {
+  const leaving = await server.signIn();
+  const staying = await server.signIn(leaving.phone);
+  const tokenDigest = hash("sha256", leaving.token);
+  expect((await clientOf(server.url, tokenDigest).ask(getAccount)).status).toBe(401);
+
+  await server.guest.call(revokeSession, { body: { tokenDigest } });
+  expect((await leaving.ask(getAccount)).status).toBe(401);
+  expect((await staying.ask(getAccount)).status).toBe(200);
 });
 
 test("an invite works once, for its phone, for seven days", async () => {
