@@ -2,7 +2,9 @@ import AxeBuilder from "@axe-core/playwright";
 import { getAccount } from "@staff-payroll/api/accounts";
 import { getStore, updateStore } from "@staff-payroll/api/stores";
 
+import { enterRecord } from "../apps/server/src/__tests__/support/attendance";
 import { newPhone } from "../apps/server/src/__tests__/support/server";
+import { putOnSchedule, shiftFor } from "../apps/server/src/__tests__/support/shifts";
 import { openShop, STORE } from "../apps/server/src/__tests__/support/shop";
 import { expect, test } from "./support/fixtures";
 
@@ -177,6 +179,21 @@ test("settings are kept, and consent to location can be withdrawn", async ({ ser
   await expect(page.getByRole("main")).toHaveCSS("background-color", "rgb(11, 18, 32)");
   await expect(page.getByRole("switch", { name: "근무표" })).not.toBeChecked();
   await expect.poll(() => worker.call(getAccount)).toMatchObject({ locale: "ko" });
+});
+
+test("a kind of notice that is turned off reaches only the inbox", async ({ server, phoneOf }) => {
+  const { owner, hire } = await openShop(server);
+  const worker = await hire();
+  const page = await phoneOf(worker, { path: "/settings" });
+  await page.getByRole("switch", { name: "Schedule" }).click();
+  await expect.poll(() => worker.call(getAccount)).toMatchObject({ mutedNotices: ["schedule"] });
+  await button(page, "Back").click();
+
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-07"));
+  await expect(button(page, "Notifications, 1 new")).toBeVisible();
+  expect(await page.getByTestId("notice-toast").count()).toBe(0);
+  await enterRecord(owner, worker, "2027-01-05T09:00", "2027-01-05T12:00");
+  await expect(page.getByTestId("notice-toast")).toBeVisible();
 });
 
 test("one account moves between owning a store and working in another", async ({
