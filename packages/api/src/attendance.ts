@@ -6,7 +6,7 @@ import { breakMinutes } from "./terms";
 
 export const LONGEST_REASON = 200;
 
-export const CLOCK_DIRECTIONS = ["in", "out"] as const;
+const CLOCK_DIRECTIONS = ["in", "out"] as const;
 export type ClockDirection = (typeof CLOCK_DIRECTIONS)[number];
 
 export const recordedTimes = z.object({
@@ -17,7 +17,7 @@ export const recordedTimes = z.object({
 });
 export type RecordedTimes = z.infer<typeof recordedTimes>;
 
-export const attendanceRecord = recordedTimes.extend({
+const attendanceRecord = recordedTimes.extend({
   id: z.string(),
   employeeId: z.string(),
   shiftId: z.string().nullable(),
@@ -33,7 +33,7 @@ export const attendanceRecord = recordedTimes.extend({
 });
 export type AttendanceRecord = z.infer<typeof attendanceRecord>;
 
-export const listedRecord = attendanceRecord.extend({
+const listedRecord = attendanceRecord.extend({
   employeeName: z.string(),
   pendingCorrectionId: z.string().nullable(),
 });
@@ -41,7 +41,7 @@ export type ListedRecord = z.infer<typeof listedRecord>;
 
 export const RECORD_CHANGE_KINDS = ["added", "edited", "approved", "voided"] as const;
 
-export const recordChange = z.object({
+const recordChange = z.object({
   kind: z.enum(RECORD_CHANGE_KINDS).describe("`approved` is a change that the employee asked for."),
   before: recordedTimes.nullable(),
   after: recordedTimes.nullable(),
@@ -51,7 +51,7 @@ export const recordChange = z.object({
 });
 export type RecordChange = z.infer<typeof recordChange>;
 
-export const clockState = z.object({
+const clockState = z.object({
   area: z.object({ lat: z.number(), lng: z.number(), radiusM: z.number() }),
   workDate: z.string().describe("Of the record in progress, or else of a clock-in made now."),
   spans: z.array(

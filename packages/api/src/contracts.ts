@@ -15,7 +15,6 @@ export const PAYMENT_METHODS = ["transfer", "cash"] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const CONTRACT_STATUSES = ["draft", "sent", "signed", "void"] as const;
-export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
 
 const signature = z
   .string()

@@ -5,7 +5,6 @@ import { endpoint } from "./endpoint";
 import { id, idParams, instant, text } from "./fields";
 
 export const CORRECTION_STATUSES = ["pending", "approved", "rejected"] as const;
-export type CorrectionStatus = (typeof CORRECTION_STATUSES)[number];
 
 export const CORRECTIONS_LISTED = 500;
 

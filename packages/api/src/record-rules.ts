@@ -4,7 +4,7 @@ import type { Localized } from "@staff-payroll/labour-law/language";
 
 import { breakLiesInside, RECORD_PROBLEMS, type RecordTimes } from "./pay";
 
-export interface TimesProblem {
+interface TimesProblem {
   field: keyof RecordTimes;
   text: Localized;
 }

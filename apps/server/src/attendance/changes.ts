@@ -10,7 +10,7 @@ import { tellOfOutdatedPayslips } from "../payslips/outdated-notice";
 import { type Proposal, refuseIfVoided, settleTimes } from "./proposal";
 import { changeRecord, timesReply } from "./record";
 
-export type Cause = Pick<RecordChange, "kind" | "reason">;
+type Cause = Pick<RecordChange, "kind" | "reason">;
 
 async function writeHistory(
   { db, now, store }: StoreContext,

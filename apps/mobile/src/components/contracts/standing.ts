@@ -43,7 +43,7 @@ export function replacesSigned(offer: Contract, contracts: readonly Contract[]):
   );
 }
 
-export interface Successor extends Pick<Contract, "startDate" | "endDate"> {
+interface Successor extends Pick<Contract, "startDate" | "endDate"> {
   /** The contract whose terms it starts from. */
   basis?: Contract;
 }

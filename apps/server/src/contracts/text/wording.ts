@@ -7,7 +7,7 @@ import type { EmployeeRow } from "../../database/tables/staff";
 import type { StoreRow } from "../../database/tables/stores";
 
 /** All that a contract's text may state. */
-export interface Agreement {
+interface Agreement {
   terms: ContractDraft;
   store: StoreRow;
   employee: EmployeeRow;
