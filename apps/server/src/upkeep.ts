@@ -6,7 +6,7 @@ import { answeredWrites, attempts, signInCodes } from "./database/tables/account
 import { prepareForNewYear } from "./guide/new-year";
 import { safeToLog } from "./http/answer-error";
 import type { Moment } from "./http/route";
-import { makeDueDrafts } from "./payslips/due-drafts";
+import { makeDueDrafts } from "./payslips/drafts";
 import type { Services } from "./services";
 
 async function forgetExpired({ db, now }: Moment): Promise<void> {

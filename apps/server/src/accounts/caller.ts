@@ -1,6 +1,7 @@
 import type { Role } from "@staff-payroll/api/accounts";
 import { eq } from "drizzle-orm";
 
+import { prepared, type Slots } from "../database/prepared";
 import { sessions, type User, users } from "../database/tables/accounts";
 import { type EmployeeRow, employees } from "../database/tables/staff";
 import { type StoreRow, stores } from "../database/tables/stores";
@@ -24,6 +25,29 @@ export interface Caller {
   seats: Seat[];
 }
 
+type BySession = Slots<{ tokenHash: string }>;
+
+const selectOwned = prepared((db, { tokenHash }: BySession) =>
+  db
+    .select({ user: users, store: stores })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(stores, eq(stores.ownerId, users.id))
+    .where(eq(sessions.tokenHash, tokenHash))
+    .orderBy(stores.createdAt),
+);
+
+const selectEmployed = prepared((db, { tokenHash }: BySession) =>
+  db
+    .select({ employee: employees, store: stores })
+    .from(sessions)
+    .innerJoin(employees, eq(employees.userId, sessions.userId))
+    .innerJoin(stores, eq(stores.id, employees.storeId))
+    .where(eq(sessions.tokenHash, tokenHash))
+    // An employment with no end date sorts last, and so is the one that stands.
+    .orderBy(employees.endDate, employees.createdAt),
+);
+
 /** Read afresh for every request, so that a demotion or an end date takes effect at once. */
 export async function findCaller(
   { db, today }: Moment,
@@ -31,21 +55,8 @@ export async function findCaller(
 ): Promise<Caller | undefined> {
   const tokenHash = hashOf(token);
   const [owned, employed] = await Promise.all([
-    db
-      .select({ user: users, store: stores })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .leftJoin(stores, eq(stores.ownerId, users.id))
-      .where(eq(sessions.tokenHash, tokenHash))
-      .orderBy(stores.createdAt),
-    db
-      .select({ employee: employees, store: stores })
-      .from(sessions)
-      .innerJoin(employees, eq(employees.userId, sessions.userId))
-      .innerJoin(stores, eq(stores.id, employees.storeId))
-      .where(eq(sessions.tokenHash, tokenHash))
-      // An employment with no end date sorts last, and so is the one that stands.
-      .orderBy(employees.endDate, employees.createdAt),
+    selectOwned(db, { tokenHash }),
+    selectEmployed(db, { tokenHash }),
   ]);
   const user = owned[0]?.user;
   if (!user) return undefined;

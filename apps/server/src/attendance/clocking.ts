@@ -6,10 +6,16 @@ import {
   type ListedRecord,
 } from "@staff-payroll/api/attendance";
 import { explainFixProblem, type FixVerdict, judgeFix } from "@staff-payroll/api/clock-rules";
-import { type Instant, plusDays, seoulDateOf } from "@staff-payroll/labour-law/calendar";
-import { and, desc, gte, inArray, isNull, or } from "drizzle-orm";
+import {
+  type Instant,
+  type IsoDate,
+  plusDays,
+  seoulDateOf,
+} from "@staff-payroll/labour-law/calendar";
+import { and, desc, gte, inArray, isNull, or, sql } from "drizzle-orm";
 
 import { only } from "../database/database";
+import { prepared, type Slots } from "../database/prepared";
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import { isoOf } from "../http/replies";
@@ -36,21 +42,27 @@ interface Standing {
   inProgress?: AttendanceRow;
 }
 
+const selectUnclosed = prepared(
+  (db, { employeeIds, since }: Slots<{ employeeIds: string[]; since: IsoDate }>) =>
+    db
+      .select()
+      .from(attendance)
+      .where(
+        and(
+          sql`${attendance.employeeId} = any(${employeeIds})`,
+          gte(attendance.workDate, since),
+          isNull(attendance.outAt),
+          isNull(attendance.voidedAt),
+        ),
+      )
+      .orderBy(desc(attendance.inAt)),
+);
+
 async function findStanding(context: StoreContext): Promise<Standing> {
   const { db, now, today, employeeIds } = context;
   const plan = await findPlanAround(db, workerOf(context), now);
-  const unclosed = await db
-    .select()
-    .from(attendance)
-    .where(
-      and(
-        inArray(attendance.employeeId, employeeIds),
-        gte(attendance.workDate, plusDays(today, OLDEST_OPEN_WORK_DATE)),
-        isNull(attendance.outAt),
-        isNull(attendance.voidedAt),
-      ),
-    )
-    .orderBy(desc(attendance.inAt));
+  const since = plusDays(today, OLDEST_OPEN_WORK_DATE);
+  const unclosed = await selectUnclosed(db, { employeeIds, since });
   return { plan, unclosed: unclosed[0], inProgress: unclosed.find((open) => isAtWork(open, now)) };
 }
 

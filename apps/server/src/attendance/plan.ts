@@ -1,3 +1,4 @@
+import type { DateRange } from "@staff-payroll/api/shifts";
 import {
   DAY_MS,
   HOUR_MS,
@@ -14,13 +15,15 @@ import {
   type PlannedSpan,
   spanOn,
 } from "@staff-payroll/labour-law/terms";
-import { and, between, eq } from "drizzle-orm";
+import { and, between } from "drizzle-orm";
 
 import { findTermsInForce } from "../contracts/terms-in-force";
 import type { Db } from "../database/database";
+import { prepared, type Slots } from "../database/prepared";
 import type { AttendanceRow } from "../database/tables/attendance";
 import { publishedShifts } from "../database/tables/schedule";
 import type { EmployeeRow } from "../database/tables/staff";
+import { type StaffScope, within } from "../staff/scope";
 
 const EARLIEST_BEFORE_START_MS = 2 * HOUR_MS;
 const OVERDUE_AFTER_CLOCK_IN_MS = 16 * HOUR_MS;
@@ -50,16 +53,26 @@ interface Worked {
 
 export const NO_BREAK: RecordBreak = { breakMin: 0, breakAt: null };
 
+const selectShifts = prepared((db, wanted: Slots<StaffScope & DateRange>) =>
+  db
+    .select()
+    .from(publishedShifts)
+    .where(
+      and(within(publishedShifts, wanted), between(publishedShifts.date, wanted.from, wanted.to)),
+    ),
+);
+
 /** Enough of the plan to place a clock-in at this moment, or one up to a day before it. */
 export async function findPlanAround(db: Db, employee: EmployeeRow, at: Instant): Promise<Plan> {
   const { id, storeId, endDate } = employee;
   const date = seoulDateOf(at);
-  const nearby = between(publishedShifts.date, plusDays(date, -2), plusDays(date, 1));
-  const shifts = await db
-    .select()
-    .from(publishedShifts)
-    .where(and(eq(publishedShifts.employeeId, id), nearby));
-  const terms = await findTermsInForce(db, { storeId, employeeId: id });
+  const scope = { storeId, employeeId: id };
+  const shifts = await selectShifts(db, {
+    ...scope,
+    from: plusDays(date, -2),
+    to: plusDays(date, 1),
+  });
+  const terms = await findTermsInForce(db, scope);
   return { shifts, contracts: terms.get(id) ?? [], endDate };
 }
 

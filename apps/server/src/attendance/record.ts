@@ -1,9 +1,10 @@
 import type { AttendanceRecord, ListedRecord, RecordedTimes } from "@staff-payroll/api/attendance";
 import type { Instant } from "@staff-payroll/labour-law/calendar";
 import { workedTimeOf } from "@staff-payroll/labour-law/pay";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
+import { packed } from "../database/packed";
 import { attendance, type AttendanceRow, corrections } from "../database/tables/attendance";
 import { employees } from "../database/tables/staff";
 import { isoOf } from "../http/replies";
@@ -49,24 +50,29 @@ export async function changeRecord(
   return only(await db.update(attendance).set(changes).where(eq(attendance.id, id)).returning());
 }
 
+const LISTED_COLUMNS = {
+  ...getTableColumns(attendance),
+  employeeName: employees.name,
+  pendingCorrectionId: corrections.id,
+};
+
 /** Oldest first. */
 export async function findListedRecords(
   { db, now }: Moment,
   ...conditions: (SQL | undefined)[]
 ): Promise<ListedRecord[]> {
-  const rows = await db
-    .select({
-      record: attendance,
-      employeeName: employees.name,
-      pendingCorrectionId: corrections.id,
-    })
-    .from(attendance)
-    .innerJoin(employees, eq(employees.id, attendance.employeeId))
-    .leftJoin(
-      corrections,
-      and(eq(corrections.attendanceId, attendance.id), eq(corrections.status, "pending")),
-    )
-    .where(and(...conditions))
-    .orderBy(attendance.inAt, attendance.outAt, employees.name);
-  return rows.map(({ record, ...more }) => ({ ...recordReply(record, now), ...more }));
+  const { rows } = only(
+    await db
+      .select(packed(LISTED_COLUMNS))
+      .from(attendance)
+      .innerJoin(employees, eq(employees.id, attendance.employeeId))
+      .leftJoin(
+        corrections,
+        and(eq(corrections.attendanceId, attendance.id), eq(corrections.status, "pending")),
+      )
+      .where(and(...conditions)),
+  );
+  return rows
+    .sort((a, b) => a.inAt - b.inAt || (a.outAt ?? now) - (b.outAt ?? now))
+    .map((row) => Object.assign(row, recordReply(row, now)));
 }

@@ -3,8 +3,9 @@ import type { ContractTerms } from "@staff-payroll/labour-law/terms";
 import { and, desc, eq, isNotNull, or } from "drizzle-orm";
 
 import { type Db, groupByEmployee } from "../database/database";
+import { prepared, type Query } from "../database/prepared";
 import { type ContractRow, contracts } from "../database/tables/contracts";
-import type { StaffScope } from "../staff/employee";
+import { type StaffScope, within } from "../staff/scope";
 
 /** A stretch of days that one contract prices. An employee's stretches never overlap. */
 export interface TermsInForce extends ContractTerms {
@@ -84,18 +85,10 @@ export async function findTermsInForce(
 export const PRICES_DAYS = or(eq(contracts.status, "sent"), isNotNull(contracts.signedAt));
 
 /** The last sent first. */
-export function findPricingContracts(
-  db: Db,
-  { storeId, employeeId }: StaffScope,
-): Promise<ContractRow[]> {
-  return db
+export const findPricingContracts: Query<StaffScope, ContractRow[]> = prepared((db, scope) =>
+  db
     .select()
     .from(contracts)
-    .where(
-      and(
-        employeeId ? eq(contracts.employeeId, employeeId) : eq(contracts.storeId, storeId),
-        PRICES_DAYS,
-      ),
-    )
-    .orderBy(desc(contracts.sentAt), desc(contracts.startDate));
-}
+    .where(and(within(contracts, scope), PRICES_DAYS))
+    .orderBy(desc(contracts.sentAt), desc(contracts.startDate)),
+);

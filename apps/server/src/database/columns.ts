@@ -3,9 +3,11 @@ import type { Instant } from "@staff-payroll/labour-law/calendar";
 import { sql } from "drizzle-orm";
 import { customType, integer, uuid } from "drizzle-orm/pg-core";
 
+export const INSTANT_TYPE = "timestamp with time zone";
+
 /** No column defaults to the database's time: the server's clock stamps everything. */
 export const instant = customType<{ data: Instant; driverData: string }>({
-  dataType: () => "timestamp with time zone",
+  dataType: () => INSTANT_TYPE,
   toDriver: (value) => new Date(value).toISOString(),
   fromDriver: (value) => Date.parse(value),
 });

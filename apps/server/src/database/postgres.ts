@@ -13,13 +13,18 @@ const RELISTEN_AFTER_MS = 1000;
 /** A lost connection also fails the query that was using it, which is where it gets reported. */
 function survive(): void {}
 
+/** Kept for as long as its connection, since prepared queries are kept by it. */
+const dbOfClient = new WeakMap<pg.PoolClient, Db>();
+
 async function onOneConnection<Result>(
   pool: pg.Pool,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  const db = dbOfClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  dbOfClient.set(client, db);
   try {
-    return await work(drizzle(client, DRIZZLE_OPTIONS));
+    return await work(db);
   } finally {
     client.release();
   }

@@ -10,8 +10,8 @@ import { takeTurn } from "../http/pipeline";
 import type { Context, Moment } from "../http/route";
 import { announce } from "../live/announce";
 import { type NewNotice, saveNotices } from "../notices/inbox";
+import { findPeople } from "../staff/people";
 import { termsAhead } from "./findings/contracts";
-import { findPeople } from "./findings/store-finding";
 
 type Job = Moment & Pick<Context, "log">;
 
@@ -57,7 +57,7 @@ function findUntoldStores({ db, today }: Moment, which?: SQL): Promise<{ id: str
 
 async function tellOwner(job: Job, figures: YearlyFigures, storeId: string): Promise<void> {
   const { db, today } = job;
-  const names = (await findPeople(db, storeId))
+  const names = (await findPeople(db, { storeId }))
     .filter((person) =>
       termsAhead(person, today).some(
         (terms) => checkNextYearsWage(terms, figures, today).length > 0,

@@ -2,7 +2,8 @@ import { type Month, plusMonths, yearOf } from "@staff-payroll/labour-law/calend
 import { TREND_MONTHS } from "@staff-payroll/api/payroll";
 
 import { isPremature } from "../payslips/drafts";
-import { findLatestPayslips, type PayslipHead, sumOf } from "../payslips/queries";
+import { findLatestPayslips, frozenTotalOf, type PayslipHead, sumOf } from "../payslips/queries";
+import { findPeople, type Person } from "../staff/people";
 import {
   attempt,
   expectedPay,
@@ -11,7 +12,7 @@ import {
   type Pricing,
   withFigures,
 } from "./pricing";
-import { findWorkHistories, isOnPayroll, type WorkHistory } from "./work-history";
+import { findWorkHistories, isOnPayroll, termsDuring, type WorkHistory } from "./work-history";
 
 export interface LabourCost {
   toDate: number;
@@ -51,7 +52,24 @@ export async function findLabourCost(
   };
 }
 
-/** Earliest first, leaving out any month whose minimum wage is not on file. */
+/** What a month's payslips say, once everyone under contract in it has a finalized one. */
+function closedTotal(
+  people: readonly Person[],
+  payslips: readonly PayslipHead[],
+  month: Month,
+): number | undefined {
+  const heads = payslips.filter((head) => head.month === month);
+  const issuedTo = new Set(heads.map(({ employeeId }) => employeeId));
+  const isOwedOne = (person: Person): boolean =>
+    !issuedTo.has(person.employee.id) && termsDuring(person, month).length > 0;
+  if (heads.some(({ frozenPay }) => !frozenPay) || people.some(isOwedOne)) return undefined;
+  return heads.reduce((sum, head) => sum + (frozenTotalOf(head) ?? 0), 0);
+}
+
+/**
+ * Earliest first, leaving out any month whose minimum wage is not on file. A closed month shows what
+ * was paid; `last` is always priced afresh, as Payroll's headline is.
+ */
 export async function findCostTrend(
   context: PayrollContext,
   last: Month,
@@ -59,9 +77,18 @@ export async function findCostTrend(
   const pricing = await withFigures(context);
   const first = plusMonths(last, 1 - TREND_MONTHS);
   const scope = { storeId: context.store.id };
-  const histories = await findWorkHistories(context, scope, first, last);
+  const people = await findPeople(context.db, scope);
   const payslips = await findLatestPayslips(context.db, scope, first, last);
-  return Array.from({ length: TREND_MONTHS }, (_, months) => plusMonths(first, months))
+  const months = Array.from({ length: TREND_MONTHS }, (_, later) => plusMonths(first, later))
     .filter((month) => pricing.figures.minimumWages.has(yearOf(month)))
-    .map((month) => ({ month, total: storeTotal(payToDate, pricing, histories, payslips, month) }));
+    .map((month) => ({
+      month,
+      closed: month === last ? undefined : closedTotal(people, payslips, month),
+    }));
+  const firstOpen = months.find(({ closed }) => closed === undefined)?.month ?? last;
+  const histories = await findWorkHistories(context, scope, firstOpen, last);
+  return months.map(({ month, closed }) => ({
+    month,
+    total: closed ?? storeTotal(payToDate, pricing, histories, payslips, month),
+  }));
 }

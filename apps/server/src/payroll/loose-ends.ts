@@ -11,8 +11,8 @@ import { and, between, eq } from "drizzle-orm";
 
 import { type Db, groupByEmployee } from "../database/database";
 import { type CorrectionRow, corrections } from "../database/tables/attendance";
-import type { StaffScope } from "../staff/employee";
-import { daysBehind, within, type WorkHistory } from "./work-history";
+import { type StaffScope, within } from "../staff/scope";
+import { daysBehind, type WorkHistory } from "./work-history";
 
 /** By employee id. */
 export async function findPendingCorrections(
@@ -26,7 +26,6 @@ export async function findPendingCorrections(
       .from(corrections)
       .where(
         and(
-          eq(corrections.storeId, scope.storeId),
           within(corrections, scope),
           eq(corrections.status, "pending"),
           between(corrections.workDate, ...daysBehind(month)),

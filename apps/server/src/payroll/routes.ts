@@ -34,8 +34,9 @@ export const payrollRoutes = [
 
   route(getUnsentPayslips, async (context) => {
     const month = plusMonths(monthOf(context.today), -1);
-    const unsent = await findUnsentPayslips(context, month);
-    return { month, count: unsent.length, payDate: payDayFor(await withFigures(context), month) };
+    const unsent = await findUnsentPayslips(context, context.store.id);
+    const count = unsent.filter((head) => head.month === month).length;
+    return { month, count, payDate: payDayFor(await withFigures(context), month) };
   }),
 
   route(getWageLedger, async (context) => {

@@ -39,7 +39,7 @@ export async function priceStoreMonth(pricing: Pricing, month: Month): Promise<P
   minimumWageIn(pricing.figures, yearOf(month));
   const scope = { storeId: pricing.store.id };
   const histories = await findWorkHistories(pricing, scope, month);
-  const payslips = await openDrafts(pricing, scope, month, histories);
+  const payslips = await openDrafts(pricing, scope, month);
   return histories.flatMap((history) => {
     const payslip = payslips.get(history.employee.id);
     const listed =

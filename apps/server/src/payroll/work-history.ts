@@ -1,3 +1,4 @@
+import type { DateRange } from "@staff-payroll/api/shifts";
 import {
   firstDayOf,
   type IsoDate,
@@ -7,29 +8,28 @@ import {
 } from "@staff-payroll/labour-law/calendar";
 import { type DayMark, WEEK_OVERHANG_DAYS, type WorkRecord } from "@staff-payroll/labour-law/pay";
 import { type PlannedSpan, spanOn } from "@staff-payroll/labour-law/terms";
-import { and, between, eq, isNull, type SQL } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { and, between, isNull } from "drizzle-orm";
 
 import { isAtWork } from "../attendance/record";
-import { findTermsInForce, type TermsInForce } from "../contracts/terms-in-force";
-import { groupByEmployee } from "../database/database";
+import type { TermsInForce } from "../contracts/terms-in-force";
+import { groupByEmployee, only } from "../database/database";
+import { packed } from "../database/packed";
+import { prepared, type Slots } from "../database/prepared";
 import { attendance, dayMarks } from "../database/tables/attendance";
 import { type PublishedShiftRow, publishedShifts } from "../database/tables/schedule";
-import type { EmployeeRow } from "../database/tables/staff";
 import type { Moment } from "../http/route";
-import { findStaff, type StaffScope } from "../staff/employee";
+import { findPeople, type Person } from "../staff/people";
+import { type StaffScope, within } from "../staff/scope";
 
 export interface DatedRecord extends WorkRecord {
   workDate: IsoDate;
   shiftId?: string | null;
 }
 
-export type PlannedShift = PublishedShiftRow & PlannedSpan;
+type PlannedShift = Omit<PublishedShiftRow, "storeId"> & PlannedSpan;
 
 /** All that is known of one employee's work over some months. */
-export interface WorkHistory {
-  employee: EmployeeRow;
-  terms: TermsInForce[];
+export interface WorkHistory extends Person {
   records: DatedRecord[];
   marks: DayMark[];
   shifts: PlannedShift[];
@@ -43,66 +43,75 @@ export function daysBehind(first: Month, last = first): [from: IsoDate, to: IsoD
   ];
 }
 
-export function within(
-  table: { storeId: PgColumn; employeeId: PgColumn },
-  { storeId, employeeId }: StaffScope,
-): SQL {
-  return employeeId ? eq(table.employeeId, employeeId) : eq(table.storeId, storeId);
-}
+type Wanted = StaffScope & DateRange;
+
+const selectRecords = prepared((db, wanted: Slots<Wanted>) => {
+  const { employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt } = attendance;
+  return db
+    .select(packed({ employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt }))
+    .from(attendance)
+    .where(
+      and(
+        within(attendance, wanted),
+        between(workDate, wanted.from, wanted.to),
+        isNull(attendance.voidedAt),
+      ),
+    );
+});
+
+const selectMarks = prepared((db, wanted: Slots<Wanted>) =>
+  db
+    .select({ employeeId: dayMarks.employeeId, date: dayMarks.date, kind: dayMarks.kind })
+    .from(dayMarks)
+    .where(and(within(dayMarks, wanted), between(dayMarks.date, wanted.from, wanted.to)))
+    .orderBy(dayMarks.date),
+);
+
+const selectShifts = prepared((db, wanted: Slots<Wanted>) => {
+  const { id, employeeId, date, start, end, breakMin, breakStart, publishedAt } = publishedShifts;
+  return db
+    .select(packed({ id, employeeId, date, start, end, breakMin, breakStart, publishedAt }))
+    .from(publishedShifts)
+    .where(and(within(publishedShifts, wanted), between(date, wanted.from, wanted.to)));
+});
 
 /** Five queries, however many staff there are and however long the store has been open. */
-export async function findWorkHistories(
+export async function findWorkBetween(
   { db, now }: Moment,
+  scope: StaffScope,
+  [from, to]: readonly [IsoDate, IsoDate],
+): Promise<WorkHistory[]> {
+  const wanted = { ...scope, from, to };
+  const people = await findPeople(db, scope);
+  const records = groupByEmployee(only(await selectRecords(db, wanted)).rows);
+  const marks = groupByEmployee(await selectMarks(db, wanted));
+  const shifts = groupByEmployee(only(await selectShifts(db, wanted)).rows);
+
+  // Spreading would give each row a hidden class of its own, and slow the pay engine tenfold.
+  return people.map(({ employee, terms }) => ({
+    employee,
+    terms,
+    records: (records.get(employee.id) ?? []).map((record) =>
+      Object.assign(record, { stillAtWork: isAtWork(record, now) }),
+    ),
+    marks: marks.get(employee.id) ?? [],
+    shifts: (shifts.get(employee.id) ?? []).map((shift) =>
+      Object.assign(shift, spanOn(shift.date, shift)),
+    ),
+  }));
+}
+
+export function findWorkHistories(
+  moment: Moment,
   scope: StaffScope,
   first: Month,
   last = first,
 ): Promise<WorkHistory[]> {
-  const days = daysBehind(first, last);
-  const staff = await findStaff(db, scope);
-  const terms = await findTermsInForce(db, scope);
-  const { employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt } = attendance;
-  const records = groupByEmployee(
-    await db
-      .select({ employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt })
-      .from(attendance)
-      .where(
-        and(within(attendance, scope), between(workDate, ...days), isNull(attendance.voidedAt)),
-      ),
-  );
-  const marks = groupByEmployee(
-    await db
-      .select({ employeeId: dayMarks.employeeId, date: dayMarks.date, kind: dayMarks.kind })
-      .from(dayMarks)
-      .where(and(within(dayMarks, scope), between(dayMarks.date, ...days)))
-      .orderBy(dayMarks.date),
-  );
-  const shifts = groupByEmployee(
-    await db
-      .select()
-      .from(publishedShifts)
-      .where(and(within(publishedShifts, scope), between(publishedShifts.date, ...days))),
-  );
-
-  return staff.map((employee) => ({
-    employee,
-    terms: terms.get(employee.id) ?? [],
-    records: (records.get(employee.id) ?? []).map((record) => ({
-      ...record,
-      stillAtWork: isAtWork(record, now),
-    })),
-    marks: marks.get(employee.id) ?? [],
-    shifts: (shifts.get(employee.id) ?? []).map((shift) => ({
-      ...shift,
-      ...spanOn(shift.date, shift),
-    })),
-  }));
+  return findWorkBetween(moment, scope, daysBehind(first, last));
 }
 
 /** The terms that price at least one day of the month. */
-export function termsDuring(
-  { employee, terms }: Pick<WorkHistory, "employee" | "terms">,
-  month: Month,
-): TermsInForce[] {
+export function termsDuring({ employee, terms }: Person, month: Month): TermsInForce[] {
   const [first, last] = [firstDayOf(month), lastDayOf(month)];
   const employedUntil = employee.endDate ?? last;
   return terms.filter(
@@ -114,11 +123,8 @@ export function termsDuring(
   );
 }
 
-export function hasRecordsIn({ records }: WorkHistory, month: Month): boolean {
-  return records.some(({ workDate }) => workDate.startsWith(month));
-}
-
 /** Whether the month may owe this person anything, and so calls for a payslip. */
 export function isOnPayroll(history: WorkHistory, month: Month): boolean {
-  return termsDuring(history, month).length > 0 || hasRecordsIn(history, month);
+  const worked = history.records.some(({ workDate }) => workDate.startsWith(month));
+  return worked || termsDuring(history, month).length > 0;
 }

@@ -1,65 +1,87 @@
-import { type IsoDate, type Month, monthOf, seoulDateOf } from "@staff-payroll/labour-law/calendar";
-
-import { payslips } from "../database/tables/payslips";
-import type { Moment } from "../http/route";
-import { isPayslipDue, type PayrollContext } from "../payroll/pricing";
 import {
-  findWorkHistories,
-  hasRecordsIn,
-  isOnPayroll,
-  type WorkHistory,
-} from "../payroll/work-history";
-import type { StaffScope } from "../staff/employee";
-import { findLatestPayslips, type PayslipHead } from "./queries";
+  firstDayOf,
+  type IsoDate,
+  type Month,
+  monthOf,
+  plusMonths,
+} from "@staff-payroll/labour-law/calendar";
+import { and, eq, ne, type SQL, sql } from "drizzle-orm";
+
+import { PRICES_DAYS } from "../contracts/terms-in-force";
+import { contracts } from "../database/tables/contracts";
+import { payslips } from "../database/tables/payslips";
+import { employees } from "../database/tables/staff";
+import type { Moment } from "../http/route";
+import { isPayslipDue } from "../payroll/pricing";
+import { employeesWithin, type StaffScope } from "../staff/scope";
+import { hadRecordsIn, hadTermsIn, STORE_OPENED, wasKeptInApp } from "./on-payroll";
+import { findLatestPayslips, findPayslips, PAYSLIP_MONTH, type PayslipHead } from "./queries";
 
 /** A leaver's first draft goes out of sight again if their end date is moved or taken back. */
 export function isPremature(head: PayslipHead, today: IsoDate): boolean {
   return head.status === "draft" && head.revision === 1 && !isPayslipDue(head, head.month, today);
 }
 
-/** Makes the drafts that are due and missing, and gives each person's latest payslip by their id. */
-export async function openDrafts(
-  { db, today }: Moment,
-  scope: StaffScope,
-  month: Month,
-  histories: readonly WorkHistory[],
-): Promise<Map<string, PayslipHead>> {
-  const findLatest = async (): Promise<Map<string, PayslipHead>> => {
-    const heads = await findLatestPayslips(db, scope, month);
-    return new Map(
-      heads.filter((head) => !isPremature(head, today)).map((head) => [head.employeeId, head]),
-    );
-  };
+/** The first day of the month that a draft would be for. */
+const FIRST = sql`due.first::date`;
 
-  const latest = await findLatest();
-  const missing = histories
-    .filter((history) => isOnPayroll(history, month))
-    .filter(({ employee }) => isPayslipDue(employee, month, today) && !latest.has(employee.id))
-    .map(({ employee }) => employee.id);
-  if (missing.length === 0) return latest;
+const lastMonthOf = (today: IsoDate): SQL =>
+  sql`${firstDayOf(plusMonths(monthOf(today), -1))}::date`;
 
-  const draft = { storeId: scope.storeId, month, revision: 1, status: "draft" as const };
-  // The table's unique key picks one of two racing requests; one order keeps them from deadlock.
-  await db
-    .insert(payslips)
-    .values(missing.sort().map((employeeId) => ({ ...draft, employeeId })))
-    .onConflictDoNothing();
-  return findLatest();
+/**
+ * Makes the drafts that are due and missing, from a month on, in one statement. The table's unique
+ * key picks one of two racing requests; one order keeps them from deadlock.
+ */
+async function makeDrafts({ db, today }: Moment, from: SQL, wanted: SQL): Promise<void> {
+  const month = sql`to_char(due.first, 'YYYY-MM')`;
+  const lastDay = sql`case when ${employees.endDate} <= ${today} then ${employees.endDate} end`;
+  await db.execute(sql`
+    insert into ${payslips} (store_id, employee_id, month, revision, status)
+    select ${employees.storeId}, ${employees.id}, ${month}, 1, 'draft'
+    from ${employees}
+    cross join generate_series(
+      date_trunc('month', ${from}::timestamp),
+      greatest(${lastMonthOf(today)}, ${lastDay})::timestamp,
+      '1 month') as due (first)
+    where ${wanted} and not exists (
+      select from ${payslips}
+      where ${payslips.employeeId} = ${employees.id} and ${payslips.month} = ${month})
+    order by ${employees.id}, due.first
+    on conflict do nothing`);
 }
 
-/** A month from before the store used the app counts only for those with records entered in it. */
-export async function findUnsentPayslips(
-  context: PayrollContext,
+/** Back to the month in which each store began to use the app, for one scope or for every store. */
+export function makeDueDrafts(moment: Moment, scope?: StaffScope): Promise<void> {
+  const hiredOn = sql`(select min(${contracts.startDate}) from ${contracts}
+    where ${contracts.employeeId} = ${employees.id} and ${PRICES_DAYS})`;
+  const from = sql`least(greatest(${hiredOn}, ${STORE_OPENED}), ${lastMonthOf(moment.today)})`;
+  const wanted = wasKeptInApp(FIRST);
+  return makeDrafts(moment, from, scope ? sql`${employeesWithin(scope)} and ${wanted}` : wanted);
+}
+
+/** Makes a month's drafts that are due and missing, and gives each person's latest payslip by their id. */
+export async function openDrafts(
+  moment: Moment,
+  scope: StaffScope,
   month: Month,
-): Promise<PayslipHead[]> {
-  const { store } = context;
-  const scope = { storeId: store.id };
-  const inUse = monthOf(seoulDateOf(store.createdAt)) <= month;
-  const histories = (await findWorkHistories(context, scope, month)).filter(
-    (history) => isOnPayroll(history, month) && (inUse || hasRecordsIn(history, month)),
+): Promise<Map<string, PayslipHead>> {
+  const first = sql`${firstDayOf(month)}::date`;
+  const onPayroll = sql`(${hadTermsIn(first)} or ${hadRecordsIn(first)})`;
+  await makeDrafts(
+    moment,
+    first,
+    sql`${employeesWithin(scope)} and ${FIRST} = ${first} and ${onPayroll}`,
   );
-  const latest = await openDrafts(context, scope, month, histories);
-  return histories
-    .flatMap(({ employee }) => latest.get(employee.id) ?? [])
-    .filter(({ status }) => status !== "sent");
+  const heads = await findLatestPayslips(moment.db, scope, month);
+  return new Map(
+    heads.filter((head) => !isPremature(head, moment.today)).map((head) => [head.employeeId, head]),
+  );
+}
+
+/** Of every month that the store has kept in the app. */
+export async function findUnsentPayslips(moment: Moment, storeId: string): Promise<PayslipHead[]> {
+  await makeDueDrafts(moment, { storeId });
+  const unsent = and(eq(payslips.storeId, storeId), ne(payslips.status, "sent"));
+  const heads = await findPayslips(moment.db, unsent, wasKeptInApp(PAYSLIP_MONTH));
+  return heads.filter((head) => !isPremature(head, moment.today));
 }

@@ -7,8 +7,7 @@ import { type Db, only } from "../database/database";
 import { notices } from "../database/tables/notices";
 import { type PayslipRow, payslips } from "../database/tables/payslips";
 import { employees } from "../database/tables/staff";
-import { within } from "../payroll/work-history";
-import type { StaffScope } from "../staff/employee";
+import { type StaffScope, within } from "../staff/scope";
 import { hadRecordsIn, hadTermsIn } from "./on-payroll";
 
 /** A payslip without its frozen words, and with what became of its notice. */
@@ -23,6 +22,11 @@ const { statement, document, ...headColumns } = getTableColumns(payslips);
 
 export function sumOf(lines: readonly { amount: number }[]): number {
   return lines.reduce((sum, { amount }) => sum + amount, 0);
+}
+
+/** Null on a draft. */
+export function frozenTotalOf({ frozenPay, adjustments }: PayslipHead): number | null {
+  return frozenPay && frozenPay.total + sumOf(adjustments);
 }
 
 function selectHeads(
@@ -53,11 +57,12 @@ function selectHeads(
     .orderBy(desc(payslips.month), employees.name, desc(payslips.revision));
 }
 
-const firstDay = sql`(${payslips.month} || '-01')::date`;
+/** As its first day. */
+export const PAYSLIP_MONTH = sql`(${payslips.month} || '-01')::date`;
 
 /** An untouched draft goes out of sight once its month owes nothing, as for a hire who never came. */
 const CALLED_FOR = sql`(${payslips.status} <> 'draft' or ${payslips.revision} > 1
-  or ${payslips.adjustments} <> '[]' or ${hadTermsIn(firstDay)} or ${hadRecordsIn(firstDay)})`;
+  or ${payslips.adjustments} <> '[]' or ${hadTermsIn(PAYSLIP_MONTH)} or ${hadRecordsIn(PAYSLIP_MONTH)})`;
 
 /** Newest first. */
 export function findPayslips(db: Db, ...where: (SQL | undefined)[]): Promise<PayslipHead[]> {

@@ -9,7 +9,7 @@ import type { StoreContext } from "../http/route";
 import { unsignedContractIn } from "../payroll/reply";
 import { isOutdated } from "./frozen-pay";
 import { type OpenPayslip, openPayslip } from "./open-payslip";
-import { findLatestPayslips, findPayslips, type PayslipHead, sumOf } from "./queries";
+import { findLatestPayslips, findPayslips, frozenTotalOf, type PayslipHead } from "./queries";
 
 /** Staff see a payslip only once it is sent. */
 export function visibleTo({ role }: StoreContext): SQL | undefined {
@@ -17,7 +17,7 @@ export function visibleTo({ role }: StoreContext): SQL | undefined {
 }
 
 export function summaryOf(head: PayslipHead): PayslipSummary {
-  const total = head.frozenPay && head.frozenPay.total + sumOf(head.adjustments);
+  const total = frozenTotalOf(head);
   const deducted = Object.values(head.deductions).reduce((sum, amount) => sum + amount, 0);
   return {
     ...head,

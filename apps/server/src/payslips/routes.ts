@@ -4,16 +4,16 @@ import {
   getPayslipDocument,
   listPayslips,
 } from "@staff-payroll/api/payslips";
-import { monthOf, plusMonths } from "@staff-payroll/labour-law/calendar";
+import { monthOf } from "@staff-payroll/labour-law/calendar";
 import { checkLeaving } from "@staff-payroll/labour-law/checks";
 import { eq, inArray } from "drizzle-orm";
 
+import { findTermsInForce } from "../contracts/terms-in-force";
 import { payslips } from "../database/tables/payslips";
 import { findingReply } from "../http/replies";
 import { route } from "../http/route";
-import { findWorkHistories } from "../payroll/work-history";
 import { findEmployee } from "../staff/employee";
-import { isPremature, openDrafts } from "./drafts";
+import { isPremature, makeDueDrafts, openDrafts } from "./drafts";
 import { payslipLifecycleRoutes } from "./lifecycle";
 import { openPayslip } from "./open-payslip";
 import { payslipHtml } from "./PayslipSheet";
@@ -24,13 +24,7 @@ export const payslipRoutes = [
   route(listPayslips, async (context) => {
     const { db, today, store, role, employeeIds, query } = context;
     const { employeeId } = query;
-    if (role === "owner") {
-      const scope = { storeId: store.id, employeeId };
-      const [lastMonth, thisMonth] = [plusMonths(monthOf(today), -1), monthOf(today)];
-      const histories = await findWorkHistories(context, scope, lastMonth, thisMonth);
-      await openDrafts(context, scope, lastMonth, histories);
-      await openDrafts(context, scope, thisMonth, histories);
-    }
+    if (role === "owner") await makeDueDrafts(context, { storeId: store.id, employeeId });
     const heads = await findPayslips(
       db,
       eq(payslips.storeId, store.id),
@@ -53,9 +47,8 @@ export const payslipRoutes = [
     const { id, storeId, endDate } = await findEmployee(context.db, context.params.id);
     if (!endDate) return { warnings: [], payslipId: null };
     const scope = { storeId, employeeId: id };
-    const histories = await findWorkHistories(context, scope, monthOf(endDate));
-    const latest = await openDrafts(context, scope, monthOf(endDate), histories);
-    const terms = histories.flatMap((history) => history.terms);
+    const latest = await openDrafts(context, scope, monthOf(endDate));
+    const terms = (await findTermsInForce(context.db, scope)).get(id) ?? [];
     return {
       warnings: checkLeaving(terms, endDate).map((found) => findingReply(found, context.language)),
       payslipId: latest.get(id)?.id ?? null,

@@ -4,7 +4,7 @@ import {
   type ShiftFinding,
 } from "@staff-payroll/labour-law/checks";
 
-import type { Person } from "../guide/findings/store-finding";
+import type { Person } from "../staff/people";
 import type { Pricing } from "../payroll/pricing";
 
 /** The warnings on one person's shifts of one week. */

@@ -6,11 +6,11 @@ import { and, eq, isNull } from "drizzle-orm";
 import { groupByEmployee } from "../database/database";
 import { notices } from "../database/tables/notices";
 import { publishedShifts, shifts } from "../database/tables/schedule";
-import { findPeople, type Person } from "../guide/findings/store-finding";
 import { findingReply, isoOf } from "../http/replies";
 import type { StoreContext } from "../http/route";
 import { withFigures } from "../payroll/pricing";
 import { hasLeft } from "../staff/employee";
+import { findPeople, type Person } from "../staff/people";
 import { findPublishedShifts, findWorkingShifts, shiftsWithin } from "./shifts";
 import { warningsOn } from "./warnings";
 
@@ -59,7 +59,7 @@ export async function findScheduleWeek(
 
   const kept = new Set(working.map(({ id }) => id));
   const scheduled = new Set([...working, ...published].map(({ employeeId }) => employeeId));
-  const people = (await findPeople(db, store.id)).filter(
+  const people = (await findPeople(db, { storeId: store.id })).filter(
     ({ employee }) =>
       scheduled.has(employee.id) || (!hasLeft(employee, monday) && !employee.archivedAt),
   );

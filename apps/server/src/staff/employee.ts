@@ -4,14 +4,10 @@ import type { IsoDate } from "@staff-payroll/labour-law/calendar";
 import { and, eq } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
+import { prepared, type Query } from "../database/prepared";
 import { type EmployeeRow, employees } from "../database/tables/staff";
 import { isoOf } from "../http/replies";
-
-/** One store's people, or just one of them. */
-export interface StaffScope {
-  storeId: string;
-  employeeId?: string;
-}
+import { employeesWithin, type StaffScope } from "./scope";
 
 export function hasLeft({ endDate }: Pick<EmployeeRow, "endDate">, today: IsoDate): boolean {
   return endDate !== null && endDate < today;
@@ -39,15 +35,13 @@ export function findSpells(
 }
 
 /** By name, leavers and the archived included: they are still owed for their work. */
-export function findStaff(db: Db, { storeId, employeeId }: StaffScope): Promise<EmployeeRow[]> {
-  return db
+export const findStaff: Query<StaffScope, EmployeeRow[]> = prepared((db, scope) =>
+  db
     .select()
     .from(employees)
-    .where(
-      and(eq(employees.storeId, storeId), employeeId ? eq(employees.id, employeeId) : undefined),
-    )
-    .orderBy(employees.name, employees.createdAt);
-}
+    .where(employeesWithin(scope))
+    .orderBy(employees.name, employees.createdAt),
+);
 
 export async function changeEmployee(
   db: Db,

@@ -20,7 +20,8 @@ import { groupByEmployee } from "../../database/database";
 import { attendance } from "../../database/tables/attendance";
 import type { Pricing } from "../../payroll/pricing";
 import { hasLeft } from "../../staff/employee";
-import { type Person, placed, type StoreFinding } from "./store-finding";
+import type { Person } from "../../staff/people";
+import { placed, type StoreFinding } from "./store-finding";
 
 /** The terms that price today or a later day of the employment, cut down to those days. */
 export function termsAhead({ employee, terms }: Person, today: IsoDate): TermsInForce[] {

@@ -4,10 +4,11 @@ import { bandIn } from "@staff-payroll/labour-law/pay";
 
 import { findHeadcount } from "../../payroll/headcount";
 import type { Pricing } from "../../payroll/pricing";
+import { findPeople } from "../../staff/people";
 import { findContractFindings } from "./contracts";
 import { findLeaverFindings, findPayslipFindings } from "./pay";
 import { findShiftFindings } from "./shifts";
-import { findPeople, placed, type StoreFinding } from "./store-finding";
+import { placed, type StoreFinding } from "./store-finding";
 
 async function findBandFindings(pricing: Pricing): Promise<StoreFinding[]> {
   const month = monthOf(pricing.today);
@@ -22,7 +23,7 @@ async function findBandFindings(pricing: Pricing): Promise<StoreFinding[]> {
 
 /** Nothing here prices pay, so a year's missing figures cannot break the list. */
 export async function findStoreFindings(pricing: Pricing): Promise<StoreFinding[]> {
-  const people = await findPeople(pricing.db, pricing.store.id);
+  const people = await findPeople(pricing.db, { storeId: pricing.store.id });
   const findings = [
     ...(await findContractFindings(pricing, people)),
     ...(await findShiftFindings(pricing, people)),

@@ -1,35 +1,25 @@
-import { monthOf, plusMonths, seoulDateOf } from "@staff-payroll/labour-law/calendar";
+import { monthOf } from "@staff-payroll/labour-law/calendar";
 import { checkLeaving, checkPayslipSent, finalPayDeadline } from "@staff-payroll/labour-law/checks";
-import { and, eq, gte, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 
 import { attendance } from "../../database/tables/attendance";
 import { payslips } from "../../database/tables/payslips";
 import { employees } from "../../database/tables/staff";
-import { type PayrollContext, withFigures } from "../../payroll/pricing";
+import type { PayrollContext, Pricing } from "../../payroll/pricing";
 import { termsDuring } from "../../payroll/work-history";
 import { findUnsentPayslips } from "../../payslips/drafts";
-import { payDayFor, usualPayDate } from "../../payslips/pay-date";
-import { findPayslips } from "../../payslips/queries";
-import { type Person, placed, type StoreFinding } from "./store-finding";
+import { usualPayDate } from "../../payslips/pay-date";
+import type { Person } from "../../staff/people";
+import { placed, type StoreFinding } from "./store-finding";
 
-/** The payslips of the last pay day, and any draft left over from an earlier one. */
-export async function findPayslipFindings(context: PayrollContext): Promise<StoreFinding[]> {
-  const { db, store, today } = context;
-  const calendar = await withFigures(context);
-  const lastMonth = plusMonths(monthOf(today), -1);
-  const paid = payDayFor(calendar, lastMonth) <= today ? lastMonth : plusMonths(lastMonth, -1);
-  const others = await findPayslips(
-    db,
-    eq(payslips.storeId, store.id),
-    gte(payslips.month, monthOf(seoulDateOf(store.createdAt))),
-    sql`${payslips.month} <> ${paid} and ${payslips.status} <> 'sent'`,
-  );
+export async function findPayslipFindings(pricing: Pricing): Promise<StoreFinding[]> {
+  const { store, today } = pricing;
   return (
-    [...(await findUnsentPayslips(context, paid)), ...others]
+    (await findUnsentPayslips(pricing, store.id))
       // A revision follows a payslip that was sent, and a leaver's last has a finding of its own.
       .filter(({ revision, endDate, month }) => revision === 1 && !endDate?.startsWith(month))
       .flatMap(({ employeeName, endDate, month, payDate }) =>
-        placed(checkPayslipSent(month, payDate ?? usualPayDate(calendar, endDate, month), today), {
+        placed(checkPayslipSent(month, payDate ?? usualPayDate(pricing, endDate, month), today), {
           employeeName,
           urgent: true,
           remedy: { screen: "payroll", month },

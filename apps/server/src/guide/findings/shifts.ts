@@ -9,8 +9,9 @@ import type { Pricing } from "../../payroll/pricing";
 import { findPublishedShifts } from "../../schedule/shifts";
 import { warningsOn } from "../../schedule/warnings";
 import { hasLeft } from "../../staff/employee";
+import type { Person } from "../../staff/people";
 import { isBreach } from "./contracts";
-import { type Person, placed, type StoreFinding } from "./store-finding";
+import { placed, type StoreFinding } from "./store-finding";
 
 /** Breaches in the published schedule that changing a shift can still put right. */
 export async function findShiftFindings(
