@@ -13,81 +13,12 @@ import type { VNode } from "preact";
 
 import { htmlOf, Sheet } from "../documents/Sheet";
 import type { PayslipHead } from "./queries";
-
-const KO = {
-  title: "임금명세서",
-  draft: "확정 전",
-  revision: (number: number) => `${number}차 (이전 명세서를 대신함)`,
-  employee: "근로자",
-  staffNumber: "사원번호",
-  born: "생년월일",
-  employer: "사업장",
-  owner: "대표",
-  bizNumber: "사업자등록번호",
-  payDate: "지급일",
-  period: "산정 기간",
-  basis: "계약 임금",
-  days: "근로일수",
-  dayCount: (days: number) => `${days}일`,
-  hours: "총 근로시간",
-  overtime: "연장근로",
-  night: "야간근로",
-  holiday: "휴일근로",
-  noPremiums: "상시 근로자 5인 미만 사업장으로, 연장·야간·휴일근로 가산수당이 적용되지 않습니다.",
-  unpriced: (time: string) => `계약이 없는 날의 ${time}은 임금이 정해지지 않아 빠져 있습니다.`,
-  pay: "지급 내역",
-  item: "항목",
-  method: "계산 방법",
-  amount: "금액",
-  added: "사업주가 입력한 금액",
-  total: "임금 총액",
-  deductions: "공제 내역",
-  deducted: "공제 합계",
-  net: "실지급액",
-  beforeTax: "지급액 (세금·보험료 공제 전)",
-  footnote: "근로기준법 제48조 제2항에 따른 임금명세서입니다.",
-};
-
-const EN: typeof KO = {
-  title: "Payslip",
-  draft: "draft",
-  revision: (number) => `revision ${number} (replaces the one before)`,
-  employee: "Employee",
-  staffNumber: "Staff number",
-  born: "Born",
-  employer: "Employer",
-  owner: "Owner",
-  bizNumber: "Business number",
-  payDate: "Pay date",
-  period: "Pay period",
-  basis: "Agreed pay",
-  days: "Days worked",
-  dayCount: String,
-  hours: "Hours worked",
-  overtime: "Overtime",
-  night: "Night work",
-  holiday: "Holiday work",
-  noPremiums: "With fewer than 5 regular employees, no overtime, night or holiday premium applies.",
-  unpriced: (time) => `${time} on days with no contract is left out: its wage is not set.`,
-  pay: "Pay",
-  item: "Item",
-  method: "How it is calculated",
-  amount: "Amount",
-  added: "Entered by the employer",
-  total: "Total pay",
-  deductions: "Deductions",
-  deducted: "Total deductions",
-  net: "Net pay",
-  beforeTax: "Pay before tax and insurance",
-  footnote: "Issued under article 48(2) of the Labour Standards Act.",
-};
+import { WORDS } from "./sheet-words";
 
 interface PartProps {
   statement: Statement;
   language: Language;
 }
-
-const WORDS = { ko: KO, en: EN };
 
 function Box(props: { label: string; value: string; notes?: (string | null)[] }): VNode {
   return (
