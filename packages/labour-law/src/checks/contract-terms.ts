@@ -24,7 +24,7 @@ export function plannedNightMinutes(date: IsoDate, hours: Hours): number {
 }
 
 /** Five like days make one warning, not five. */
-export function withoutRepeats(findings: readonly Finding[]): Finding[] {
+export function withoutRepeats<Found extends Finding>(findings: readonly Found[]): Found[] {
   return [...new Map(findings.map((found) => [found.text.en, found])).values()];
 }
 

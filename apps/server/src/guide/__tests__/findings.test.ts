@@ -8,6 +8,7 @@ import { describe, expect, test, vi } from "vitest";
 import { enterRecord } from "../../__tests__/support/attendance";
 import { offerContract, putUnderContract } from "../../__tests__/support/contracts";
 import { at } from "../../__tests__/support/server";
+import { putOnSchedule, shiftFor } from "../../__tests__/support/shifts";
 import { openShop, termsFrom } from "../../__tests__/support/shop";
 import { serverForFile } from "../../__tests__/support/use-server";
 import { prepareForNewYear } from "../new-year";
@@ -75,6 +76,16 @@ test("a contract's breaks, long weeks and a minor's hours", async () => {
   expect(new Set(await kinds())).toEqual(
     new Set(["shortBreak", "overWeeklyCap", "minorHours", "minorNightWork"]),
   );
+});
+
+test("a minor's published night shift is found, though their contract is lawful", async () => {
+  const { owner, worker, findings } = await shopWith(termsFrom("2027-01-04", { end: "17:00" }), {
+    profile: { birthDate: "2010-01-01" },
+  });
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-08", "20:00", "23:00", 0));
+  expect(await findings()).toMatchObject([
+    { kind: "minorNightWork", urgent: false, remedy: { screen: "schedule", date: "2027-01-08" } },
+  ]);
 });
 
 test("a contract under 15 hours is found once four weeks average 15", async () => {

@@ -13,7 +13,7 @@ import type { Person } from "../../staff/people";
 import { isBreach } from "./contracts";
 import { placed, type StoreFinding } from "./store-finding";
 
-/** Breaches in the published schedule that changing a shift can still put right. */
+/** Breaches in the published schedule, and risks to minors, that changing a shift can still put right. */
 export async function findShiftFindings(
   pricing: Pricing,
   people: readonly Person[],
@@ -30,14 +30,17 @@ export async function findShiftFindings(
       const week = own.filter(({ date }) => mondayOf(date) === monday);
       const last = week.at(-1)?.date ?? monday;
       const band = bandIn(store.bands, monthOf(last));
-      const breaches = warningsOn(pricing, person, week).filter(
-        (found) => (found.date ?? last) >= today && isBreach(found, band),
+      const warnings = warningsOn(pricing, person, week).filter(
+        (found) =>
+          (found.date ?? last) >= today && (isBreach(found, band) || found.topic === "minors"),
       );
-      return placed(withoutRepeats(breaches), {
-        employeeName: employee.name,
-        urgent: monday === thisWeek,
-        remedy: { screen: "schedule", date: breaches[0]?.date ?? monday },
-      });
+      return withoutRepeats(warnings).flatMap((found) =>
+        placed([found], {
+          employeeName: employee.name,
+          urgent: monday === thisWeek && isBreach(found, band),
+          remedy: { screen: "schedule", date: found.date ?? monday },
+        }),
+      );
     });
   });
 }
