@@ -33,7 +33,10 @@ export function checkBand(band: Band, counted: Headcount | null): Finding[] {
   const risk =
     band === "under5"
       ? { ko: " 그대로 두면 가산수당이 빠져요.", en: " Left as it is, premiums go unpaid." }
-      : { ko: "", en: "" };
+      : {
+          ko: " 바꾸기 전에 앱에 기록이 없는 직원까지 세어 보세요.",
+          en: " Before changing it, count anyone who does not clock in the app.",
+        };
   return [
     finding("bandContradicted", () => ({
       ko: `출근 기록으로는 ${suggested.ko}인데 ${set.ko}으로 설정돼 있어요.${risk.ko}`,

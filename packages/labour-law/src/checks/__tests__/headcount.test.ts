@@ -24,11 +24,11 @@ test("a closed day is left out of the count, and a month of them has none", () =
   expect(countHeads([0, 0])).toBeNull();
 });
 
-test("a band that attendance contradicts warns, of unpaid premiums only if it is too low", () => {
+test("a band that attendance contradicts warns of unpaid premiums if too low, and asks for a recount if too high", () => {
   const warningsOf = (band, people) =>
     checkBand(band, countHeads(people)).map(({ text }) => text.en);
   expect(warningsOf("under5", [4])).toEqual([]);
   expect(warningsOf("fivePlus", [])).toEqual([]);
   expect(warningsOf("under5", [5])).toEqual([expect.stringContaining("premiums go unpaid")]);
-  expect(warningsOf("fivePlus", [4])).toEqual([expect.not.stringContaining("unpaid")]);
+  expect(warningsOf("fivePlus", [4])).toEqual([expect.stringContaining("Before changing it")]);
 });
