@@ -3,6 +3,7 @@ import { datesFromTo, weekdayOf } from "@staff-payroll/labour-law/calendar";
 
 import { enterRecord } from "../apps/server/src/__tests__/support/attendance";
 import { putUnderContract } from "../apps/server/src/__tests__/support/contracts";
+import { putOnSchedule, shiftFor } from "../apps/server/src/__tests__/support/shifts";
 import { openShop, termsFrom } from "../apps/server/src/__tests__/support/shop";
 import { expect, test } from "./support/fixtures";
 
@@ -145,13 +146,23 @@ test("a new owner's five questions are each one tap from their answer", async ({
 
 test("a finding leads to the screen that fixes it", async ({ server, phoneOf }) => {
   const { owner, hire } = await openShop(server);
-  await putUnderContract(owner, await hire(), termsFrom("2026-12-01", { wage: 10_320 }));
+  const worker = await hire();
+  await putUnderContract(owner, worker, termsFrom("2026-12-01", { wage: 10_320 }));
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-19", "09:05", "14:05", 0));
+  await enterRecord(owner, worker, "2026-12-01T09:00", "2026-12-01T18:00");
+  server.setNow("2027-01-11T09:00");
   const page = await phoneOf(owner, { path: "/guide" });
+  async function follow(kind, remedy) {
+    await page.getByRole("tab", { name: "Guide" }).click();
+    await button(page, /^Your shop/).click();
+    await page.getByTestId(`finding-${kind}`).first().getByRole("button", { name: remedy }).click();
+  }
 
-  await button(page, "1 to check in your shop").click();
-  await expect(page.getByTestId("finding-belowMinimumWage")).toContainText("₩10,700");
-  await button(page, "Write a new contract").click();
-
+  await follow("shortBreak", "Change the schedule");
+  await expect(button(page, /09:05/)).toBeVisible();
+  await follow("payslipUnsent", "Open Payroll");
+  await expect(page.getByText("December 2026", { exact: true })).toBeVisible();
+  await follow("belowMinimumWage", "Write a new contract");
   await expect(field(page, "Hourly wage")).toBeVisible();
 });
 

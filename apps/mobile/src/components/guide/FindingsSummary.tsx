@@ -22,8 +22,8 @@ export function FindingsSummary(): ReactNode {
           onWash={tone !== undefined}
         />
         <Caption
-          title={findings ? status : t("guide.findings.title")}
-          subtitle={tone ? undefined : t("guide.findings.scope")}
+          title={t("guide.findings.title")}
+          subtitle={findings ? status : t("guide.findings.scope")}
         />
         <Icon name="chevron-forward" size={18} colour={tone ?? "muted"} />
       </Row>

@@ -54,7 +54,7 @@ export const guide = {
     wholeStore: { ko: "가게 전체", en: "The whole store" },
     toCheck: { ko: "확인할 일", en: "To check" },
     count: { ko: "{{total}}건", en: "{{total}}" },
-    summary: { ko: "확인할 일이 {{total}}건 있어요", en: "{{total}} to check in your shop" },
+    summary: { ko: "확인할 일이 {{total}}건 있어요", en: "{{total}} to check" },
     urgent: { ko: "바로 고칠 일", en: "Fix now" },
     watch: { ko: "살펴볼 일", en: "Keep an eye on" },
     none: { ko: "지금은 고칠 일이 없어요", en: "Nothing to fix right now" },

@@ -149,7 +149,7 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "남은 연차 일수와 미사용 연차수당은 계산하지 않아요. 따로 적어 두었다가, 수당은 명세서에 ‘항목 추가’로 넣어 주세요.",
+          "앱은 남은 연차와 미사용 연차수당을 계산하지 않아요. 따로 적어 두었다가, 수당은 명세서에 ‘항목 추가’로 넣어 주세요.",
           "Leave balances and pay for unused leave are not calculated. Keep your own count, and pay it with “Add a line” on the payslip.",
         ),
       ],

@@ -246,7 +246,7 @@ export const firstHireTopic: TopicWriter = (pen) => {
       labourStandards: ["17", "41", "43", "48", "66"],
       labourStandardsDecree: ["20"],
       minimumWage: ["6"],
-      incomeTax: ["128"],
+      incomeTax: ["128", "164-3"],
     },
   };
 };

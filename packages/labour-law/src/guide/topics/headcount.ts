@@ -28,6 +28,7 @@ function countedMonth(
   const { personDays, openDays, daysUnderThreshold } = count;
   const average = (personDays / openDays).toFixed(1);
   const five = HEADCOUNT_THRESHOLD.value;
+  const fullDays = openDays - daysUnderThreshold;
   return sums(
     title,
     [
@@ -36,8 +37,11 @@ function countedMonth(
       t(`${average}명`, average),
     ],
     [
-      t(`${five}명이 안 된 날`, `Days under ${five}`),
-      t(`${openDays}일 중 ${days(daysUnderThreshold)}`, `${daysUnderThreshold} of ${openDays}`),
+      t("날수로 따지면", "Going by the days"),
+      t(
+        `${five}명 이상 일한 날: ${openDays}일 중 ${days(fullDays)}`,
+        `At least ${five} people on ${fullDays} of ${openDays} days`,
+      ),
       band(count.band),
     ],
   );
@@ -90,7 +94,7 @@ export const headcountTopic: TopicWriter = (pen) => {
       heading(t("누구를 세나요", "Who counts")),
       list(
         t(
-          "그날 일한 직원을 모두 세요. 두 시간만 일한 알바도 한 명으로 쳐요.",
+          "그날 일한 직원은 모두 인원에 넣어요. 두 시간만 일한 알바도 한 명으로 쳐요.",
           "Everyone who worked that day counts as one, even for two hours.",
         ),
         t(
@@ -116,7 +120,7 @@ export const headcountTopic: TopicWriter = (pen) => {
         [t("노동절, 퇴직금, 해고 예고", "Labour Day, severance, notice"), yes, yes],
         [t("연장·야간·휴일 가산", "Overtime, night, holiday premiums"), no, yes],
         [t(`주 ${time(WEEKLY_CAP)} 한도`, `${time(WEEKLY_CAP)} cap`), no, yes],
-        [t("유급 공휴일, 연차", "Public holidays, annual leave"), no, yes],
+        [t("그 밖의 유급 공휴일, 연차", "Other holidays, annual leave"), no, yes],
         [t("휴업수당", "Closure pay"), no, yes],
         [t("해고 사유, 서면 통지", "Just cause, written dismissal"), no, yes],
       ),

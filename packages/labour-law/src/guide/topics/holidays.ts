@@ -187,7 +187,7 @@ export const holidaysTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "공휴일을 다른 날로 바꾼 경우는 계산하지 않아요. 달력의 날짜대로 계산해요.",
+          "공휴일을 다른 날로 바꾸기로 합의했어도 앱은 달력의 날짜대로 계산해요.",
           "Swapped public holidays are not calculated. The app goes by the calendar.",
         ),
       ],

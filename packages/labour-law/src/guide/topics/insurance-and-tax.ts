@@ -125,7 +125,7 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
       paragraph(
         provisional(
           t(
-            `고용보험 기준은 ${byPayFrom}부터 시간(월 ${hours}, 주 ${fifteen})이 아니라 보수예요. 이미 가입한 직원은 그대로 유지돼요. 기준 금액은 확인하지 못했으니 근로복지공단에 물어보세요.`,
+            `고용보험은 ${byPayFrom}부터 근무시간(월 ${hours}, 주 ${fifteen}) 대신 급여 액수로 가입 대상을 가려요. 이미 가입한 직원은 그대로 유지돼요. 기준 금액은 확인하지 못했으니 근로복지공단에 물어보세요.`,
             `From ${byPayFrom}, employment insurance goes by pay instead of hours (${hours} a month, ${fifteen} a week). Anyone already insured stays so. We could not confirm the amount, so ask the insurer.`,
           ),
         ),
@@ -136,7 +136,7 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
           `Staff under ${optOutAge} may apply to stay out of the pension.`,
         ),
         t(
-          `${exemptAge} 이후에 새로 고용된 직원에게서는 고용보험료를 떼지 않아요.`,
+          `${exemptAge} 이후에 새로 고용된 직원에게서는 고용보험료를 떼지 마세요.`,
           `Withhold no employment premium from someone first hired after turning ${exemptAge}.`,
         ),
         t(
@@ -223,7 +223,7 @@ export const insuranceAndTaxTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "보험료와 세금은 계산하지 않고, 신고와 납부도 대신하지 않아요. 인건비에도 사장님 몫 보험료는 빠져 있어요.",
+          "보험료와 세금의 계산, 신고, 납부는 직접 해 주세요. 앱이 보여 주는 인건비에는 사장님 몫 보험료가 빠져 있어요.",
           "Insurance and tax are not calculated, filed or paid. Labour cost leaves out your share of the premiums.",
         ),
       ],

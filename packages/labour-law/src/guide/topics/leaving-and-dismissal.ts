@@ -48,7 +48,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
       ],
     },
     answer: t(
-      `직원이 그만두면 급여일이 멀었어도 ${deadline} 안에 남은 돈을 모두 줘야 해요. 해고하려면 ${notice} 전에 알리거나 ${notice}치 통상임금을 줘야 해요.`,
+      `직원이 그만두면 급여일이 한참 남았어도 ${deadline} 안에 남은 돈을 모두 줘야 해요. 해고하려면 ${notice} 전에 알리거나 ${notice}치 통상임금을 줘야 해요.`,
       `When someone leaves, pay all you owe within ${deadline}, however far off pay day is. To dismiss someone, give ${notice} of notice or pay ${notice} of ordinary wages.`,
     ),
     forYourShop: {
@@ -80,7 +80,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
         [
           within,
           t(
-            "남은 임금과 수당을 명세서와 함께 줘요. 급여일이 먼저 오면 그날 주는 게 안전해요. 특별한 사정이 있고 직원이 합의해야만 미룰 수 있어요.",
+            "남은 임금과 수당을 명세서와 함께 줘요. 특별한 사정이 있고 직원이 합의해야만 미룰 수 있고, 급여일이 먼저 오면 그날 주는 게 안전해요.",
             "Pay the remaining wages and premiums, with a payslip. If pay day comes first, it is safest to pay then. Only an agreement, for a special reason, extends this.",
           ),
         ],
@@ -199,7 +199,7 @@ export const leavingAndDismissalTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "예고수당, 연차수당, 퇴직금, 지연이자는 계산하지 않아요. 해고 통지와 보험 상실 신고도 직접 해 주세요.",
+          "예고수당, 연차수당, 퇴직금, 지연이자는 앱이 계산하지 않아요. 해고 통지와 보험 상실 신고도 직접 해 주세요.",
           "Notice pay, unused leave, severance and interest are not calculated. The dismissal letter and telling the insurers are yours too.",
         ),
       ],

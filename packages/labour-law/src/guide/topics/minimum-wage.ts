@@ -148,8 +148,8 @@ export const minimumWageTopic: TopicWriter = (pen) => {
           "Do I need a new contract when the minimum rises?",
         ),
         t(
-          "법 때문에 바뀐 것이라 직원이 요청할 때만 새로 주면 돼요. 급여는 요청이 없어도 올려 줘야 해요.",
-          "Only if the worker asks, since the law made the change. The pay goes up either way.",
+          "법 때문에 바뀐 것이라 직원이 요청할 때만 새로 주면 돼요. 급여는 요청이 없어도 올려 줘야 하고, 앱도 올려서 계산해요. 다만 계약서의 금액을 고칠 때까지 ‘우리 가게 점검’에는 계속 떠요.",
+          "Only if the worker asks, since the law made the change. The pay goes up either way, and the app raises it. “Your shop” lists the old contract until you replace it.",
         ),
       ),
       ask(
@@ -195,7 +195,7 @@ export const minimumWageTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "수습 감액은 계산하지 않아요. 늘 최저임금 전액 이상으로 계산해요.",
+          "앱은 수습 감액을 적용하지 않아요. 수습 직원도 최저임금 전액 이상으로 계산해요.",
           "The probation wage is not calculated. The app always pays the full minimum.",
         ),
         t(

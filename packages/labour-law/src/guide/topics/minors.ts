@@ -50,7 +50,7 @@ export const minorsTopic: TopicWriter = (pen) => {
       heading(t("뽑기 전에", "Before you hire")),
       list(
         t(
-          `만 ${youngest} 미만이거나 만 ${adult} 미만인 중학생은 고용노동부의 취직인허증이 있어야 해요.`,
+          `만 ${youngest} 미만은 고용노동부의 취직인허증이 있어야 해요. 중학생이라면 만 ${adult}가 될 때까지 필요해요.`,
           `Anyone under ${youngest}, or under ${adult} and still in middle school, needs a work permit from the ministry.`,
         ),
         t(

@@ -38,7 +38,7 @@ export const monthlySalaryTopic: TopicWriter = (pen) => {
       ],
     },
     answer: t(
-      `월급은 계약한 근무시간과 주휴에 대한 돈이고, 주 ${week}이면 한 달을 ${month}으로 쳐요. 월급을 이 시간으로 나눈 값이 시급이고, 계약보다 더 일한 시간은 따로 줘야 해요.`,
+      `월급에는 계약한 근무시간의 임금과 주휴수당이 들어 있고, 주 ${week}이면 한 달을 ${month}으로 쳐요. 월급을 이 시간으로 나눈 값이 시급이고, 계약보다 더 일한 시간은 따로 줘야 해요.`,
       `A salary pays for the agreed hours and the weekly holidays: ${month} a month on ${week} a week. Divide by that for the hourly rate, and pay any further hours on top.`,
     ),
     forYourShop: {
@@ -82,7 +82,7 @@ export const monthlySalaryTopic: TopicWriter = (pen) => {
       heading(t("매달 주는 수당", "Regular allowances")),
       paragraph(
         t(
-          "식대나 직책수당처럼 정기적으로 주기로 한 돈은 통상임금, 곧 수당을 계산하는 기준 시급에 들어가요. 조건이 붙어 있어도, 시급 직원이어도 마찬가지예요.",
+          "식대나 직책수당처럼 정기적으로 주기로 한 돈은 가산수당의 기준이 되는 시급(통상임금)에 들어가요. 조건이 붙어 있어도, 시급 직원이어도 마찬가지예요.",
           "Money promised regularly, such as a meal or duty allowance, is part of the ordinary wage: the rate that premiums are based on. That holds with conditions attached, and for hourly staff too.",
         ),
       ),
@@ -155,7 +155,7 @@ export const monthlySalaryTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "따로 주는 수당이 시급에 미치는 영향은 계산하지 않아요. 계약서의 월급에 고정 수당을 모두 넣어 주세요.",
+          "앱은 따로 주는 수당을 기준 시급에 넣지 않아요. 계약서의 월급에 고정 수당을 모두 넣어 주세요.",
           "A separate allowance's effect on the hourly rate is not calculated. Include every fixed allowance in the contract's salary.",
         ),
       ],

@@ -217,7 +217,7 @@ export const overtimeAndNightTopic: TopicWriter = (pen) => {
       ],
       leavesToYou: [
         t(
-          "임산부의 제한은 확인하지 않고, 탄력근로제 같은 유연근무제는 계산하지 않아요.",
+          "임산부의 근무 제한은 직접 확인해 주세요. 탄력근로제 같은 유연근무제도 앱이 계산하지 못해요.",
           "The limits for mothers are not checked, and flexible-hours schemes are not calculated.",
         ),
         see(

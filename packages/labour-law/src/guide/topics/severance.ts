@@ -84,8 +84,8 @@ export const severanceTopic: TopicWriter = (pen) => {
           `Severance is the average daily wage × ${SEVERANCE.daysAYear.value} × days employed ÷ ${DAYS_IN_YEAR}.`,
         ),
         t(
-          `하루 평균임금은 퇴직 전 ${averaged}의 임금을 그 기간의 달력 날수로 나눈 값이에요. 주휴수당도 넣어요.`,
-          `The average daily wage is the pay of the last ${averaged}, holiday pay included, divided by their calendar days.`,
+          `하루 평균임금은 퇴직 전 ${averaged}의 임금을 그 기간의 달력 날수로 나눈 값이에요. 주휴수당까지 넣은 세전 금액으로 계산해요.`,
+          `The average daily wage is the pay of the last ${averaged}, before tax and with holiday pay, divided by their calendar days.`,
         ),
         t(
           "그 사이의 휴업, 출산휴가, 육아휴직, 다쳐서 쉬거나 허락받고 쉰 기간은 날수와 임금에서 모두 빼요. 넣으면 퇴직금이 모자라게 돼요.",
@@ -162,13 +162,13 @@ export const severanceTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "퇴사일을 넣을 때 퇴직금 대상일 수 있으면 알려 줘요. 평균임금은 지난 명세서의 금액으로 계산하면 돼요.",
-          "Warns that severance may be due when you set an end date. Past payslips give you the pay to average.",
+          "퇴사일을 넣을 때 퇴직금 대상일 수 있으면 알려 줘요.",
+          "Warns that severance may be due when you set an end date.",
         ),
       ],
       leavesToYou: [
         t(
-          "퇴직금과 그 세금은 계산하지 않아요. 인건비에도 들어 있지 않으니 미리 모아 두세요.",
+          "퇴직금과 그 세금은 앱이 계산하지 않아요. 인건비에도 들어 있지 않으니 미리 모아 두세요.",
           "Severance and its tax are not calculated, and are not in labour cost. Set money aside.",
         ),
       ],

@@ -42,7 +42,7 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
       figure: t(`주 ${fifteen} 이상`, `${fifteen} a week`),
       facts: [
         { figure: t("결근 없음", "No absence"), caption: t("조건", "Condition") },
-        { figure: fullDay, caption: t("한 주 최대", "Most a week") },
+        { figure: t(`${fullDay}치`, `${fullDay} of pay`), caption: t("한 주 최대", "Most a week") },
       ],
     },
     answer: t(
@@ -134,8 +134,8 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
         "“Three lates make an absence.” No number of them does.",
       ),
       t(
-        "“시급에 다 포함된 거야.” 최저시급을 주고 있다면 주휴수당은 그 위에 따로 줘야 해요.",
-        "“It's included in the wage.” It comes on top of the minimum wage.",
+        "“시급에 다 포함된 거야.” 최저시급에는 들어 있지 않아요. 시급과 따로 계산해서 명세서에도 나눠 적으세요.",
+        "“It's included in the wage.” The minimum wage does not include it. Work it out apart, and give it its own line on the payslip.",
       ),
       t(
         "“결근했으니 이번 달 주휴수당은 없어.” 빠지는 건 결근한 그 주뿐이에요.",
