@@ -29,6 +29,7 @@ test("a new owner signs in and creates a store", async ({ server, phoneOf }) => 
   await field(page, "Code").fill(code === "000000" ? "111111" : "000000");
   await button(page, "Sign in").click();
   await expect(field(page, "Code")).toHaveAccessibleDescription("That is not the code.");
+  await expect(page.getByText("That is not the code.", { exact: true })).toHaveCount(2);
   await field(page, "Code").fill(code);
   await button(page, "Sign in").click();
 
@@ -213,6 +214,7 @@ test("one account moves between owning a store and working in another", async ({
   await button(page, "Settings").click();
   await page.getByRole("button", { name: STORE.name }).click();
   await expect(page.getByRole("tab", { name: "Payroll" })).toBeVisible();
+  await expect(page.getByText(STORE.name).filter({ visible: true })).toBeVisible();
   await expect(page).toHaveURL("/");
 });
 

@@ -157,7 +157,7 @@ test("a sheet offers what was typed in it before a conflict", async ({ server, p
   await page.context().setOffline(false);
   await button(refusal(page), "Go there").click();
   await button(page, /10:00/).click();
-  await button(page, "Fill in what you entered").click();
+  await button(page, "Fill it in").click();
   await button(page, "Save").click();
   await expect(button(page, /10:00.*20:00/)).toBeVisible();
   await expect(refusal(page)).toBeHidden();

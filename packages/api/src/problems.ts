@@ -19,10 +19,12 @@ export function saying(text: Localized, ...path: PropertyKey[]): z.core.$ZodCust
 }
 
 const REQUIRED: Localized = { ko: "입력해 주세요.", en: "This is required." };
+const UNCHOSEN: Localized = { ko: "선택해 주세요.", en: "Choose one." };
 
 function textFor(issue: z.core.$ZodRawIssue): Localized {
   if (issue.code === "custom" && issue.params?.text) return issue.params.text as Localized;
-  if (issue.input === undefined || issue.input === null || issue.input === "") return REQUIRED;
+  if (issue.input === undefined || issue.input === null || issue.input === "")
+    return issue.code === "invalid_value" ? UNCHOSEN : REQUIRED;
   switch (issue.code) {
     case "too_small": {
       const least = numberText(Number(issue.minimum));

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ROLES } from "./accounts";
 import { endpoint } from "./endpoint";
 
 export const getHealth = endpoint({
@@ -13,7 +14,7 @@ export const getHealth = endpoint({
     now: z.string().describe("The server's time, which stamps every record."),
     demo: z
       .object({
-        people: z.array(z.object({ name: z.string(), role: z.string(), phone: z.string() })),
+        people: z.array(z.object({ name: z.string(), role: z.enum(ROLES), phone: z.string() })),
       })
       .optional()
       .describe("Only the demo has this: who a visitor can sign in as."),

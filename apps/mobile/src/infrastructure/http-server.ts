@@ -17,8 +17,10 @@ function answerOf({ status, data }: AxiosResponse<unknown>, { endpoint, language
       : { status: "refused", error: localError("offline", language) };
   }
   const refusal = errorReply.safeParse(data).data;
-  const error = refusal ? { ...refusal, status } : localError("unexpected", language, status);
-  return { status: "refused", error };
+  if (!refusal) return { status: "refused", error: localError("unexpected", language, status) };
+  // The server's own message names each field as the API does, which means nothing on a screen.
+  const message = refusal.fields?.map((field) => field.message).join(" ") ?? refusal.message;
+  return { status: "refused", error: { ...refusal, message, status } };
 }
 
 /** `onContact` hears whether each call got through to a working server. */

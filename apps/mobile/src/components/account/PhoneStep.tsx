@@ -1,4 +1,4 @@
-import { requestCode, ROLES } from "@staff-payroll/api/accounts";
+import { requestCode } from "@staff-payroll/api/accounts";
 import { phoneText } from "@staff-payroll/api/fields";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -43,11 +43,6 @@ export function PhoneStep({ phone, onSent }: Props): ReactNode {
     },
   });
 
-  function roleName(role: string): string {
-    const known = ROLES.find((each) => each === role);
-    return known ? t(`common.roles.${known}`) : role;
-  }
-
   return (
     <Page
       isFirst
@@ -83,7 +78,7 @@ export function PhoneStep({ phone, onSent }: Props): ReactNode {
                 subtitle={phoneText(person.phone)}
                 trailing={
                   <Badge
-                    label={roleName(person.role)}
+                    label={t(`common.roles.${person.role}`)}
                     tone={person.role === "owner" ? "blue" : "neutral"}
                   />
                 }

@@ -50,8 +50,7 @@ function atFormFields(outcome: WriteOutcome): WriteOutcome {
     field: FORM_FIELD_OF[field] ?? field,
     message,
   }));
-  const message = fields.map((each) => each.message).join(" ");
-  return { ...outcome, error: { ...outcome.error, fields, message } };
+  return { ...outcome, error: { ...outcome.error, fields } };
 }
 
 function WorkedPreview({ typed }: { typed: unknown }): ReactNode {

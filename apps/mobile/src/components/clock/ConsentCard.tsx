@@ -1,5 +1,5 @@
 import { setLocationConsent } from "@staff-payroll/api/accounts";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,13 +10,11 @@ const TERMS = ["what", "why", "kept", "who", "withdraw"] as const;
 
 export function ConsentCard(): ReactNode {
   const { t } = useTranslation();
-  const { send, isSending } = useWrite(setLocationConsent);
-  const [refusal, setRefusal] = useState<string>();
+  const { send, isSending, refusal } = useWrite(setLocationConsent);
 
   async function agree(): Promise<void> {
     const label = t("settings.location.consent");
-    const outcome = await send({ body: { granted: true } }, { label });
-    setRefusal(outcome.status === "refused" ? outcome.error.message : undefined);
+    await send({ body: { granted: true } }, { label });
   }
 
   return (
@@ -36,7 +34,7 @@ export function ConsentCard(): ReactNode {
         </View>
       ))}
       <GuideLink topic="location-privacy" label={t("clock.consent.guide")} />
-      {refusal && <Banner tone="red" message={refusal} />}
+      {refusal && <Banner tone="red" message={refusal.message} />}
       <Button label={t("clock.consent.agree")} busy={isSending} onPress={agree} />
     </Card>
   );

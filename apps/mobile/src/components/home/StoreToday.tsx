@@ -15,7 +15,7 @@ export function StoreToday(): ReactNode {
   const { membership } = useSession();
   const read = useStoreStatus();
   return (
-    <Page title={t("common.tabs.home")} read={read}>
+    <Page title={t("common.tabs.home")} subtitle={membership?.storeName} read={read}>
       <Loaded read={read}>
         {(status) => {
           const hasStaff = status.staffCount > 0;

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, View } from "react-native";
+import { ActivityIndicator, Animated, View } from "react-native";
 
-import { corner, NATIVE_DRIVER, space, themedStyles, useReducedMotion } from "@/theme";
+import { corner, NATIVE_DRIVER, space, themedStyles, usePalette, useReducedMotion } from "@/theme";
 
 import { Card } from "./Card";
 
@@ -10,6 +10,7 @@ import { Card } from "./Card";
 export function Placeholder({ cards = 3 }: { cards?: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { muted } = usePalette();
   const isStill = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -32,6 +33,7 @@ export function Placeholder({ cards = 3 }: { cards?: number }): ReactNode {
         <Card key={place}>
           <View style={[styles.bar, styles.short]} />
           <View style={styles.bar} />
+          {place === 0 && <ActivityIndicator aria-hidden color={muted} style={styles.spinner} />}
         </Card>
       ))}
     </Animated.View>
@@ -41,5 +43,6 @@ export function Placeholder({ cards = 3 }: { cards?: number }): ReactNode {
 const useStyles = themedStyles((palette) => ({
   cards: { gap: space.gap },
   bar: { height: 16, borderRadius: corner.badge, backgroundColor: palette.wash.neutral },
+  spinner: { position: "absolute", top: space.md, right: space.margin },
   short: { width: "45%" },
 }));

@@ -1,5 +1,5 @@
 import { type Account, setLocationConsent } from "@staff-payroll/api/accounts";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, Button, RecordCard, Section, useConfirm } from "@/components/kit";
@@ -12,8 +12,7 @@ export function LocationConsent({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
-  const { send, isSending } = useWrite(setLocationConsent);
-  const [refusal, setRefusal] = useState<string>();
+  const { send, isSending, refusal } = useWrite(setLocationConsent);
   const isWithdrawing = useWaitingWrites(setLocationConsent).at(-1)?.request.body.granted === false;
   const givenAt = isWithdrawing ? null : account.locationConsentAt;
 
@@ -25,11 +24,7 @@ export function LocationConsent({ account }: { account: Account }): ReactNode {
       destructive: true,
     });
     if (!agreed) return;
-    const outcome = await send(
-      { body: { granted: false } },
-      { label: t("settings.location.withdraw") },
-    );
-    setRefusal(outcome.status === "refused" ? outcome.error.message : undefined);
+    await send({ body: { granted: false } }, { label: t("settings.location.withdraw") });
   }
 
   return (
@@ -51,7 +46,7 @@ export function LocationConsent({ account }: { account: Account }): ReactNode {
           />
         )}
       </RecordCard>
-      {refusal && <Banner tone="red" message={refusal} />}
+      {refusal && <Banner tone="red" message={refusal.message} />}
     </Section>
   );
 }

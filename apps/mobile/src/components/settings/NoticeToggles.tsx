@@ -1,6 +1,6 @@
 import { type Account, updateAccount } from "@staff-payroll/api/accounts";
 import { NOTICE_GROUPS, type NoticeGroup } from "@staff-payroll/api/notices";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, RowGroup, Section, ToggleRow } from "@/components/kit";
@@ -9,8 +9,7 @@ import { useWrite } from "@/hooks/useWrite";
 
 export function NoticeToggles({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
-  const { send } = useWrite(updateAccount);
-  const [refusal, setRefusal] = useState<string>();
+  const { send, refusal } = useWrite(updateAccount);
   const muted = useWaitingWrites(updateAccount).reduce(
     (groups, { request }) => request.body.mutedNotices ?? groups,
     account.mutedNotices,
@@ -18,8 +17,7 @@ export function NoticeToggles({ account }: { account: Account }): ReactNode {
 
   async function toggle(group: NoticeGroup, isOn: boolean): Promise<void> {
     const mutedNotices = isOn ? muted.filter((each) => each !== group) : [...muted, group];
-    const outcome = await send({ body: { mutedNotices } }, { label: t("settings.noticesChange") });
-    setRefusal(outcome.status === "refused" ? outcome.error.message : undefined);
+    await send({ body: { mutedNotices } }, { label: t("settings.noticesChange") });
   }
 
   return (
@@ -34,7 +32,7 @@ export function NoticeToggles({ account }: { account: Account }): ReactNode {
           />
         ))}
       </RowGroup>
-      {refusal && <Banner tone="red" message={refusal} />}
+      {refusal && <Banner tone="red" message={refusal.message} />}
     </Section>
   );
 }

@@ -45,7 +45,7 @@ export function KeptInput({ form, sheet }: FormSlotProps): ReactNode {
   return (
     <Banner
       tone="blue"
-      message={t("sync.refused", { label: nameOf(offered) })}
+      message={t("sync.kept", { label: nameOf(offered) })}
       action={{ label: t("sync.fillIn"), onPress: () => setTakenKey(offered.key) }}
     />
   );

@@ -21,13 +21,17 @@ export const sync = {
     en: "It won't be sent again, and the changes behind it will go on.",
   },
   refused: { ko: "저장하지 못했어요: {{label}}", en: "Not saved: {{label}}" },
-  editAgain: { ko: "다시 고치기", en: "Edit again" },
+  editAgain: { ko: "입력한 내용 고치기", en: "Edit again" },
   goThere: { ko: "그 화면으로 가기", en: "Go there" },
   keptInSheet: {
     ko: "‘{{sheet}}’ 창을 다시 열면 입력한 내용을 불러올 수 있어요.",
     en: "Open “{{sheet}}” again to get back what you entered.",
   },
-  fillIn: { ko: "입력했던 내용 불러오기", en: "Fill in what you entered" },
+  kept: {
+    ko: "저장하지 못한 입력이 남아 있어요: {{label}}",
+    en: "What you entered was kept: {{label}}",
+  },
+  fillIn: { ko: "불러오기", en: "Fill it in" },
   dismiss: { ko: "닫기", en: "Dismiss" },
   dismissAndNext: { ko: "닫기 ({{more}}건 더 있어요)", en: "Dismiss ({{more}} more)" },
 } as const satisfies Wording;
