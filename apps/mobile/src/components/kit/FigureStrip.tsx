@@ -20,12 +20,12 @@ const ROOMY_LENGTH = 27;
 
 /** Centred figures over their captions, three to a row. They wrap rather than split an amount. */
 export function FigureStrip({ figures, onHeadline }: Props): ReactNode {
-  const isCrowded =
-    figures.length > 3 || figures.map(({ value }) => value).join("").length > ROOMY_LENGTH;
+  const isGrid = figures.length > 3;
+  const isCrowded = isGrid || figures.map(({ value }) => value).join("").length > ROOMY_LENGTH;
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value }) => (
-        <View key={label} style={styles.figure}>
+        <View key={label} style={[styles.figure, isGrid && styles.cell]}>
           <Text
             variant={isCrowded ? "label" : "amount"}
             align="center"
@@ -45,4 +45,5 @@ export function FigureStrip({ figures, onHeadline }: Props): ReactNode {
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xxs, rowGap: space.sm },
   figure: { flexGrow: 1, minWidth: "28%", maxWidth: "100%", gap: 2 },
+  cell: { minWidth: "32%" },
 });
