@@ -8,7 +8,7 @@ import { type Finding, finding } from "./finding";
 type Wage = Pick<ContractTerms, "payType" | "wage" | "days">;
 
 /** The least that these terms may pay in a year, in the contract's own unit. */
-export function lowestWage({ payType, days }: Wage, figures: YearlyFigures, year: number): number {
+function lowestWage({ payType, days }: Wage, figures: YearlyFigures, year: number): number {
   const hourly = minimumWageIn(figures, year);
   return payType === "hourly" ? hourly : lowestSalary(hourly, weeklyMinutes(days));
 }

@@ -143,8 +143,8 @@ export const annualLeaveTopic: TopicWriter = (pen) => {
     app: {
       does: [
         t(
-          "급여 화면에서 직원의 ‘휴가·결근 표시’를 눌러 ‘유급휴가’를 고르면, 일하지 않은 계약 시간만큼 ‘유급휴가수당’을 계산해요. 주휴수당과 월급은 줄지 않아요.",
-          "Under the person in Payroll, “Mark a day” as “Paid leave” pays its unworked contract hours. Weekly holiday pay and a salary are unchanged.",
+          "급여 화면에서 직원의 ‘계산 내역’을 펼쳐 ‘휴가·결근 표시’에서 ‘유급휴가’를 고르면, 일하지 않은 계약 시간만큼 ‘유급휴가수당’을 계산해요. 주휴수당과 월급은 줄지 않아요.",
+          "Pays the unworked contract hours of a day of “Paid leave”, which you set with “Mark a day” under their “Breakdown” in Payroll. Weekly holiday pay and a salary are unchanged.",
         ),
       ],
       leavesToYou: [

@@ -145,8 +145,8 @@ export const writtenContractTopic: TopicWriter = (pen) => {
       ask(
         t("보냈는데 직원이 서명을 안 해요.", "I sent it, but they have not signed."),
         t(
-          "다음 근무 전에 함께 읽고 서명을 받으세요. 그때까지 앱은 보낸 계약서대로 급여를 계산하고, 서명이 없다고 표시해요.",
-          "Read it together and have it signed before the next shift. Until then the app pays by the contract you sent, and flags it as unsigned.",
+          "다음 근무 전에 함께 읽고 서명을 받으세요. 그때까지 앱은 보낸 계약서대로 계산하고 ‘서명 전’이라고 표시해요. 먼저 서명한 계약서가 있으면 그 조건대로 계산하니, 시급을 올렸다면 명세서를 확정하기 전에 꼭 서명을 받으세요.",
+          "Read it together and have it signed before the next shift. Until then the app pays by the contract you sent, marked “Unsigned”. But an earlier signed contract keeps its terms, so have a raise signed before you finalize the payslip.",
         ),
       ),
       ask(
