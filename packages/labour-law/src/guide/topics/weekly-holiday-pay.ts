@@ -217,6 +217,12 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
           `주휴수당은 ${averaged} 평균이 아니라 계약서에 적힌 시간으로 계산해요. 근무시간이 바뀌면 계약서를 새로 보내 주세요.`,
           `The pay itself goes by the contract in force, not by an average over ${averaged}. Send a new contract when the hours change.`,
         ),
+        ourReading(
+          t(
+            "계약이 바뀐 주는 주휴일의 계약대로 계산해요. 시간을 줄일 때는 새 계약을 주휴일 다음 날부터 시작해야 그 주 몫이 줄지 않아요.",
+            "A week with two contracts goes by the one in force on its weekly holiday. Start a shorter contract the day after, so that week's pay is not cut.",
+          ),
+        ),
       ],
       button: { label: t("급여 보기", "Open Payroll"), screen: "payroll" },
     },
