@@ -4,7 +4,9 @@ import { endpoint } from "./endpoint";
 
 export const LATE_AFTER_MIN = 5;
 
-export const TODAY_GROUPS = ["clockedIn", "late", "notYetIn", "off", "finished"] as const;
+/** Everyone is in exactly one of these. */
+export const WHEREABOUTS = ["clockedIn", "notYetIn", "finished", "off"] as const;
+export const TODAY_GROUPS = [...WHEREABOUTS, "late"] as const;
 export type TodayGroup = (typeof TODAY_GROUPS)[number];
 
 const personToday = z.object({
@@ -13,6 +15,7 @@ const personToday = z.object({
   planned: z.object({ startAt: z.string(), endAt: z.string() }).nullable(),
   record: z.object({ id: z.string(), inAt: z.string(), outAt: z.string().nullable() }).nullable(),
   lateMin: z.number().describe(`0 unless over ${LATE_AFTER_MIN} minutes after the planned start.`),
+  missed: z.boolean().describe("The planned hours are over, and they never came."),
 });
 export type PersonToday = z.infer<typeof personToday>;
 
@@ -22,10 +25,10 @@ const storeStatus = z.object({
   date: z.string(),
   staffCount: z.number().describe("Current staff, the invited included."),
   clockedIn: people,
-  late: people.describe("Came late or is overdue. Each is in one other group too."),
   notYetIn: people,
-  off: people,
   finished: people,
+  off: people,
+  late: people.describe("Came late or is overdue. Each is in one other group too."),
   pendingCorrections: z.number().optional().describe("For the owner only."),
   labourCost: z
     .object({ toDate: z.number(), expected: z.number() })

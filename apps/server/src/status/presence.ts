@@ -3,6 +3,7 @@ import {
   type Instant,
   type IsoDate,
   MINUTE_MS,
+  mondayOf,
   plusDays,
   seoulDateOf,
 } from "@staff-payroll/labour-law/calendar";
@@ -12,15 +13,27 @@ import type { AttendanceRow } from "../database/tables/attendance";
 import { isoOf } from "../http/replies";
 
 interface RecentDays {
+  /** With the shifts of whole weeks. */
   plan: Plan;
   /** Earliest first. */
   records: readonly AttendanceRow[];
   /** Days of leave, absence or closure, on which nobody waits for this person. */
   markedDates: readonly IsoDate[];
+  isHoliday: (date: IsoDate) => boolean;
 }
 
 export interface Presence extends Omit<PersonToday, "employeeId" | "name"> {
   group: Exclude<TodayGroup, "late">;
+}
+
+const OFF: Presence = { group: "off", record: null, planned: null, lateMin: 0, missed: false };
+
+/** A contract day is a day off on a paid holiday, and when the week's published schedule leaves it out. */
+function isExpected({ plan, markedDates, isHoliday }: RecentDays, span: WorkSpan): boolean {
+  if (markedDates.includes(span.date)) return false;
+  if (span.shiftId !== null) return true;
+  const monday = mondayOf(span.date);
+  return !isHoliday(span.date) && !plan.shifts.some(({ date }) => mondayOf(date) === monday);
 }
 
 function covers({ inAt, outAt, workDate }: AttendanceRow, span: WorkSpan): boolean {
@@ -37,25 +50,31 @@ function plannedOf(span: WorkSpan): Presence["planned"] {
 }
 
 /** Where one person stands now. Last night's shift counts for as long as it reaches into today. */
-export function presenceOf({ plan, records, markedDates }: RecentDays, now: Instant): Presence {
+export function presenceOf(days: RecentDays, now: Instant): Presence {
+  const { plan, records } = days;
   const today = seoulDateOf(now);
 
   function came(group: Presence["group"], { id, inAt, outAt }: AttendanceRow): Presence {
     const record = { id, inAt: isoOf(inAt), outAt: isoOf(outAt) };
     const span = spanOfClockIn(plan, inAt);
-    if (!span) return { group, record, planned: null, lateMin: 0 };
+    if (!span || !isExpected(days, span)) return { ...OFF, group, record };
     // Coming back from an errand is not arriving late.
     const arrivedAt = records.find((each) => covers(each, span))?.inAt ?? inAt;
-    return { group, record, planned: plannedOf(span), lateMin: minutesLate(span, arrivedAt) };
+    return {
+      ...OFF,
+      group,
+      record,
+      planned: plannedOf(span),
+      lateMin: minutesLate(span, arrivedAt),
+    };
   }
 
   const open = records.find(({ outAt, overdueAt }) => outAt === null && now < overdueAt);
   if (open) return came("clockedIn", open);
 
   const unattended = [plusDays(today, -1), today]
-    .filter((date) => !markedDates.includes(date))
     .flatMap((date) => plannedSpansOn(plan, date))
-    .filter((span) => !records.some((record) => covers(record, span)));
+    .filter((span) => isExpected(days, span) && !records.some((record) => covers(record, span)));
   const last = records.findLast(
     ({ workDate, outAt }) => workDate === today || (outAt !== null && seoulDateOf(outAt) === today),
   );
@@ -63,8 +82,9 @@ export function presenceOf({ plan, records, markedDates }: RecentDays, now: Inst
     unattended.find(({ endAt }) => now < endAt) ??
     unattended.find(({ date }) => date === today && last?.workDate !== today);
   if (awaited) {
-    const lateMin = now < awaited.endAt ? minutesLate(awaited, now) : 0;
-    return { group: "notYetIn", record: null, planned: plannedOf(awaited), lateMin };
+    const lateMin = minutesLate(awaited, Math.min(now, awaited.endAt));
+    const missed = now >= awaited.endAt;
+    return { group: "notYetIn", record: null, planned: plannedOf(awaited), lateMin, missed };
   }
-  return last ? came("finished", last) : { group: "off", record: null, planned: null, lateMin: 0 };
+  return last ? came("finished", last) : OFF;
 }

@@ -35,7 +35,7 @@ test("follows a contract day from expected to finished, and then a day off", asy
 
 test("is late from the sixth minute, before and after clocking in", async () => {
   await putOnSchedule(owner, shiftFor(worker, "2027-01-07"));
-  expect(await groupsAt("2027-01-07T09:06")).toEqual(["late", "notYetIn"]);
+  expect(await groupsAt("2027-01-07T09:06")).toEqual(["notYetIn", "late"]);
   await clockBetween(server, worker, "2027-01-07T09:06");
   expect(await groupsAt("2027-01-07T12:00")).toEqual(["clockedIn", "late"]);
   expect((await owner.call(getStatus)).late).toMatchObject([{ lateMin: 6 }]);
@@ -43,10 +43,32 @@ test("is late from the sixth minute, before and after clocking in", async () => 
 
 test("carries an overnight shift past midnight", async () => {
   await putOnSchedule(owner, shiftFor(worker, "2027-01-06", "22:00", "06:00"));
-  expect(await groupsAt("2027-01-07T00:10")).toEqual(["late", "notYetIn"]);
+  expect(await groupsAt("2027-01-07T00:10")).toEqual(["notYetIn", "late"]);
   await clockBetween(server, worker, "2027-01-07T00:20", "2027-01-07T06:00");
-  expect(await groupsAt("2027-01-07T07:00")).toEqual(["late", "finished"]);
+  expect(await groupsAt("2027-01-07T07:00")).toEqual(["finished", "late"]);
   expect(await groupsAt("2027-01-08T07:00")).toEqual(["off"]);
+});
+
+test("someone who never came stays late once the shift is over", async () => {
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-07"));
+  expect(await groupsAt("2027-01-07T19:00")).toEqual(["notYetIn", "late"]);
+  expect((await owner.call(getStatus)).late).toMatchObject([{ missed: true }]);
+});
+
+test("nobody waits for a contract day that the week's schedule leaves out", async () => {
+  await putUnderContract(owner, worker, termsFrom("2027-01-04", { weekdays: "wed" }));
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-09"));
+  expect(await groupsAt("2027-01-06T10:00")).toEqual(["off"]);
+  await clockBetween(server, worker, "2027-01-06T14:00");
+  expect(await groupsAt("2027-01-06T15:00")).toEqual(["clockedIn"]);
+  expect(await groupsAt("2027-01-13T10:00")).toEqual(["notYetIn", "late"]);
+});
+
+test("a paid holiday is a day off, unless a shift is published for it", async () => {
+  await putUnderContract(owner, worker, termsFrom("2027-01-04", { weekdays: "sat" }));
+  expect(await groupsAt("2027-05-01T10:00")).toEqual(["off"]);
+  await putOnSchedule(owner, shiftFor(worker, "2027-05-01"));
+  expect(await groupsAt("2027-05-01T10:00")).toEqual(["notYetIn", "late"]);
 });
 
 test("gives cost and corrections to the owner alone, and nothing to an employee", async () => {
