@@ -1,9 +1,11 @@
 import type { LiveEvent } from "@staff-payroll/api/live";
+import type { IsoDate } from "@staff-payroll/labour-law/calendar";
 import type { Language } from "@staff-payroll/labour-law/language";
 
 import type { Caller } from "../accounts/caller";
 import type { NoticeRow } from "../database/tables/notices";
 import { noticeReply } from "../notices/inbox";
+import { hasLeft } from "../staff/employee";
 import type { Announcement } from "./announce";
 
 /** One open app. */
@@ -19,6 +21,13 @@ function isFor({ seats }: Caller, { storeId, employeeId }: NoticeRow): boolean {
   return employeeId === null
     ? seat?.role === "owner"
     : Boolean(seat?.employeeIds.includes(employeeId));
+}
+
+/** A leaver still gets their own notices, but no sign of what goes on in the store. */
+function belongsTo({ seats }: Caller, storeId: string, today: IsoDate): boolean {
+  return seats.some(
+    ({ store, employee }) => store.id === storeId && !(employee && hasLeft(employee, today)),
+  );
 }
 
 function idsOf({ user, seats }: Caller): string[] {
@@ -52,12 +61,14 @@ export class Audience {
     for (const listener of this.callers.keys()) listener.refresh();
   }
 
-  hear(announcement: Announcement): void {
+  hear(announcement: Announcement, today: IsoDate): void {
     if ("userId" in announcement) {
       this.byId.get(announcement.userId)?.forEach((_, listener) => listener.refresh());
     } else if ("storeId" in announcement) {
       const { storeId } = announcement;
-      this.byId.get(storeId)?.forEach((_, listener) => listener.send({ type: "changed", storeId }));
+      this.byId.get(storeId)?.forEach((caller, { send }) => {
+        if (belongsTo(caller, storeId, today)) send({ type: "changed", storeId });
+      });
     } else {
       const { notice } = announcement;
       this.byId.get(notice.storeId)?.forEach((caller, { send, language }) => {

@@ -44,7 +44,7 @@ export async function serveLiveEvents(api: FastifyInstance, services: Services):
   const audience = new Audience();
   await services.database.listen(
     LIVE_CHANNEL,
-    (payload) => audience.hear(JSON.parse(payload) as Announcement),
+    (payload) => audience.hear(JSON.parse(payload) as Announcement, seoulDateOf(services.clock())),
     () => audience.refreshAll(),
   );
 

@@ -14,6 +14,7 @@ import { only } from "../database/database";
 import { type EmployeeRow, employees } from "../database/tables/staff";
 import { badInput, Refusal } from "../http/refusal";
 import { route, type StoreContext } from "../http/route";
+import { announce } from "../live/announce";
 import { changeEmployee, employeeReply, findEmployee, findStaff, hasLeft } from "./employee";
 import { newInvite } from "./invites";
 
@@ -107,6 +108,8 @@ export const staffRoutes = [
       ...(newPhone && newInvite(now)),
       ...(body.endDate === null && { archivedAt: null }),
     };
+    // Their open app must hear of a new role or end date.
+    if (employee.userId) await announce(context, { userId: employee.userId });
     return employeeReply(await changeEmployee(db, employee.id, changes), today);
   }),
 
