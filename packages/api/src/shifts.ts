@@ -17,6 +17,22 @@ export const shiftInput = hours.safeExtend({
 });
 export type ShiftInput = z.output<typeof shiftInput>;
 
+/** The same for two shifts exactly when they ask the same of the same person. */
+export function contentOf({
+  employeeId,
+  date,
+  start,
+  end,
+  breakMin,
+  breakStart,
+}: ShiftInput): string {
+  return [employeeId, date, start, end, breakMin, breakStart].join();
+}
+
+export function contentOfAll(shifts: readonly ShiftInput[]): string {
+  return shifts.map(contentOf).sort().join(";");
+}
+
 const plannedHours = z.object({
   start: z.string(),
   end: z.string(),
@@ -94,13 +110,24 @@ export const deleteShift = endpoint({
   reply: done,
 });
 
+const publication = dateRange.safeExtend({
+  seen: z
+    .array(shiftInput)
+    .max(MOST_SHIFTS_AT_ONCE)
+    .optional()
+    .describe(
+      "Every shift on these dates, and those elsewhere that go out with them, as the publisher saw them. If they now differ, the answer is 409.",
+    ),
+});
+export type Publication = z.output<typeof publication>;
+
 export const publishShifts = endpoint({
   method: "POST",
   path: "/shifts/publish",
   summary: "Publish every change that touches these dates, and tell the people affected",
   access: "manager",
   mode: "queued",
-  body: dateRange,
+  body: publication,
   reply: z.array(shift),
 });
 
@@ -125,7 +152,8 @@ export const scheduleWeek = z.object({
   shifts: z.array(shift),
   withdrawn: z
     .array(placedShift)
-    .describe("Still shown to staff this week, but since deleted or moved to another week."),
+    .describe("What publishing this week takes away from staff, other than by changing `shifts`."),
+  elsewhere: z.array(shift).describe("Shifts of other weeks that publishing this one also sends."),
   holidays: z.array(z.object({ date: z.string(), name: z.string() })),
   warnings: z.array(shiftWarning),
 });

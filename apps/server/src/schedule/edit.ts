@@ -1,15 +1,14 @@
 import type { ShiftInput } from "@staff-payroll/api/shifts";
-import { plusDays } from "@staff-payroll/labour-law/calendar";
 import { dateText } from "@staff-payroll/labour-law/language";
 import { and, eq, sql } from "drizzle-orm";
 
-import { groupByEmployee, only } from "../database/database";
+import { groupByEmployee } from "../database/database";
 import { publishedShifts, shifts } from "../database/tables/schedule";
 import type { EmployeeRow } from "../database/tables/staff";
 import { notFound, Refusal } from "../http/refusal";
 import type { StoreContext } from "../http/route";
 import { findStaff, hasLeft } from "../staff/employee";
-import { inTimeOrder, isAmong, overlap, shiftsWithin } from "./shifts";
+import { datesAround, inTimeOrder, isAmong, overlap, shiftsWithin } from "./shifts";
 
 type Staff = ReadonlyMap<string, EmployeeRow>;
 
@@ -25,7 +24,7 @@ function workerOf(staff: Staff, { employeeId }: ShiftInput): EmployeeRow {
 }
 
 export function checkStillEmployed(staff: Staff, planned: readonly ShiftInput[]): void {
-  const tooLate = planned.filter((shift) => hasLeft(workerOf(staff, shift), shift.date))[0];
+  const tooLate = planned.find((shift) => hasLeft(workerOf(staff, shift), shift.date));
   if (!tooLate) return;
   const { name } = workerOf(staff, tooLate);
   throw new Refusal(409, "afterEndDate", {
@@ -39,14 +38,13 @@ async function checkNoOverlap(
   staff: Staff,
   saved: readonly ShiftInput[],
 ): Promise<void> {
-  const dates = saved.map(({ date }) => date).sort();
-  // A shift lasts a day at most, so only the dates on either side can reach these.
-  const around = { from: plusDays(only(dates), -1), to: plusDays(only(dates.slice(-1)), 1) };
   const people = saved.map(({ employeeId }) => employeeId);
   const nearby = await db
     .select()
     .from(shifts)
-    .where(and(shiftsWithin(shifts, store.id, around), isAmong(shifts.employeeId, people)));
+    .where(
+      and(shiftsWithin(shifts, store.id, datesAround(saved)), isAmong(shifts.employeeId, people)),
+    );
 
   const ids = new Set(saved.map(({ id }) => id));
   const all = [...nearby.filter(({ id }) => !ids.has(id)), ...saved].sort(inTimeOrder);

@@ -1,9 +1,12 @@
 import type { ShiftInput } from "@staff-payroll/api/shifts";
+import { mondayOf } from "@staff-payroll/labour-law/calendar";
 import { dateText, inBothLanguages, type Language } from "@staff-payroll/labour-law/language";
 
 import { only } from "../database/database";
 import type { NewNotice } from "../notices/inbox";
 import { inTimeOrder } from "./shifts";
+
+type News = Omit<NewNotice, "storeId" | "employeeId">;
 
 const MOST_LISTED = 3;
 
@@ -20,10 +23,7 @@ function listed(lines: readonly string[], language: Language): string {
 }
 
 /** Tells one person their new hours first, then the hours that no new shift that day replaces. */
-export function scheduleNotice(
-  gained: readonly ShiftInput[],
-  lost: readonly ShiftInput[],
-): Omit<NewNotice, "storeId" | "employeeId"> {
+function noticeOfWeek(gained: readonly ShiftInput[], lost: readonly ShiftInput[]): News {
   const added = [...gained].sort(inTimeOrder);
   const cancelled = lost
     .filter(({ date }) => !added.some((shift) => shift.date === date))
@@ -42,4 +42,16 @@ export function scheduleNotice(
     title: lost.length === 0 ? TITLES.added : TITLES.changed,
     body,
   };
+}
+
+/** One notice for each week, because staff open the schedule, and so see it, a week at a time. */
+export function scheduleNotices(
+  gained: readonly ShiftInput[],
+  lost: readonly ShiftInput[],
+): News[] {
+  const mondays = new Set([...gained, ...lost].map(({ date }) => mondayOf(date)));
+  return [...mondays].sort().map((monday) => {
+    const inWeek = ({ date }: ShiftInput): boolean => mondayOf(date) === monday;
+    return noticeOfWeek(gained.filter(inWeek), lost.filter(inWeek));
+  });
 }

@@ -1,70 +1,41 @@
-import { type DateRange, MOST_SHIFTS_AT_ONCE, type ShiftInput } from "@staff-payroll/api/shifts";
-import { and, eq, type SQL, sql } from "drizzle-orm";
-
-import { type Db, groupByEmployee } from "../database/database";
 import {
-  type PublishedShiftRow,
-  publishedShifts,
-  type ShiftRow,
-  shifts,
-} from "../database/tables/schedule";
+  contentOf,
+  contentOfAll,
+  MOST_SHIFTS_AT_ONCE,
+  type Publication,
+  type ShiftInput,
+} from "@staff-payroll/api/shifts";
+import { and, eq, or } from "drizzle-orm";
+
+import { groupByEmployee } from "../database/database";
+import { publishedShifts, shifts } from "../database/tables/schedule";
+import { Refusal } from "../http/refusal";
 import type { StoreContext } from "../http/route";
+import { findChanges } from "./changes";
 import { checkStillEmployed, findStaffById } from "./edit";
-import { scheduleNotice } from "./notice";
-import { contentOf, isAmong, overlap } from "./shifts";
+import { scheduleNotices } from "./notice";
+import { isAmong, shiftsWithin } from "./shifts";
 
-/** The two sides of the shifts that differ between the working copy and what staff see. */
-interface Changes {
-  incoming: ShiftRow[];
-  outgoing: PublishedShiftRow[];
-}
-
-function contentIn({
-  employeeId,
-  date,
-  start,
-  end,
-  breakMin,
-  breakStart,
-}: typeof shifts | typeof publishedShifts): SQL {
-  return sql`(${employeeId}, ${date}, ${start}, ${end}, ${breakMin}, ${breakStart})`;
-}
-
-async function findChanges(db: Db, storeId: string): Promise<Changes> {
-  const sameShift = eq(shifts.id, publishedShifts.id);
-  const differs = sql`${contentIn(shifts)} is distinct from ${contentIn(publishedShifts)}`;
-  const incoming = await db
-    .select({ row: shifts })
+/** Content stands in for a version, as a phone cannot know the versions that its queued edits will get. */
+async function checkAsSeen(
+  { db, store }: StoreContext,
+  { seen, ...range }: Publication,
+  incoming: readonly ShiftInput[],
+): Promise<void> {
+  if (!seen) return;
+  const named = isAmong(
+    shifts.id,
+    [...seen, ...incoming].map(({ id }) => id),
+  );
+  const current = await db
+    .select()
     .from(shifts)
-    .leftJoin(publishedShifts, sameShift)
-    .where(and(eq(shifts.storeId, storeId), differs));
-  const outgoing = await db
-    .select({ row: publishedShifts })
-    .from(publishedShifts)
-    .leftJoin(shifts, sameShift)
-    .where(and(eq(publishedShifts.storeId, storeId), differs));
-  return { incoming: incoming.map(({ row }) => row), outgoing: outgoing.map(({ row }) => row) };
-}
-
-/**
- * A change goes out whole when either its old or its new date is in the range, so a moved shift is
- * neither doubled nor lost. So does any change that makes room for one of those, wherever it lies.
- */
-function dueIn({ incoming, outgoing }: Changes, { from, to }: DateRange): Changes {
-  const inRange = [...incoming, ...outgoing].filter(({ date }) => from <= date && date <= to);
-  const due = new Set(inRange.map(({ id }) => id));
-  const incomingById = new Map(incoming.map((shift) => [shift.id, shift]));
-  const outgoingOf = groupByEmployee(outgoing);
-  // Iterating a set also visits what is added along the way.
-  for (const id of due) {
-    const shift = incomingById.get(id);
-    if (!shift) continue;
-    for (const old of outgoingOf.get(shift.employeeId) ?? []) {
-      if (overlap(shift, old)) due.add(old.id);
-    }
-  }
-  const isDue = ({ id }: ShiftInput): boolean => due.has(id);
-  return { incoming: incoming.filter(isDue), outgoing: outgoing.filter(isDue) };
+    .where(or(shiftsWithin(shifts, store.id, range), and(eq(shifts.storeId, store.id), named)));
+  if (contentOfAll(current) === contentOfAll(seen)) return;
+  throw new Refusal(409, "changedSinceRead", {
+    ko: "그사이 근무표가 바뀌어서 게시하지 않았어요. 바뀐 내용을 확인하고 다시 게시해 주세요.",
+    en: "The schedule has changed since you saw it, so nothing was published. Check it and publish again.",
+  });
 }
 
 function byPersonExcept(
@@ -76,9 +47,10 @@ function byPersonExcept(
 }
 
 /** Shifts are compared by content: one that is deleted and typed in again is news to nobody. */
-export async function publishRange(context: StoreContext, range: DateRange): Promise<void> {
+export async function publish(context: StoreContext, publication: Publication): Promise<void> {
   const { db, now, store, notify } = context;
-  const { incoming, outgoing } = dueIn(await findChanges(db, store.id), range);
+  const { incoming, outgoing } = await findChanges(db, store.id, publication);
+  await checkAsSeen(context, publication, incoming);
   checkStillEmployed(await findStaffById(context), incoming);
 
   const firstPublished = new Map(outgoing.map((shift) => [contentOf(shift), shift.publishedAt]));
@@ -93,7 +65,7 @@ export async function publishRange(context: StoreContext, range: DateRange): Pro
 
   const [gained, lost] = [byPersonExcept(incoming, outgoing), byPersonExcept(outgoing, incoming)];
   for (const employeeId of new Set([...gained.keys(), ...lost.keys()])) {
-    const news = scheduleNotice(gained.get(employeeId) ?? [], lost.get(employeeId) ?? []);
-    notify({ ...news, storeId: store.id, employeeId });
+    for (const news of scheduleNotices(gained.get(employeeId) ?? [], lost.get(employeeId) ?? []))
+      notify({ ...news, storeId: store.id, employeeId });
   }
 }

@@ -11,7 +11,7 @@ import { publishedShifts, shifts } from "../database/tables/schedule";
 import { notFound } from "../http/refusal";
 import { route } from "../http/route";
 import { putShifts } from "./edit";
-import { publishRange } from "./publish";
+import { publish } from "./publish";
 import { findPublishedShifts, findWorkingShifts, isAmong, shiftsWithin } from "./shifts";
 import { findScheduleWeek } from "./week";
 
@@ -42,7 +42,7 @@ export const scheduleRoutes = [
 
   route(publishShifts, async (context) => {
     const { db, store, body } = context;
-    await publishRange(context, body);
+    await publish(context, body);
     return findWorkingShifts(db, shiftsWithin(shifts, store.id, body));
   }),
 ];

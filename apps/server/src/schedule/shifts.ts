@@ -1,8 +1,9 @@
-import type { DateRange, Shift, ShiftInput } from "@staff-payroll/api/shifts";
+import { contentOf, type DateRange, type Shift, type ShiftInput } from "@staff-payroll/api/shifts";
+import { plusDays } from "@staff-payroll/labour-law/calendar";
 import { spanOn } from "@staff-payroll/labour-law/terms";
 import { and, between, type Column, eq, type SQL, sql } from "drizzle-orm";
 
-import type { Db } from "../database/database";
+import { type Db, only } from "../database/database";
 import {
   type PublishedShiftRow,
   publishedShifts,
@@ -11,26 +12,23 @@ import {
 } from "../database/tables/schedule";
 import { isoOf } from "../http/replies";
 
+export type ShiftTable = typeof shifts | typeof publishedShifts;
+
 /** The ids go as one parameter, so there can be any number of them. */
 export function isAmong(column: Column, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
-/** The same for two shifts exactly when they ask the same of the same person. */
-export function contentOf({
-  employeeId,
-  date,
-  start,
-  end,
-  breakMin,
-  breakStart,
-}: ShiftInput): string {
-  return [employeeId, date, start, end, breakMin, breakStart].join();
+export function overlap(one: ShiftInput, other: ShiftInput): boolean {
+  if (one.employeeId !== other.employeeId) return false;
+  const [a, b] = [spanOn(one.date, one), spanOn(other.date, other)];
+  return a.startAt < b.endAt && b.startAt < a.endAt;
 }
 
-export function overlap(one: ShiftInput, other: ShiftInput): boolean {
-  const [a, b] = [spanOn(one.date, one), spanOn(other.date, other)];
-  return one.employeeId === other.employeeId && a.startAt < b.endAt && b.startAt < a.endAt;
+/** A shift lasts a day at most, so only shifts on these dates can overlap the given ones. */
+export function datesAround(planned: readonly ShiftInput[]): DateRange {
+  const dates = planned.map(({ date }) => date).sort();
+  return { from: plusDays(only(dates), -1), to: plusDays(only(dates.slice(-1)), 1) };
 }
 
 export function inTimeOrder(a: ShiftInput, b: ShiftInput): number {
@@ -38,7 +36,7 @@ export function inTimeOrder(a: ShiftInput, b: ShiftInput): number {
 }
 
 export function shiftsWithin(
-  table: typeof shifts | typeof publishedShifts,
+  table: ShiftTable,
   storeId: string,
   { from, to }: DateRange,
 ): SQL | undefined {

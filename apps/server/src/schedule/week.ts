@@ -1,37 +1,37 @@
-import type { ScheduledPerson, ScheduleWeek, Shift } from "@staff-payroll/api/shifts";
+import type { ScheduledPerson, ScheduleWeek } from "@staff-payroll/api/shifts";
 import { datesFromTo, type IsoDate, mondayOf, plusDays } from "@staff-payroll/labour-law/calendar";
 import { contractDayOn } from "@staff-payroll/labour-law/terms";
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, inArray, isNull } from "drizzle-orm";
 
 import { groupByEmployee } from "../database/database";
 import { notices } from "../database/tables/notices";
-import { publishedShifts, shifts } from "../database/tables/schedule";
-import { findingReply, isoOf } from "../http/replies";
+import { shifts } from "../database/tables/schedule";
+import { findingReply } from "../http/replies";
 import type { StoreContext } from "../http/route";
 import { withFigures } from "../payroll/pricing";
 import { hasLeft } from "../staff/employee";
 import { findPeople, type Person } from "../staff/people";
-import { findPublishedShifts, findWorkingShifts, shiftsWithin } from "./shifts";
+import { findChanges } from "./changes";
+import { findWorkingShifts, shiftsWithin } from "./shifts";
 import { warningsOn } from "./warnings";
 
-/** A notice names only its first date, so one that spans weeks is also matched by when it was sent. */
 async function findUnaware(
   { db, store }: StoreContext,
   dates: readonly IsoDate[],
-  published: readonly Shift[],
 ): Promise<Set<string | null>> {
-  const { employeeId, subjectId, createdAt, storeId, subject, seenAt } = notices;
+  const { employeeId, subjectId, storeId, subject, seenAt } = notices;
   const unseen = await db
-    .select({ employeeId, subjectId, createdAt })
+    .select({ employeeId })
     .from(notices)
-    .where(and(eq(storeId, store.id), eq(subject, "schedule"), isNull(seenAt)));
-  const sendings = new Set(published.map((shift) => [shift.employeeId, shift.publishedAt].join()));
-  const ofThisWeek = unseen.filter(
-    (notice) =>
-      dates.includes(notice.subjectId) ||
-      sendings.has([notice.employeeId, isoOf(notice.createdAt)].join()),
-  );
-  return new Set(ofThisWeek.map((notice) => notice.employeeId));
+    .where(
+      and(
+        eq(storeId, store.id),
+        eq(subject, "schedule"),
+        inArray(subjectId, dates),
+        isNull(seenAt),
+      ),
+    );
+  return new Set(unseen.map((notice) => notice.employeeId));
 }
 
 function contractDaysOf(
@@ -54,11 +54,14 @@ export async function findScheduleWeek(
   const dates = datesFromTo(range.from, range.to);
   const pricing = await withFigures(context);
   const working = await findWorkingShifts(db, shiftsWithin(shifts, store.id, range));
-  const published = await findPublishedShifts(db, shiftsWithin(publishedShifts, store.id, range));
-  const unaware = await findUnaware(context, dates, published);
+  const { incoming, outgoing } = await findChanges(db, store.id, range);
+  const unaware = await findUnaware(context, dates);
 
   const kept = new Set(working.map(({ id }) => id));
-  const scheduled = new Set([...working, ...published].map(({ employeeId }) => employeeId));
+  const isOffGrid = ({ id }: { id: string }): boolean => !kept.has(id);
+  const scheduled = new Set(
+    [...working, ...incoming, ...outgoing].map(({ employeeId }) => employeeId),
+  );
   const people = (await findPeople(db, { storeId: store.id })).filter(
     ({ employee }) =>
       scheduled.has(employee.id) || (!hasLeft(employee, monday) && !employee.archivedAt),
@@ -72,7 +75,10 @@ export async function findScheduleWeek(
       return { id, name, endDate, contractDays, unseen: unaware.has(id) };
     }),
     shifts: working,
-    withdrawn: published.filter(({ id }) => !kept.has(id)),
+    withdrawn: outgoing.filter(isOffGrid),
+    elsewhere: incoming
+      .filter(isOffGrid)
+      .map((shift) => ({ ...shift, state: "changed", publishedAt: null })),
     holidays: dates.flatMap((day) => {
       const holiday = pricing.figures.holidays.get(day);
       return holiday ? [{ date: day, name: holiday.name[language] }] : [];

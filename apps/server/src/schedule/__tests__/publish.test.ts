@@ -1,5 +1,11 @@
 import { listNotices } from "@staff-payroll/api/notices";
-import { deleteShift, listShifts, publishShifts, saveShifts } from "@staff-payroll/api/shifts";
+import {
+  deleteShift,
+  getScheduleWeek,
+  listShifts,
+  publishShifts,
+  saveShifts,
+} from "@staff-payroll/api/shifts";
 import { expect, test } from "vitest";
 
 import { clockBetween } from "../../__tests__/support/attendance";
@@ -60,4 +66,46 @@ test("someone who goes home before a shift's break starts loses no time to it", 
   const record = await clockBetween(server, person, "2027-01-11T09:00", "2027-01-11T13:45");
 
   expect(record.breakMin).toBe(0);
+});
+
+test.each([
+  ["changes a shift", (shift) => [saveShifts, { body: { shifts: [{ ...shift, end: "20:00" }] } }]],
+  ["deletes a shift", (shift) => [deleteShift, { params: shift }]],
+  [
+    "adds a shift",
+    ({ employeeId }) => [
+      saveShifts,
+      { body: { shifts: [shiftFor({ id: employeeId }, "2027-01-12")] } },
+    ],
+  ],
+])("Publish sends nothing if someone else %s after it was read", async (_, edit) => {
+  const { owner, hire } = await openShop(server);
+  const [manager, person] = [await hire({ isManager: true }), await hire()];
+  const shift = shiftFor(person, "2027-01-11");
+  await owner.call(saveShifts, { body: { shifts: [shift] } });
+  await manager.call(...edit(shift));
+
+  const answer = await owner.ask(publishShifts, { body: { ...WEEK.body, seen: [shift] } });
+
+  expect(answer).toMatchObject({ status: 409, body: { code: "changedSinceRead" } });
+  expect(await seenBy(person)).toEqual([]);
+  expect(await person.call(listNotices)).toEqual([]);
+});
+
+test("Publish minds the shifts of other weeks that go out with it, and no others", async () => {
+  const { owner, hire } = await openShop(server);
+  const person = await hire();
+  const shift = shiftFor(person, "2027-01-17");
+  await putOnSchedule(owner, shift);
+  const moved = { ...shift, date: "2027-01-18" };
+  await owner.call(saveShifts, { body: { shifts: [moved, shiftFor(person, "2027-01-19")] } });
+  const week = await owner.call(getScheduleWeek, { query: { date: shift.date } });
+  expect(week).toMatchObject({ shifts: [], withdrawn: [shift], elsewhere: [moved] });
+  const publishAs = async (seen) =>
+    (await owner.ask(publishShifts, { body: { ...WEEK.body, seen } })).status;
+
+  expect(await publishAs([])).toBe(409);
+  expect(await publishAs([{ ...moved, end: "17:00" }])).toBe(409);
+  expect(await publishAs(week.elsewhere)).toBe(200);
+  expect(await seenBy(person)).toMatchObject([moved]);
 });

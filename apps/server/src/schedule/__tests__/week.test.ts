@@ -1,4 +1,5 @@
 import { deleteShift, getScheduleWeek, saveShifts } from "@staff-payroll/api/shifts";
+import { listNotices, markNoticesSeen } from "@staff-payroll/api/notices";
 import { listStoreFindings } from "@staff-payroll/api/store-findings";
 import { datesFromTo } from "@staff-payroll/labour-law/calendar";
 import { expect, test } from "vitest";
@@ -85,6 +86,29 @@ test("a week shows its holidays, what was withdrawn and who has not seen it", as
   expect(person.unseen).toBe(false);
   expect(person.contractDays).toHaveLength(5);
   expect((await worker.ask(getScheduleWeek, { query: { date: MONDAY } })).status).toBe(403);
+});
+
+test("each week is seen by itself, though both were published at once", async () => {
+  const { owner, worker, week } = await shopWith();
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-08"), shiftFor(worker, MONDAY));
+  const first = (await worker.call(listNotices)).find(
+    ({ subjectId }) => subjectId === "2027-01-08",
+  );
+
+  await worker.call(markNoticesSeen, { body: { ids: [first.id] } });
+
+  expect((await week("2027-01-08")).people).toMatchObject([{ unseen: false }]);
+  expect((await week(MONDAY)).people).toMatchObject([{ unseen: true }]);
+});
+
+test("the store's findings hold a minor's published night work", async () => {
+  const { owner, worker } = await shopWith(MINOR);
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-07", "20:00", "23:00", 0));
+
+  const findings = await owner.call(listStoreFindings);
+  expect(findings.filter(({ remedy }) => remedy.screen === "schedule")).toMatchObject([
+    { kind: "minorNightWork", employeeName: worker.name, remedy: { date: "2027-01-07" } },
+  ]);
 });
 
 test("the store's findings hold breaches that are published and still ahead", async () => {

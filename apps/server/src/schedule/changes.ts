@@ -1,0 +1,68 @@
+import type { DateRange } from "@staff-payroll/api/shifts";
+import { and, eq, type SQL, sql } from "drizzle-orm";
+
+import type { Db } from "../database/database";
+import {
+  type PublishedShiftRow,
+  publishedShifts,
+  type ShiftRow,
+  shifts,
+} from "../database/tables/schedule";
+import { datesAround, overlap, type ShiftTable, shiftsWithin } from "./shifts";
+
+/** The two sides of the shifts that differ between the working copy and what staff see. */
+export interface Changes {
+  incoming: ShiftRow[];
+  outgoing: PublishedShiftRow[];
+}
+
+function contentIn({ employeeId, date, start, end, breakMin, breakStart }: ShiftTable): SQL {
+  return sql`(${employeeId}, ${date}, ${start}, ${end}, ${breakMin}, ${breakStart})`;
+}
+
+const SIDES = { working: shifts, published: publishedShifts };
+const SAME_SHIFT = eq(shifts.id, publishedShifts.id);
+const DIFFERS = sql`${contentIn(shifts)} is distinct from ${contentIn(publishedShifts)}`;
+
+function findLeaving(
+  db: Db,
+  storeId: string,
+  range: DateRange,
+): Promise<{ working: ShiftRow | null; published: PublishedShiftRow }[]> {
+  return db
+    .select(SIDES)
+    .from(publishedShifts)
+    .leftJoin(shifts, SAME_SHIFT)
+    .where(and(shiftsWithin(publishedShifts, storeId, range), DIFFERS))
+    .orderBy(publishedShifts.date, publishedShifts.start);
+}
+
+/**
+ * What publishing a range sends. A change goes out whole when either its old or its new date is in
+ * the range, so a moved shift is neither doubled nor lost. So does any change that makes room for
+ * one of those, wherever it lies.
+ */
+export async function findChanges(db: Db, storeId: string, range: DateRange): Promise<Changes> {
+  const arriving = await db
+    .select(SIDES)
+    .from(shifts)
+    .leftJoin(publishedShifts, SAME_SHIFT)
+    .where(and(shiftsWithin(shifts, storeId, range), DIFFERS));
+  const incoming = new Map<string, ShiftRow>();
+  const outgoing = new Map<string, PublishedShiftRow>();
+
+  let found = [...(await findLeaving(db, storeId, range)), ...arriving];
+  while (found.length > 0) {
+    for (const { working, published } of found) {
+      if (working) incoming.set(working.id, working);
+      if (published) outgoing.set(published.id, published);
+    }
+    const needRoom = found.flatMap(({ working }) => working ?? []);
+    if (needRoom.length === 0) break;
+    found = (await findLeaving(db, storeId, datesAround(needRoom))).filter(
+      ({ published }) =>
+        !outgoing.has(published.id) && needRoom.some((shift) => overlap(shift, published)),
+    );
+  }
+  return { incoming: [...incoming.values()], outgoing: [...outgoing.values()] };
+}
