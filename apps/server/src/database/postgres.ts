@@ -9,6 +9,8 @@ import { applyMigrations } from "./migrations";
 
 const CONNECT_WITHIN_MS = 10_000;
 const RELISTEN_AFTER_MS = 1000;
+/** Left to the system, a host that vanished without a word would go unnoticed for two hours. */
+const PROBE_AFTER_MS = 10_000;
 
 /** A lost connection also fails the query that was using it, which is where it gets reported. */
 function survive(): void {}
@@ -55,7 +57,12 @@ function listenerOn(config: pg.ClientConfig, closed: AbortSignal): Database["lis
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const config = { connectionString, connectionTimeoutMillis: CONNECT_WITHIN_MS, keepAlive: true };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_WITHIN_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
+  };
   const pool = new pg.Pool(config)
     .on("error", survive)
     .on("connect", (client) => client.on("error", survive));

@@ -2,6 +2,7 @@ import { FigureMissingError } from "@staff-payroll/labour-law/figures";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
+import { isOutage } from "../database/outage";
 import { languageOf } from "./input";
 import { Refusal, tooManyRequests } from "./refusal";
 
@@ -31,7 +32,8 @@ export function safeToLog(error: unknown): object {
   if (error instanceof DrizzleQueryError) {
     return { query: error.query, code: codeOf(error.cause) };
   }
-  return { stack: error instanceof Error ? error.stack : String(error) };
+  if (!(error instanceof Error)) return { stack: String(error) };
+  return { stack: error.stack, code: codeOf(error.cause as Error | undefined) };
 }
 
 const FAILED = new Refusal(500, "serverError", {
@@ -39,13 +41,20 @@ const FAILED = new Refusal(500, "serverError", {
   en: "Something went wrong on the server. Try again shortly.",
 });
 
+const UNAVAILABLE = new Refusal(503, "unavailable", {
+  ko: "서버를 잠시 쓸 수 없어요. 잠시 뒤에 다시 시도해 주세요.",
+  en: "The server is unavailable for the moment. Try again shortly.",
+});
+
 export function answerError(
   error: FastifyError | Error,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = refusalFor(error) ?? FAILED;
-  if (refusal === FAILED)
+  let refusal = refusalFor(error);
+  if (!refusal) {
     request.log.error({ route: request.routeOptions.url, ...safeToLog(error) }, "Request failed");
+    refusal = isOutage(error) ? UNAVAILABLE : FAILED;
+  }
   reply.status(refusal.status).send(refusal.replyIn(languageOf(request)));
 }

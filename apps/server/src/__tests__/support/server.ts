@@ -13,6 +13,16 @@ export const DEFAULT_NOW = "2027-01-06T09:00";
 let phonesUsed = 0;
 export const newPhone = () => `0100000${String(++phonesUsed).padStart(4, "0")}`;
 
+/** Signs in with the code that the stand-in for SMS puts in `codes`. */
+export async function signInAt(url, codes, phone = newPhone()) {
+  const guest = clientOf(url);
+  await guest.call(requestCode, { body: { phone } });
+  const { token, account } = await guest.call(verifyCode, {
+    body: { phone, code: codes.get(phone) },
+  });
+  return { ...clientOf(url, token), phone, userId: account.id };
+}
+
 /** The real server on loopback, with a database of its own. Only its clock and SMS are stand-ins. */
 export async function startServer(services = {}) {
   let now = at(DEFAULT_NOW);
@@ -37,13 +47,7 @@ export async function startServer(services = {}) {
     guest,
     codes,
     setNow: (dateAndTime) => void (now = at(dateAndTime)),
-    async signIn(phone = newPhone()) {
-      await guest.call(requestCode, { body: { phone } });
-      const { token, account } = await guest.call(verifyCode, {
-        body: { phone, code: codes.get(phone) },
-      });
-      return { ...clientOf(url, token), phone, userId: account.id };
-    },
+    signIn: (phone?) => signInAt(url, codes, phone),
     async stop() {
       await app.close();
       await database.close();
