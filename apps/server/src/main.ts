@@ -2,13 +2,14 @@
 import path from "node:path";
 
 import { Command } from "commander";
+import { DrizzleQueryError } from "drizzle-orm";
 
 import manifest from "../package.json" with { type: "json" };
 import { demo } from "./cli/demo";
 import { figuresCommand } from "./cli/figures";
 import { serve } from "./cli/serve";
 import { readSettings, storageSettings } from "./cli/settings";
-import { OperatorError } from "./operator/operator-error";
+import { OperatorError, reasonFor } from "./operator/operator-error";
 import { restoreBackup } from "./operator/restore";
 import { openStorage, runTask } from "./operator/storage";
 
@@ -45,7 +46,7 @@ program
   .command("restore <file>")
   .description("load a backup into a new, empty database")
   .action(async (file: string) => {
-    const database = await openStorage(readSettings(storageSettings));
+    const database = await openStorage(readSettings(storageSettings), 0);
     console.log(`Restored ${await restoreBackup(database, file).finally(database.close)} rows.`);
   });
 
@@ -53,7 +54,9 @@ try {
   await program.parseAsync();
 } catch (error) {
   const isExpected =
-    error instanceof OperatorError || (error instanceof Error && "syscall" in error);
-  console.error(isExpected ? error.message : error);
+    error instanceof OperatorError ||
+    error instanceof DrizzleQueryError ||
+    (error instanceof Error && "syscall" in error);
+  console.error(isExpected ? reasonFor(error) : error);
   process.exit(1);
 }

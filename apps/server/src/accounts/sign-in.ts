@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import {
   requestCode,
   revokeSession,
@@ -56,9 +57,10 @@ export const signInRoutes = [
   route(requestCode, async (context) => {
     const { db, now, body, services, language } = context;
     const { phone } = body;
+    // One IPv6 subscriber has a whole /64 of addresses, which therefore count as one.
     await countAttempt(
       context,
-      `codes from ${context.clientAddress}`,
+      `codes from ${normalizeIP(context.clientAddress)}`,
       CODES_AN_ADDRESS_AN_HOUR * services.rateLimitFactor,
     );
     await countAttempt(context, `codes to ${phone}`, CODES_A_PHONE_AN_HOUR);

@@ -1,4 +1,3 @@
-import type { FastifyInstance } from "fastify";
 import type { z } from "zod";
 
 import { buildApp } from "../app";
@@ -10,16 +9,10 @@ import { WEB_APP_FOLDER } from "../paths";
 import type { Services } from "../services";
 import { startUpkeep } from "../upkeep";
 import { type demoSettings, readSettings, serveSettings } from "./settings";
+import { stopOnSignal } from "./shutdown";
 
 type Settings = z.output<typeof demoSettings>;
 type OwnServices = Pick<Services, "database" | "sendCode" | "demo">;
-
-function stopOnSignal(app: FastifyInstance): void {
-  let stopping: Promise<void> | undefined;
-  // npm passes Ctrl-C on as well, so the signal can come twice.
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.on(signal, () => void (stopping ??= app.close()));
-}
 
 /** Serves until a signal, then finishes the requests in hand and closes the database. Gives the address. */
 export async function listen(settings: Settings, own: OwnServices): Promise<string> {
@@ -50,7 +43,6 @@ export async function listen(settings: Settings, own: OwnServices): Promise<stri
 export async function serve(): Promise<void> {
   const settings = readSettings(serveSettings);
   const database = await openStorage(settings);
-  await database.migrate();
   const address = await listen(settings, {
     database,
     sendCode: codeWebhook(settings.CODE_WEBHOOK_URL),

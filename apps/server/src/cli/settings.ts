@@ -4,8 +4,13 @@ import { z } from "zod";
 
 import { OperatorError } from "../operator/operator-error";
 
+/** `fetch` refuses an address with a password in it, and repeats the password in its error. */
 const webAddress = (purpose: string): z.ZodURL =>
-  z.url({ protocol: /^https?$/, error: `Set it to the http(s) address ${purpose}.` });
+  z
+    .url({ protocol: /^https?$/, error: `Set it to the http(s) address ${purpose}.`, abort: true })
+    .refine((address) => !new URL(address).username && !new URL(address).password, {
+      error: "Put its secret in the path or the query, not before the host.",
+    });
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal("loopback")], {
   error: 'List addresses, CIDR ranges or "loopback", with commas between.',

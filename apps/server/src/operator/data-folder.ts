@@ -19,7 +19,7 @@ function socketPathIn(folder: string): string {
   );
   if (!usable)
     throw new OperatorError(
-      "DATA_DIR: the path is too long. Use a shorter one, or start from nearer to it.",
+      `The path of ${folder} is too long. Use a shorter one, or start from nearer to it.`,
     );
   return usable;
 }
@@ -52,8 +52,7 @@ export async function holdFolder(
   try {
     const holder = await reachHolder(folder);
     holder?.destroy();
-    if (holder)
-      throw new OperatorError(`DATA_DIR: ${folder} is in use by another staff-payroll process.`);
+    if (holder) throw new OperatorError(`${folder} is in use by another staff-payroll process.`);
     await rm(path.join(folder, "socket"), { force: true });
     const server = net
       .createServer({ allowHalfOpen: true }, onConnection)

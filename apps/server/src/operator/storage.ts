@@ -1,13 +1,16 @@
+import { existsSync } from "node:fs";
 import type net from "node:net";
 import path from "node:path";
 import { text } from "node:stream/consumers";
+
+import { yearlyFigures } from "@staff-payroll/labour-law/figures";
 
 import type { Database } from "../database/database";
 import { openEmbedded } from "../database/embedded";
 import { openPostgres } from "../database/postgres";
 import { holdFolder, reachHolder } from "./data-folder";
-import { OperatorError } from "./operator-error";
-import { perform, type Task } from "./tasks";
+import { OperatorError, reasonFor } from "./operator-error";
+import { describeFigures, perform, type Task } from "./tasks";
 
 export interface StorageSettings {
   DATA_DIR: string;
@@ -22,7 +25,7 @@ async function answerTask(socket: net.Socket, opening: Promise<Database>): Promi
   if (request === "") return void socket.destroy();
   const outcome: Outcome = await perform((await opening).db, JSON.parse(request) as Task).then(
     (printed) => ({ printed }),
-    (error: Error) => ({ failed: error.message }),
+    (error: Error) => ({ failed: reasonFor(error) }),
   );
   socket.end(JSON.stringify(outcome));
 }
@@ -38,31 +41,46 @@ async function openDataFolder(folder: string): Promise<Database> {
   return opening;
 }
 
-/** The database that the settings name, not yet migrated. */
-export function openStorage({ DATA_DIR, DATABASE_URL }: StorageSettings): Promise<Database> {
-  const opening = DATABASE_URL ? openPostgres(DATABASE_URL) : openDataFolder(DATA_DIR);
-  return opening.catch((error: NodeJS.ErrnoException) => {
-    if (error instanceof OperatorError) throw error;
-    throw new OperatorError(
-      `${DATABASE_URL ? "DATABASE_URL" : "DATA_DIR"}: ${error.message || error.code}`,
-    );
-  });
+/** The database that the settings name, with all its tables or only those of its first `migrations`. */
+export async function openStorage(
+  { DATA_DIR, DATABASE_URL }: StorageSettings,
+  migrations?: number,
+): Promise<Database> {
+  let database: Database | undefined;
+  try {
+    database = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openDataFolder(DATA_DIR));
+    await database.migrate(migrations);
+    return database;
+  } catch (error) {
+    await database?.close();
+    throw new OperatorError(`${DATABASE_URL ? "DATABASE_URL" : "DATA_DIR"}: ${reasonFor(error)}`);
+  }
+}
+
+async function askHolder(holder: net.Socket, task: Task): Promise<string> {
+  const answer = await text(holder.end(JSON.stringify(task)));
+  if (answer === "") throw new OperatorError("The server stopped before it answered. Try again.");
+  const outcome = JSON.parse(answer) as Outcome;
+  if ("failed" in outcome) throw new OperatorError(outcome.failed);
+  return outcome.printed;
+}
+
+/** Makes no folder: a figure kept where the server never looks would seem to have taken effect. */
+function runWithoutData(folder: string, task: Task): string {
+  if (task.name === "figures" && !task.add) return describeFigures(yearlyFigures());
+  throw new OperatorError(
+    `DATA_DIR: ${path.resolve(folder)} does not exist. Give this command the server's settings.`,
+  );
 }
 
 /** Does a task on the database, by way of the running server if that holds the embedded one. */
 export async function runTask(settings: StorageSettings, task: Task): Promise<string> {
-  const holder = settings.DATABASE_URL ? undefined : await reachHolder(settings.DATA_DIR);
-  if (holder) {
-    const outcome = JSON.parse(await text(holder.end(JSON.stringify(task)))) as Outcome;
-    if ("failed" in outcome) throw new OperatorError(outcome.failed);
-    return outcome.printed;
+  if (!settings.DATABASE_URL) {
+    const holder = await reachHolder(settings.DATA_DIR);
+    if (holder) return askHolder(holder, task);
+    if (!existsSync(settings.DATA_DIR)) return runWithoutData(settings.DATA_DIR, task);
   }
-  const database = await openStorage(settings);
-  try {
-    // A backup is of the data as it stands, so that it can be taken before an upgrade.
-    await database.migrate(task.name === "backup" ? 0 : undefined);
-    return await perform(database.db, task);
-  } finally {
-    await database.close();
-  }
+  // A backup is of the data as it stands, so that it can be taken before an upgrade.
+  const database = await openStorage(settings, task.name === "backup" ? 0 : undefined);
+  return perform(database.db, task).finally(database.close);
 }

@@ -12,7 +12,7 @@ import { writeBackup } from "./backup";
 /** What an operator can do while the server runs. */
 export type Task = { name: "backup"; file: string } | { name: "figures"; add?: AddedFigures };
 
-function describeFigures(figures: YearlyFigures): string {
+export function describeFigures(figures: YearlyFigures): string {
   const years = new Set([...figures.minimumWages.keys(), ...figures.holidayYears]);
   const firstYear = Math.min(...figures.minimumWages.keys());
   const rows = [...years]
