@@ -30,11 +30,14 @@ export const done = z.object({});
 /** These draw nothing, or turn the words after them around. Joiners stay: emoji need them. */
 const UNSEEN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069\u00AD\u200B\u2060\u3164\uFFA0]/gu;
 
+/** Characters that can compose into one. Longer text cannot fit, and composing it can take minutes. */
+const MOST_COMPOSED = 4;
+
 export function text(most: number, least = 1): z.ZodString {
   return z
     .string()
-    .normalize("NFC")
     .overwrite((value) => value.replace(UNSEEN, "").replace(/\s+/g, " ").trim())
+    .overwrite((value) => (value.length > most * MOST_COMPOSED ? value : value.normalize("NFC")))
     .min(least)
     .max(most)
     .refine(
