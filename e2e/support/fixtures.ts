@@ -24,33 +24,39 @@ export const test = base.extend({
     await use(workerServer);
   },
 
-  /**
-   * Opens the app on one person's phone: a browser context of its own, far from Seoul's time zone,
-   * signed in through the sign-in screen. A null person stays signed out.
-   */
   phoneOf: async ({ browser, server }, use) => {
-    const contexts = [];
-    await use(async (person, { path = "/", ...options } = {}) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        viewport: { width: 390, height: 844 },
-        locale: "en-GB",
-        timezoneId: "America/Los_Angeles",
-        reducedMotion: "reduce",
-        permissions: ["geolocation"],
-        geolocation: positionAt(0),
-        ...options,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      await page.goto("/");
-      if (person) await signIn(page, server, person.phone);
-      if (path !== "/") await page.goto(path);
+    const phones = [];
+    await use(async (person, options) => {
+      const page = await openPhone(browser, server, person, options);
+      phones.push(page);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(phones.map((page) => page.context().close()));
   },
 });
+
+/**
+ * Opens the app on one person's phone: a browser context of its own, far from Seoul's time zone,
+ * signed in through the sign-in screen. A null person stays signed out.
+ */
+export async function openPhone(browser, server, person, { path = "/", now, ...options } = {}) {
+  const context = await browser.newContext({
+    baseURL: server.url,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "America/Los_Angeles",
+    reducedMotion: "reduce",
+    permissions: ["geolocation"],
+    geolocation: positionAt(0),
+    ...options,
+  });
+  if (now) await context.clock.setSystemTime(now);
+  const page = await context.newPage();
+  await page.goto("/");
+  if (person) await signIn(page, server, person.phone);
+  if (path !== "/") await page.goto(path);
+  return page;
+}
 
 /** An emulated GPS fix, for `context.setGeolocation`. */
 export function positionAt(metres, accuracy = 10) {
@@ -64,7 +70,7 @@ export async function signIn(page, server, phone) {
   await field.fill(phone);
   await Promise.all([answered("/auth/code"), field.press("Enter")]);
   const code = page.locator('[autocomplete="one-time-code"]');
-  await code.fill(server.codes.get(phone));
+  await code.fill(await server.codes.get(phone));
   await Promise.all([answered("/auth/verify"), code.press("Enter")]);
   await code.waitFor({ state: "detached" });
 }
