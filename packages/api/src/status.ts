@@ -4,9 +4,8 @@ import { endpoint } from "./endpoint";
 
 export const LATE_AFTER_MIN = 5;
 
-/** Everyone is in exactly one of these. */
-export const WHEREABOUTS = ["clockedIn", "notYetIn", "finished", "off"] as const;
-export const TODAY_GROUPS = [...WHEREABOUTS, "late"] as const;
+/** Everyone is in exactly one of the first four. */
+export const TODAY_GROUPS = ["clockedIn", "notYetIn", "finished", "off", "late"] as const;
 export type TodayGroup = (typeof TODAY_GROUPS)[number];
 
 const personToday = z.object({

@@ -1,17 +1,24 @@
-import type { PersonToday, TodayGroup } from "@staff-payroll/api/status";
+import { LATE_AFTER_MIN, type PersonToday, type TodayGroup } from "@staff-payroll/api/status";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, ListPage, MessageCard, RecordCard } from "@/components/kit";
+import { Badge, ListPage, MessageCard, RecordCard, Text } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { useSession } from "@/hooks/useSession";
 
 import { useStoreStatus } from "./useStoreStatus";
 
+function LateBadge({ person: { record, lateMin, missed } }: { person: PersonToday }): ReactNode {
+  const { t } = useTranslation();
+  const duration = useFormat().duration(lateMin);
+  if (record) return <Badge tone="amber" label={t("home.cameLate", { duration })} />;
+  return <Badge tone="red" label={missed ? t("home.missed") : t("home.overdue", { duration })} />;
+}
+
 function PersonCard({ person }: { person: PersonToday }): ReactNode {
   const { t } = useTranslation();
-  const { time, duration } = useFormat();
+  const { time } = useFormat();
   const isOwner = useSession().membership?.role === "owner";
   const { employeeId, name, planned, record, lateMin } = person;
   const destination = record
@@ -19,17 +26,14 @@ function PersonCard({ person }: { person: PersonToday }): ReactNode {
     : (`/employees/${employeeId}` as const);
   return (
     <RecordCard
+      testID="person-today"
       title={name}
       subtitle={
         planned
           ? t("home.planned", { start: time(planned.startAt), end: time(planned.endAt) })
           : undefined
       }
-      badge={
-        lateMin > 0 && (
-          <Badge label={t("home.lateBy", { duration: duration(lateMin) })} tone="red" />
-        )
-      }
+      badge={lateMin > 0 && <LateBadge person={person} />}
       figures={
         record
           ? [
@@ -50,6 +54,11 @@ export function GroupList({ group }: { group: TodayGroup }): ReactNode {
     <ListPage
       title={t(`home.groups.${group}`)}
       read={read}
+      above={
+        <Text variant="note" colour="muted">
+          {t(`home.meanings.${group}`, { minutes: LATE_AFTER_MIN })}
+        </Text>
+      }
       items={read.data?.[group]}
       keyOf={({ employeeId }) => employeeId}
       renderItem={(person) => <PersonCard person={person} />}

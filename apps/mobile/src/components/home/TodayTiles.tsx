@@ -19,6 +19,20 @@ export function TodayTiles({ status }: { status: StoreStatus }): ReactNode {
   const isForOwner = pendingCorrections !== undefined;
   // A manager's headline already says who is in.
   const groups = TODAY_GROUPS.filter((group) => isForOwner || group !== "clockedIn");
+
+  /** The late are counted in another tile too, so each side says how many it shares. */
+  function noteOn(group: TodayGroup): string | undefined {
+    const late = status[group].filter(({ lateMin }) => lateMin > 0);
+    if (late.length === 0) return undefined;
+    if (group !== "late") return t("home.lateAmong", { total: late.length });
+    const came = late.filter(({ record }) => record).length;
+    const parts = [
+      came > 0 && t("home.lateCame", { total: came }),
+      came < late.length && t("home.lateAway", { total: late.length - came }),
+    ];
+    return parts.filter(Boolean).join("\n");
+  }
+
   return (
     <Columns>
       {groups.map((group) => (
@@ -28,6 +42,7 @@ export function TodayTiles({ status }: { status: StoreStatus }): ReactNode {
           icon={ICONS[group]}
           label={t(`home.groups.${group}`)}
           value={t("home.people", { total: status[group].length })}
+          note={noteOn(group)}
           tone={group === "late" && status.late.length > 0 ? "red" : undefined}
           onPress={() => router.push(`/today/${group}`)}
         />

@@ -8,6 +8,28 @@ export const home = {
     off: { ko: "오늘 휴무", en: "Off today" },
     finished: { ko: "퇴근", en: "Finished" },
   },
+  meanings: {
+    clockedIn: {
+      ko: "출근해서 아직 퇴근하지 않은 직원이에요.",
+      en: "They have clocked in and not yet out.",
+    },
+    notYetIn: {
+      ko: "오늘 근무가 있는데 아직 출근하지 않은 직원이에요.",
+      en: "They are due today and have not clocked in.",
+    },
+    finished: {
+      ko: "오늘 근무를 마친 직원이에요.",
+      en: "They have worked today and have no shift to come.",
+    },
+    off: { ko: "오늘 근무가 없는 직원이에요.", en: "They are not due today." },
+    late: {
+      ko: "시작 시각보다 {{minutes}}분 넘게 늦은 직원이에요. 늦게 출근했거나 아직 오지 않았어요.",
+      en: "More than {{minutes}} minutes after their start, whether or not they have come since.",
+    },
+  },
+  lateAmong: { ko: "지각 {{total}}명 포함", en: "Including {{total}} late" },
+  lateCame: { ko: "늦게 출근 {{total}}명", en: "{{total}} came late" },
+  lateAway: { ko: "아직 안 옴 {{total}}명", en: "{{total}} not here" },
   people: { ko: "{{total}}명", en: "{{total}}" },
   requests: { ko: "{{total}}건", en: "{{total}}" },
   corrections: { ko: "정정 요청", en: "Corrections" },
@@ -33,7 +55,9 @@ export const home = {
   planned: { ko: "예정 {{start}}–{{end}}", en: "Planned {{start}}–{{end}}" },
   inAt: { ko: "출근", en: "In" },
   outAt: { ko: "퇴근", en: "Out" },
-  lateBy: { ko: "{{duration}} 지각", en: "{{duration}} late" },
+  cameLate: { ko: "{{duration}} 늦게 출근", en: "Came {{duration}} late" },
+  overdue: { ko: "{{duration}}째 안 옴", en: "{{duration}} overdue" },
+  missed: { ko: "출근 기록 없음", en: "Never clocked in" },
   weather: {
     title: { ko: "가게 주변 날씨", en: "Weather near the shop" },
     loading: { ko: "불러오는 중이에요", en: "Loading" },

@@ -42,6 +42,7 @@ test.each([
   ["an unknown token", JSON.stringify({ token: "unknown" }), SIGNED_OUT_CLOSE_CODE],
   ["a hello with no token", "{}", 1008],
   ["text that is no JSON", "hello", 1008],
+  ["an oversized hello", "x".repeat(100_000), 1009],
 ])("%s is turned away and told nothing", async (_, hello, code) => {
   const app = await connect(hello);
   expect(await app.closed).toBe(code);
