@@ -20,6 +20,11 @@ export async function shopWithSchedule(server) {
   return { owner, manager, worker };
 }
 
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 export async function changeStart(phone, block, start) {
   await block.click();
   await phone.getByRole("textbox", { name: "Start" }).fill(start);

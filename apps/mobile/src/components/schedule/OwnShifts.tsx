@@ -1,18 +1,44 @@
-import { listShifts } from "@staff-payroll/api/shifts";
+import { listShifts, type Shift } from "@staff-payroll/api/shifts";
 import { type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, Loaded, MessageCard, Page, Text } from "@/components/kit";
+import { Badge, Card, Loaded, MessageCard, Page, Row, Text } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
+import { useToday } from "@/hooks/useServerNow";
 
+import { useHoursText } from "./useHoursText";
 import { useSeenWeek } from "./useSeenWeek";
 import { WeekPager } from "./WeekPager";
 
-export function OwnShifts({ monday }: { monday: IsoDate }): ReactNode {
+function OwnShift({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const hoursText = useHoursText();
+  const today = useToday();
+  const { date, breakMin, breakStart } = shift;
+  const duration = format.duration(breakMin);
+  return (
+    <Card testID="own-shift">
+      <Row spread>
+        <Text variant="heading">{format.date(date)}</Text>
+        {date === today && <Badge tone="blue" label={t("schedule.today")} />}
+      </Row>
+      <Text variant="figure">{hoursText(shift)}</Text>
+      {breakMin > 0 && (
+        <Text variant="note" colour="muted">
+          {breakStart
+            ? t("schedule.breakFrom", { duration, breakStart })
+            : t("schedule.breakOf", { duration })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function OwnShifts({ monday }: { monday: IsoDate }): ReactNode {
+  const { t } = useTranslation();
   const read = useRead(listShifts, { query: { from: monday, to: plusDays(monday, 6) } });
   useSeenWeek(monday, read);
   return (
@@ -27,17 +53,7 @@ export function OwnShifts({ monday }: { monday: IsoDate }): ReactNode {
               body={t("schedule.noShifts.body")}
             />
           ) : (
-            shifts.map(({ id, date, start, end, breakMin }) => (
-              <Card key={id} testID="own-shift">
-                <Text variant="heading">{format.date(date)}</Text>
-                <Text variant="figure">{`${start}–${end}`}</Text>
-                {breakMin > 0 && (
-                  <Text variant="note" colour="muted">
-                    {t("schedule.breakOf", { duration: format.duration(breakMin) })}
-                  </Text>
-                )}
-              </Card>
-            ))
+            shifts.map((shift) => <OwnShift key={shift.id} shift={shift} />)
           )
         }
       </Loaded>

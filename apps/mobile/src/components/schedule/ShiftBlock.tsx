@@ -1,85 +1,63 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, StyleSheet } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
 
 import { Icon, Tappable, Text } from "@/components/kit";
 import { corner, size, usePalette } from "@/theme";
 
-import type { ShownShift } from "./useShiftEdits";
+import { Draggable, type DragHandlers } from "./Draggable";
+import { endsNextDay, useHoursText } from "./useHoursText";
+import type { ShownShift } from "./useWeekPlan";
 
-/** A swipe that starts sooner than this scrolls the page. */
-const HOLD_MS = 250;
+const MARK_SIZE = 11;
 
-interface Props {
+interface Props extends DragHandlers {
   shift: ShownShift;
   /** Whose it is and when, for screen readers. */
   place: string;
+  isWarnedOf: boolean;
   onPress: () => void;
-  onHold: (isHeld: boolean) => void;
-  onDrop: (windowX: number, windowY: number) => void;
 }
 
-export function ShiftBlock({ shift, place, onPress, onHold, onDrop }: Props): ReactNode {
+export function ShiftBlock({ shift, place, isWarnedOf, onPress, ...drag }: Props): ReactNode {
   const { t } = useTranslation();
+  const hoursText = useHoursText();
   const { start, end, standing } = shift;
   const tone = standing === "published" ? "brand" : "amber";
   const backgroundColor = usePalette().wash[tone];
-  const [offset] = useState(() => new Animated.ValueXY());
-  const [isHeld, setIsHeld] = useState(false);
-
-  function hold(held: boolean): void {
-    setIsHeld(held);
-    onHold(held);
-    offset.setValue({ x: 0, y: 0 });
-  }
-
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activateAfterLongPress(HOLD_MS)
-    .onStart(() => hold(true))
-    .onUpdate(({ translationX, translationY }) =>
-      offset.setValue({ x: translationX, y: translationY }),
-    )
-    .onEnd(({ absoluteX, absoluteY }, isReleased) => {
-      if (isReleased) onDrop(absoluteX, absoluteY);
-      // A browser follows the release with a click, which must still find the block disabled.
-      setTimeout(() => hold(false));
-    });
-
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      <Animated.View style={[{ transform: offset.getTranslateTransform() }, isHeld && styles.held]}>
+    <Draggable {...drag}>
+      {(isHeld) => (
         <Tappable
-          aria-label={`${place}, ${start}–${end}, ${t(`schedule.${standing}`)}`}
+          aria-label={`${place}, ${hoursText(shift)}, ${t(`schedule.${standing}`)}`}
           onPress={onPress}
           disabled={isHeld}
           style={[styles.block, { backgroundColor }]}
         >
-          {[start, end].map((time, line) => (
-            <Text key={line} variant="badge" colour={tone} maxFontSizeMultiplier={1.2}>
-              {time}
-            </Text>
-          ))}
-          {standing !== "published" && (
-            <Icon
-              name={standing === "waiting" ? "cloud-upload-outline" : "pencil"}
-              size={11}
-              colour={tone}
-            />
-          )}
+          <Text variant="badge" colour={tone} align="center" maxFontSizeMultiplier={1.2}>
+            {`${start}\n${end}`}
+          </Text>
+          <View style={styles.marks}>
+            {endsNextDay(shift) && <Icon name="moon" size={MARK_SIZE} colour={tone} />}
+            {standing === "unpublished" && <Icon name="pencil" size={MARK_SIZE} colour={tone} />}
+            {standing === "waiting" && (
+              <Icon name="cloud-upload-outline" size={MARK_SIZE} colour={tone} />
+            )}
+            {isWarnedOf && <Icon name="warning" size={MARK_SIZE} colour="amber" />}
+          </View>
         </Tappable>
-      </Animated.View>
-    </GestureDetector>
+      )}
+    </Draggable>
   );
 }
 
 const styles = StyleSheet.create({
   block: {
+    flexGrow: 1,
     minHeight: size.touch,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.badge,
   },
-  held: { opacity: 0.8 },
+  marks: { flexDirection: "row" },
 });

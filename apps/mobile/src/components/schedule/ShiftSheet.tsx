@@ -1,12 +1,15 @@
-import { type ScheduledPerson, shiftInput } from "@staff-payroll/api/shifts";
-import type { IsoDate } from "@staff-payroll/labour-law/calendar";
+import { type ScheduleWeek, shiftInput } from "@staff-payroll/api/shifts";
+import { hours } from "@staff-payroll/api/terms";
+import { type Hours, workMinutes } from "@staff-payroll/labour-law/terms";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
   Banner,
   Button,
+  CalculatedValue,
   ChipsEntry,
   Columns,
   DateEntry,
@@ -16,67 +19,93 @@ import {
   useConfirm,
   useSchemaForm,
 } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
 
-import { type ShownShift, useShiftWrites } from "./useShiftEdits";
-
-export interface Cell {
-  employeeId: string;
-  date: IsoDate;
-}
+import { useHoursText } from "./useHoursText";
+import { useShiftWrites } from "./useShiftWrites";
+import type { Cell, ShownShift } from "./useWeekPlan";
 
 interface Props {
   /** A shift to edit, or the cell to add one to. */
   subject: ShownShift | Cell;
-  people: readonly ScheduledPerson[];
-  onClose: () => void;
+  week: ScheduleWeek | undefined;
+  /** Turns to another subject, or with none closes the sheet. */
+  onOpen: (subject?: Cell) => void;
 }
 
-export function ShiftSheet({ subject, people, onClose }: Props): ReactNode {
+/** A day's first shift starts from the contract's hours. */
+function suggestedHours({ employeeId, date }: Cell, week: Props["week"]): Hours | undefined {
+  if (week?.shifts.some((shift) => shift.employeeId === employeeId && shift.date === date))
+    return undefined;
+  const days = week?.people.find(({ id }) => id === employeeId)?.contractDays;
+  return days?.find((day) => day.date === date) ?? days?.[0];
+}
+
+export function ShiftSheet({ subject, week, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const hoursText = useHoursText();
   const confirm = useConfirm();
   const { save, remove } = useShiftWrites();
   const [refusal, setRefusal] = useState<string>();
   const { employeeId, date } = subject;
   const shift = "id" in subject ? subject : undefined;
   const [id] = useState(() => shift?.id ?? randomUUID());
-  const contractDays = people.find((person) => person.id === employeeId)?.contractDays;
   const {
     start = "",
     end = "",
     breakMin = 0,
-  } = shift ?? contractDays?.find((day) => day.date === date) ?? {};
+    breakStart = null,
+  } = shift ?? suggestedHours(subject, week) ?? {};
+  const close = (): void => onOpen();
   const form = useSchemaForm({
     schema: shiftInput,
-    initial: { id, employeeId, date, start, end, breakMin: String(breakMin) },
+    initial: { id, employeeId, date, start, end, breakMin: String(breakMin), breakStart },
     record: shift,
     save: (typed, seen) => save(typed, seen?.version),
-    onSaved: onClose,
+    onSaved: close,
   });
   const { control } = form;
+  const typed = useWatch({ control });
+  const planned = hours.safeParse(typed).data;
+  const people = week?.people ?? [];
+  const name = people.find((person) => person.id === employeeId)?.name;
+  // They are about the shift as saved, so they go once it is being changed.
+  const warnings = week?.warnings.filter(
+    (warning) => shift && warning.employeeId === employeeId && (warning.date ?? date) === date,
+  );
 
   async function askToRemove(unwanted: ShownShift): Promise<void> {
     const question = { title: t("schedule.remove"), body: t("schedule.removeBody") };
     if (!(await confirm({ ...question, action: t("common.delete"), destructive: true }))) return;
     const outcome = await remove(unwanted);
     if (outcome.status === "refused") setRefusal(outcome.error.message);
-    else onClose();
+    else close();
   }
 
   return (
     <FormSheet
-      title={t(shift ? "schedule.edit" : "schedule.add")}
+      title={[t(shift ? "schedule.edit" : "schedule.add"), name].join(" · ")}
       form={form}
       action={t("common.save")}
-      onClose={onClose}
+      onClose={close}
       footer={
         shift && (
           <>
             {refusal && <Banner tone="red" message={refusal} />}
-            <Button
-              variant="danger"
-              label={t("schedule.remove")}
-              onPress={() => askToRemove(shift)}
-            />
+            <Columns>
+              <Button
+                variant="danger"
+                label={t("schedule.remove")}
+                onPress={() => askToRemove(shift)}
+              />
+              <Button
+                variant="outline"
+                label={t("schedule.addAnother")}
+                disabled={form.isDirty}
+                onPress={() => onOpen({ employeeId, date })}
+              />
+            </Columns>
           </>
         )
       }
@@ -85,8 +114,23 @@ export function ShiftSheet({ subject, people, onClose }: Props): ReactNode {
       <Columns>
         <TimeEntry control={control} name="start" label={t("schedule.start")} />
         <TimeEntry control={control} name="end" label={t("schedule.end")} />
+        <NumberEntry
+          control={control}
+          name="breakMin"
+          label={t("schedule.break")}
+          unit={t("common.units.minutes")}
+        />
+        <TimeEntry control={control} name="breakStart" label={t("schedule.breakStart")} optional />
       </Columns>
-      <NumberEntry control={control} name="breakMin" label={t("schedule.breakMin")} />
+      <CalculatedValue
+        label={t("schedule.workTime")}
+        value={planned ? format.duration(workMinutes(planned)) : "–"}
+        note={planned && hoursText(planned)}
+      />
+      {!form.isDirty &&
+        warnings?.map(({ message, topic }) => (
+          <Banner key={message} tone="amber" message={message} topic={topic} />
+        ))}
       <ChipsEntry
         control={control}
         name="employeeId"

@@ -1,122 +1,123 @@
-import { getScheduleWeek, publishShifts } from "@staff-payroll/api/shifts";
-import { type IsoDate, mondayOf, plusDays } from "@staff-payroll/labour-law/calendar";
-import { type ReactNode, useState } from "react";
+import { getScheduleWeek } from "@staff-payroll/api/shifts";
+import { datesFromTo, type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import type { WriteOutcome } from "@/application/write-queue";
-import { Banner, Button, Loaded, MessageCard, Page, Text } from "@/components/kit";
+import { Banner, Loaded, MessageCard, Page, Text } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
-import { useWrite } from "@/hooks/useWrite";
+import { space } from "@/theme";
 
-import { type Cell, ShiftSheet } from "./ShiftSheet";
+import { DayHeader } from "./DayHeader";
+import { PublishButton } from "./PublishButton";
+import { ShiftSheet } from "./ShiftSheet";
 import { useSeenWeek } from "./useSeenWeek";
-import { type ShownShift, useShiftWrites, useShownShifts } from "./useShiftEdits";
+import { useShiftWrites } from "./useShiftWrites";
+import { type Cell, type ShownShift, useWeekPlan } from "./useWeekPlan";
 import { WeekGrid } from "./WeekGrid";
+import { WeekNotes } from "./WeekNotes";
 import { WeekPager } from "./WeekPager";
 
 export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const read = useRead(getScheduleWeek, { query: { date: monday } });
-  const shifts = useShownShifts(read.data?.shifts).filter(({ date }) => mondayOf(date) === monday);
+  const plan = useWeekPlan(monday, read.data);
   const { save } = useShiftWrites();
-  const publishing = useWrite(publishShifts);
   const [opened, setOpened] = useState<ShownShift | Cell>();
   const [refusal, setRefusal] = useState<{ monday: IsoDate; message: string }>();
+  const header = useRef<View>(null);
+  const footer = useRef<View>(null);
   useSeenWeek(monday, read);
 
-  const latest = opened && "id" in opened ? shifts.find(({ id }) => id === opened.id) : undefined;
-  const hasWithdrawn = Boolean(read.data?.withdrawn.length);
-  const hasChanges =
-    hasWithdrawn ||
-    shifts.length < (read.data?.shifts.length ?? 0) ||
-    shifts.some(({ standing }) => standing !== "published");
+  const dates = datesFromTo(monday, plusDays(monday, 6));
+  const staffed = read.data?.people.length ? read.data : undefined;
+  const openedId = opened && "id" in opened ? opened.id : undefined;
 
-  function report(outcome: WriteOutcome<unknown>): void {
+  function report(outcome: WriteOutcome): void {
     setRefusal(
       outcome.status === "refused" ? { monday, message: outcome.error.message } : undefined,
     );
   }
 
-  async function publish(): Promise<void> {
-    const label = `${t("schedule.publish")} · ${format.date(monday)}`;
-    report(await publishing.send({ body: { from: monday, to: plusDays(monday, 6) } }, { label }));
+  function open(subject: ShownShift | Cell): void {
+    setRefusal(undefined);
+    setOpened(subject);
   }
 
-  const footer = read.data && (
-    <>
-      {refusal?.monday === monday && <Banner tone="red" message={refusal.message} />}
-      <Button
-        label={t(hasChanges ? "schedule.publish" : "schedule.nothingToPublish")}
-        disabled={!hasChanges}
-        busy={publishing.isSending}
-        onPress={publish}
-      />
-    </>
-  );
+  function isInView(y: number): boolean {
+    const [above, below] = [header, footer].map((bar) => bar.current?.getBoundingClientRect());
+    return Boolean(above && below && above.bottom <= y && y < below.top);
+  }
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Page title={t("common.tabs.schedule")} read={read} footer={footer}>
-        <WeekPager monday={monday} />
+      <Page
+        title={t("common.tabs.schedule")}
+        read={read}
+        stickyHeaderIndices={staffed && [1]}
+        footer={
+          staffed && (
+            <View ref={footer} collapsable={false} style={styles.stack}>
+              {refusal?.monday === monday && <Banner tone="red" message={refusal.message} />}
+              <PublishButton key={monday} week={staffed} plan={plan} onOutcome={report} />
+            </View>
+          )
+        }
+      >
+        <View style={styles.stack}>
+          <WeekPager monday={monday} />
+          {staffed?.holidays.map(({ date, name }) => (
+            <Text key={date} variant="note" colour="red">
+              {`${format.date(date)} · ${name}`}
+            </Text>
+          ))}
+        </View>
+        {staffed && (
+          <View ref={header} collapsable={false}>
+            <DayHeader dates={dates} holidays={staffed.holidays} />
+          </View>
+        )}
         <Loaded read={read}>
           {(week) =>
-            week.people.length === 0 ? (
-              <MessageCard
-                icon="people-outline"
-                title={t("schedule.noStaff.title")}
-                body={t("schedule.noStaff.body")}
-              />
-            ) : (
+            staffed ? (
               <>
                 <WeekGrid
                   week={week}
-                  shifts={shifts}
-                  onOpen={setOpened}
+                  dates={dates}
+                  shifts={plan.shifts}
+                  isInView={isInView}
+                  onOpen={open}
                   onMove={(shift, to) => void save({ ...shift, ...to }, shift.version).then(report)}
                 />
                 <Text variant="caption" colour="muted">
                   {t("schedule.hint")}
                 </Text>
-                {week.holidays.map(({ date, name }) => (
-                  <Text
-                    key={date + name}
-                    variant="note"
-                    colour="red"
-                  >{`${format.date(date)} · ${name}`}</Text>
-                ))}
-                {hasWithdrawn && <Banner tone="blue" message={t("schedule.withdrawn")} />}
-                {week.warnings.map(({ employeeId, date, message, topic }) => (
-                  <Banner
-                    key={[employeeId, date, message].join()}
-                    tone="amber"
-                    title={[
-                      week.people.find(({ id }) => id === employeeId)?.name,
-                      date && format.date(date),
-                    ]
-                      .filter(Boolean)
-                      .join(" · ")}
-                    message={message}
-                    topic={topic}
-                  />
-                ))}
+                <WeekNotes week={week} warnings={week.warnings} />
               </>
+            ) : (
+              <MessageCard
+                icon="people-outline"
+                title={t("schedule.noStaff.title")}
+                body={t("schedule.noStaff.body")}
+              />
             )
           }
         </Loaded>
       </Page>
       {opened && (
         <ShiftSheet
-          subject={latest ?? opened}
-          people={read.data?.people ?? []}
-          onClose={() => setOpened(undefined)}
+          key={openedId}
+          subject={plan.shifts.find(({ id }) => id === openedId) ?? opened}
+          week={read.data}
+          onOpen={setOpened}
         />
       )}
     </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+const styles = StyleSheet.create({ root: { flex: 1 }, stack: { gap: space.sm } });

@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
 
 import { useInbox, useMarkSeen } from "@/components/notices/useInbox";
+import { useOnline } from "@/hooks/useOnline";
 import type { Read } from "@/hooks/useRead";
 
 /** Marks a week's schedule notices seen once its current shifts are on the screen. */
@@ -10,7 +11,10 @@ export function useSeenWeek(monday: IsoDate, shifts: Read<unknown>): void {
   const { read, unseenIds } = useInbox();
   const markSeen = useMarkSeen();
   const marked = useRef(new Set<string>());
-  const isShown = useIsFocused() && !shifts.isPending && !shifts.isFetching && !shifts.error;
+  // Offline, the saved copy of the week may be older than the notice.
+  const isOnline = useOnline();
+  const isShown =
+    useIsFocused() && isOnline && !shifts.isPending && !shifts.isFetching && !shifts.error;
   useEffect(() => {
     if (!isShown) return;
     const ids = (read.data ?? [])

@@ -5,17 +5,17 @@ import { type FrameProps, PageFrame } from "./PageFrame";
 
 export interface PageProps extends FrameProps {
   children?: ReactNode;
-  /** Turn off while a finger drags or signs. */
-  scrollEnabled?: boolean;
+  /** The places of the children that stay at the top once scrolled to. */
+  stickyHeaderIndices?: number[];
   scrollRef?: Ref<ScrollView>;
 }
 
 /** Every screen's root: a header over a scrolling column whose children sit 12 apart. */
-export function Page({ children, scrollEnabled, scrollRef, ...frame }: PageProps): ReactNode {
+export function Page({ children, stickyHeaderIndices, scrollRef, ...frame }: PageProps): ReactNode {
   return (
     <PageFrame {...frame}>
       {(scroller) => (
-        <ScrollView {...scroller} ref={scrollRef} scrollEnabled={scrollEnabled}>
+        <ScrollView {...scroller} ref={scrollRef} stickyHeaderIndices={stickyHeaderIndices}>
           {children}
         </ScrollView>
       )}

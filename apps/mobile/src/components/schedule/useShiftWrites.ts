@@ -1,41 +1,12 @@
-import {
-  deleteShift,
-  saveShifts,
-  type Shift,
-  type ShiftInput,
-  shiftInput,
-} from "@staff-payroll/api/shifts";
+import { deleteShift, saveShifts, type ShiftInput, shiftInput } from "@staff-payroll/api/shifts";
 import { useTranslation } from "react-i18next";
 
 import type { WriteOutcome } from "@/application/write-queue";
 import type { WriteOptions } from "@/application/writer";
 import { useFormat } from "@/hooks/useFormat";
-import { useWaitingWrites } from "@/hooks/useQueue";
 import { useWrite } from "@/hooks/useWrite";
 
-export type ShownShift = ShiftInput & {
-  standing: "published" | "unpublished" | "waiting";
-  version?: number;
-};
-
-/** The saved shifts with this phone's unsent edits laid over them, earliest first. */
-export function useShownShifts(saved: readonly Shift[] = []): ShownShift[] {
-  const edits = useWaitingWrites(saveShifts).flatMap(({ request }) => request.body.shifts);
-  const deletions = useWaitingWrites(deleteShift);
-  const shown = new Map<string, ShownShift>();
-  for (const shift of saved) {
-    shown.set(shift.id, {
-      ...shift,
-      standing: shift.state === "published" ? "published" : "unpublished",
-    });
-  }
-  for (const edit of edits) {
-    const { data } = shiftInput.safeParse(edit);
-    if (data) shown.set(data.id, { ...shown.get(data.id), ...data, standing: "waiting" });
-  }
-  for (const { request } of deletions) shown.delete(request.params.id);
-  return [...shown.values()].sort((one, other) => one.start.localeCompare(other.start));
-}
+import type { ShownShift } from "./useWeekPlan";
 
 interface ShiftWrites {
   /** `version` is that of the shift as it was read, if it has been saved before. */
@@ -61,7 +32,7 @@ export function useShiftWrites(): ShiftWrites {
     save: (shift, version) =>
       saving.send(
         { body: { shifts: [shiftInput.parse(shift)] } },
-        options(t("schedule.edit"), shift, version),
+        options(t("schedule.save"), shift, version),
       ),
     remove: (shift) =>
       deleting.send(

@@ -1,0 +1,61 @@
+import {
+  deleteShift,
+  saveShifts,
+  type ScheduleWeek,
+  type ShiftInput,
+  shiftInput,
+} from "@staff-payroll/api/shifts";
+import { type IsoDate, mondayOf } from "@staff-payroll/labour-law/calendar";
+
+import { useWaitingWrites } from "@/hooks/useQueue";
+
+export interface Cell {
+  employeeId: string;
+  date: IsoDate;
+}
+
+export type ShownShift = ShiftInput & {
+  standing: "published" | "unpublished" | "waiting";
+  version?: number;
+};
+
+export interface WeekPlan {
+  /** The week's shifts, earliest start first. */
+  shifts: ShownShift[];
+  /** All that publishing the week rests on: its shifts, and those elsewhere that go out with them. */
+  seen: ShownShift[];
+  /** Those who have changes to be published. */
+  affectedIds: Set<string>;
+}
+
+/** A week as it was read, with this phone's unsent edits laid over it. */
+export function useWeekPlan(monday: IsoDate, week: ScheduleWeek | undefined): WeekPlan {
+  const edits = useWaitingWrites(saveShifts).flatMap(({ request }) => request.body.shifts);
+  const deletedIds = useWaitingWrites(deleteShift).map(({ request }) => request.params.id);
+  const saved = week ? [...week.shifts, ...week.elsewhere] : [];
+  const isInWeek = ({ date }: Cell): boolean => mondayOf(date) === monday;
+
+  const shown = new Map<string, ShownShift>();
+  for (const shift of saved) {
+    const standing = shift.state === "published" ? "published" : "unpublished";
+    shown.set(shift.id, { ...shift, standing });
+  }
+  for (const edit of edits.map((typed) => shiftInput.parse(typed))) {
+    const before = shown.get(edit.id);
+    if (before || isInWeek(edit))
+      shown.set(edit.id, { ...edit, version: before?.version, standing: "waiting" });
+  }
+  for (const id of deletedIds) shown.delete(id);
+
+  const seen = [...shown.values()].sort((one, other) => one.start.localeCompare(other.start));
+  const changed = [
+    ...seen.filter(({ standing }) => standing !== "published"),
+    ...saved.filter(({ id, state }) => state !== "draft" && deletedIds.includes(id)),
+    ...(week?.withdrawn ?? []),
+  ];
+  return {
+    shifts: seen.filter(isInWeek),
+    seen,
+    affectedIds: new Set(changed.map(({ employeeId }) => employeeId)),
+  };
+}
