@@ -1,10 +1,12 @@
 import { getAccount, signOutOthers } from "@staff-payroll/api/accounts";
 import { listContracts } from "@staff-payroll/api/contracts";
+import { updatePayslip } from "@staff-payroll/api/payslips";
 import { addEmployee, joinStore } from "@staff-payroll/api/staff";
 import { getStore, updateStore } from "@staff-payroll/api/stores";
 import { eq } from "drizzle-orm";
 
 import { clientOf } from "../apps/server/src/__tests__/support/client";
+import { hireForAWeek, payrollRowOf } from "../apps/server/src/__tests__/support/payroll";
 import { putOnSchedule, shiftFor } from "../apps/server/src/__tests__/support/shifts";
 import { openShop, STORE } from "../apps/server/src/__tests__/support/shop";
 import { stores } from "../apps/server/src/database/tables/stores";
@@ -161,6 +163,26 @@ test("a sheet offers what was typed in it before a conflict", async ({ server, p
   await button(page, "Save").click();
   await expect(button(page, /10:00.*20:00/)).toBeVisible();
   await expect(refusal(page)).toBeHidden();
+});
+
+test("an added line is still the one edited when another device moves it", async ({
+  server,
+  phoneOf,
+}) => {
+  const shop = await openShop(server);
+  const params = { id: (await payrollRowOf(shop.owner, await hireForAWeek(shop))).payslipId };
+  const [meal, bonus, fare] = ["Meal", "Bonus", "Fare"].map((label) => ({ label, amount: 1000 }));
+  const setLines = (...adjustments) =>
+    shop.owner.call(updatePayslip, { params, body: { adjustments } });
+  await setLines(meal, bonus, fare);
+  const page = await phoneOf(shop.owner, { path: `/payslips/${params.id}` });
+  await button(page, "Edit the line: Bonus").click();
+  await field(page, "Amount").fill("7000");
+  await setLines(bonus, fare);
+  await expect(page.getByTestId("added-lines")).not.toContainText("Meal");
+
+  await button(page, "Save").click();
+  await expect(page.getByTestId("added-lines")).toContainText(/Bonus.*7,000.*Fare.*1,000/);
 });
 
 test("403: a lost role takes effect, and the server's reason shows", async ({

@@ -1,5 +1,5 @@
 import { won } from "@staff-payroll/api/fields";
-import { addedLine } from "@staff-payroll/api/payslips";
+import { addedLine, type Payslip } from "@staff-payroll/api/payslips";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -28,9 +28,11 @@ export function AddedLineSheet({
 }: DraftSheetProps & { place: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  // `place` counts in the list as it was opened, so a removal rests on that version.
-  const [opened] = useState(payslip);
-  const line = opened.adjustments.at(place) && payslip.adjustments.at(place);
+  // Lines have no ids, and a change on another device can move this one.
+  const [openedLabel] = useState(payslip.adjustments[place]?.label);
+  const lineOf = ({ adjustments }: Payslip): Payslip["adjustments"][number] | undefined =>
+    [adjustments[place], ...adjustments].find((each) => each && each.label === openedLabel);
+  const line = lineOf(payslip);
   const change = useDraftChange(payslip);
   const [problem, setProblem] = useState<string>();
   const form = useSchemaForm({
@@ -42,16 +44,19 @@ export function AddedLineSheet({
     },
     record: payslip,
     save: ({ label, amount, sign }, seen) => {
-      const adjustments = [...seen.adjustments];
-      adjustments[line ? place : adjustments.length] = { label, amount: sign * amount };
+      const [typed, replaced] = [{ label, amount: sign * amount }, lineOf(seen)];
+      const adjustments = replaced
+        ? seen.adjustments.map((each) => (each === replaced ? typed : each))
+        : [...seen.adjustments, typed];
       return change({ adjustments }, seen);
     },
     onSaved: onClose,
   });
 
   async function remove(): Promise<void> {
-    const adjustments = opened.adjustments.filter((_, at) => at !== place);
-    const outcome = await change({ adjustments }, opened);
+    const outcome = await change({
+      adjustments: payslip.adjustments.filter((each) => each !== line),
+    });
     if (outcome.status === "refused") setProblem(outcome.error.message);
     else onClose();
   }
