@@ -1,5 +1,5 @@
 import { type AttendanceRecord, voidRecord } from "@staff-payroll/api/attendance";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormSheet, Text, TextEntry, useSchemaForm } from "@/components/kit";
@@ -13,13 +13,15 @@ interface Props {
 
 export function VoidSheet({ record, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { send } = useWrite(voidRecord);
+  const { send, refusal } = useWrite(voidRecord);
+  // No field shows the record, so any change to it is a conflict until the owner has been told.
+  const [opened] = useState(record);
+  const basedOn = refusal ? record : opened;
   const label = `${t("attendance.void.title")} · ${useFormat().date(record.workDate)}`;
   const form = useSchemaForm({
     schema: voidRecord.body,
     initial: { reason: "" },
-    record,
-    save: (body, seen) => send({ params: { id: seen.id }, body }, { basedOn: seen, label }),
+    save: (body) => send({ params: { id: record.id }, body }, { basedOn, label }),
     onSaved: onClose,
   });
   return (
