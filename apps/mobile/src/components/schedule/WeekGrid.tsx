@@ -1,6 +1,6 @@
 import type { ScheduleWeek } from "@staff-payroll/api/shifts";
 import type { IsoDate } from "@staff-payroll/labour-law/calendar";
-import { type ReactNode, useRef } from "react";
+import { memo, type ReactNode, useRef } from "react";
 import { StyleSheet, type View } from "react-native";
 
 import { Card } from "@/components/kit";
@@ -19,8 +19,15 @@ interface Props {
   onMove: (shift: ShownShift, to: Cell) => void;
 }
 
-/** Goes straight under a `DayHeader`, with which it makes one card. */
-export function WeekGrid({ week, dates, shifts, isInView, onOpen, onMove }: Props): ReactNode {
+/** Goes straight under a `DayHeader`, with which it makes one card. Its many cells are slow to draw again. */
+export const WeekGrid = memo(function WeekGrid({
+  week,
+  dates,
+  shifts,
+  isInView,
+  onOpen,
+  onMove,
+}: Props): ReactNode {
   const rows = useRef(new Map<string, View | null>());
 
   function cellAt(x: number, y: number): Cell | undefined {
@@ -55,7 +62,7 @@ export function WeekGrid({ week, dates, shifts, isInView, onOpen, onMove }: Prop
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: {

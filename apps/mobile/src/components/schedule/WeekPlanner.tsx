@@ -1,6 +1,6 @@
 import { getScheduleWeek } from "@staff-payroll/api/shifts";
 import { datesFromTo, type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -33,25 +33,32 @@ export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
   const footer = useRef<View>(null);
   useSeenWeek(monday, read);
 
-  const dates = datesFromTo(monday, plusDays(monday, 6));
+  const dates = useMemo(() => datesFromTo(monday, plusDays(monday, 6)), [monday]);
   const staffed = read.data?.people.length ? read.data : undefined;
   const openedId = opened && "id" in opened ? opened.id : undefined;
 
-  function report(outcome: WriteOutcome): void {
-    setRefusal(
-      outcome.status === "refused" ? { monday, message: outcome.error.message } : undefined,
-    );
-  }
+  const report = useCallback(
+    (outcome: WriteOutcome) =>
+      setRefusal(
+        outcome.status === "refused" ? { monday, message: outcome.error.message } : undefined,
+      ),
+    [monday],
+  );
 
-  function open(subject: ShownShift | Cell): void {
+  const open = useCallback((subject: ShownShift | Cell) => {
     setRefusal(undefined);
     setOpened(subject);
-  }
+  }, []);
 
-  function isInView(y: number): boolean {
+  const move = useCallback(
+    (shift: ShownShift, to: Cell) => void save({ ...shift, ...to }, shift.version).then(report),
+    [save, report],
+  );
+
+  const isInView = useCallback((y: number) => {
     const [above, below] = [header, footer].map((bar) => bar.current?.getBoundingClientRect());
     return Boolean(above && below && above.bottom <= y && y < below.top);
-  }
+  }, []);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -91,7 +98,7 @@ export function WeekPlanner({ monday }: { monday: IsoDate }): ReactNode {
                   shifts={plan.shifts}
                   isInView={isInView}
                   onOpen={open}
-                  onMove={(shift, to) => void save({ ...shift, ...to }, shift.version).then(report)}
+                  onMove={move}
                 />
                 <Text variant="caption" colour="muted">
                   {t("schedule.hint")}

@@ -1,4 +1,5 @@
 import { deleteShift, saveShifts, type ShiftInput, shiftInput } from "@staff-payroll/api/shifts";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { WriteOutcome } from "@/application/write-queue";
@@ -18,26 +19,28 @@ interface ShiftWrites {
 export function useShiftWrites(): ShiftWrites {
   const { t } = useTranslation();
   const format = useFormat();
-  const saving = useWrite(saveShifts);
-  const deleting = useWrite(deleteShift);
-  const options = (
-    deed: string,
-    { id, date, start, end }: ShiftInput,
-    version?: number,
-  ): WriteOptions => ({
-    label: `${deed} · ${format.date(date)} ${start}–${end}`,
-    basedOn: version === undefined ? undefined : { id, version },
-  });
-  return {
-    save: (shift, version) =>
-      saving.send(
-        { body: { shifts: [shiftInput.parse(shift)] } },
-        options(t("schedule.save"), shift, version),
-      ),
-    remove: (shift) =>
-      deleting.send(
-        { params: { id: shift.id } },
-        options(t("schedule.remove"), shift, shift.version),
-      ),
-  };
+  const { send: sendSave } = useWrite(saveShifts);
+  const { send: sendDeletion } = useWrite(deleteShift);
+  return useMemo(() => {
+    const options = (
+      deed: string,
+      { id, date, start, end }: ShiftInput,
+      version?: number,
+    ): WriteOptions => ({
+      label: `${deed} · ${format.date(date)} ${start}–${end}`,
+      basedOn: version === undefined ? undefined : { id, version },
+    });
+    return {
+      save: (shift, version) =>
+        sendSave(
+          { body: { shifts: [shiftInput.parse(shift)] } },
+          options(t("schedule.save"), shift, version),
+        ),
+      remove: (shift) =>
+        sendDeletion(
+          { params: { id: shift.id } },
+          options(t("schedule.remove"), shift, shift.version),
+        ),
+    };
+  }, [t, format, sendSave, sendDeletion]);
 }

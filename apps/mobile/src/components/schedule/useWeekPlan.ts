@@ -6,6 +6,7 @@ import {
   shiftInput,
 } from "@staff-payroll/api/shifts";
 import { type IsoDate, mondayOf } from "@staff-payroll/labour-law/calendar";
+import { useMemo } from "react";
 
 import { useWaitingWrites } from "@/hooks/useQueue";
 
@@ -28,10 +29,12 @@ export interface WeekPlan {
   affectedIds: Set<string>;
 }
 
-/** A week as it was read, with this phone's unsent edits laid over it. */
-export function useWeekPlan(monday: IsoDate, week: ScheduleWeek | undefined): WeekPlan {
-  const edits = useWaitingWrites(saveShifts).flatMap(({ request }) => request.body.shifts);
-  const deletedIds = useWaitingWrites(deleteShift).map(({ request }) => request.params.id);
+function layEditsOver(
+  monday: IsoDate,
+  week: ScheduleWeek | undefined,
+  edits: readonly ShiftInput[],
+  deletedIds: readonly string[],
+): WeekPlan {
   const saved = week ? [...week.shifts, ...week.elsewhere] : [];
   const isInWeek = ({ date }: Cell): boolean => mondayOf(date) === monday;
 
@@ -40,7 +43,7 @@ export function useWeekPlan(monday: IsoDate, week: ScheduleWeek | undefined): We
     const standing = shift.state === "published" ? "published" : "unpublished";
     shown.set(shift.id, { ...shift, standing });
   }
-  for (const edit of edits.map((typed) => shiftInput.parse(typed))) {
+  for (const edit of edits) {
     const before = shown.get(edit.id);
     if (before || isInWeek(edit))
       shown.set(edit.id, { ...edit, version: before?.version, standing: "waiting" });
@@ -58,4 +61,21 @@ export function useWeekPlan(monday: IsoDate, week: ScheduleWeek | undefined): We
     seen,
     affectedIds: new Set(changed.map(({ employeeId }) => employeeId)),
   };
+}
+
+/** A week as it was read, with this phone's unsent edits laid over it. */
+export function useWeekPlan(monday: IsoDate, week: ScheduleWeek | undefined): WeekPlan {
+  const saves = useWaitingWrites(saveShifts);
+  const deletions = useWaitingWrites(deleteShift);
+  return useMemo(() => {
+    const edits = saves.flatMap(({ request }) =>
+      request.body.shifts.map((typed) => shiftInput.parse(typed)),
+    );
+    return layEditsOver(
+      monday,
+      week,
+      edits,
+      deletions.map(({ request }) => request.params.id),
+    );
+  }, [monday, week, saves, deletions]);
 }
