@@ -1,115 +1,106 @@
+import { sql } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { ROUTES } from "../app";
-import { OWNER_SIGNATURE } from "./support/contracts";
-import { oneOfEverything } from "./support/one-of-everything";
+import { rowsOf } from "../database/database";
+import { tablesInOrder } from "../operator/backup";
+import { goodRequests } from "./support/good-requests";
 import { iso } from "./support/server";
-import { openShop, STORE, termsFrom } from "./support/shop";
 import { serverForFile } from "./support/use-server";
 
 const server = await serverForFile();
-const shop = await openShop(server);
-const worker = await shop.hire();
-const ids = await oneOfEverything(shop, worker);
 
-const [inAt, outAt] = [iso("2026-12-02T09:00"), iso("2026-12-02T18:00")];
-const shift = {
-  id: ids.shifts,
-  employeeId: worker.id,
-  date: "2027-01-11",
-  start: "09:00",
-  end: "13:00",
-  breakMin: 0,
-};
+/** A refusal counts against a code's tries and the caps on attempts. It may store nothing else. */
+const rowsIn = (table) =>
+  `select '${table}' as name, md5(string_agg((to_jsonb(t) - 'tries')::text, '' order by t::text)) from "${table}" t`;
+const tables = (await tablesInOrder(server.db)).filter((table) => table !== "attempts");
+const fingerprint = () => rowsOf(server.db, sql.raw(tables.map(rowsIn).join(" union all ")));
 
-/** A good value for each field, so that one bad value is all that stands between a request and its route. */
-const GOOD = {
-  ...STORE,
-  ...termsFrom("2026-12-01"),
-  ...{
-    phone: "01000009999",
-    code: "234567",
-    granted: true,
-    duties: "계산",
-    signature: OWNER_SIGNATURE,
-  },
-  ...{
-    employeeId: worker.id,
-    attendanceId: ids.attendance,
-    direction: "in",
-    accuracy: 10,
-    decision: "reject",
-  },
-  ...{
-    inAt,
-    outAt,
-    reqIn: inAt,
-    reqOut: outAt,
-    breakMin: 60,
-    reason: "기록이 빠졌어요",
-    kind: "absent",
-  },
-  ...{
-    month: "2026-12",
-    date: "2026-12-03",
-    from: "2027-01-11",
-    to: "2027-01-17",
-    band: "fivePlus",
-  },
-  ...{
-    ids: [],
-    shifts: [shift],
-    contracts: [termsFrom("2026-12-01")],
-    adjustments: [{ label: "식대", amount: 1 }],
-  },
-};
+const BAD_VALUES = [
+  ...[undefined, null, true, [], [null], [{}], {}, -1, 0.5, 2 ** 31, 1e308],
+  ...["", "\0", "\ud800", "'; --", "가".repeat(1000), "24:01"],
+  ...["2027-02-30", "0000-01-01", "1900-01", "1900-01-01", "2099-12-31", "2099-12"],
+  ...[iso("1900-01-02T00:00"), iso("2099-12-31T23:59"), "00000000-0000-4000-8000-000000000000"],
+];
+const OVERSIZED_VALUES = ["9".repeat(300_001), Array(4001).fill({})];
+const HEADERS =
+  "authorization x-store-id idempotency-key if-match accept-language content-type".split(" ");
 
-const badValue = fc.constantFrom(
-  ...[null, true, [], [null], [{}], {}, -1, 0.5, 2 ** 31, 1e308],
-  ...[
-    "",
-    "\0",
-    "\ud800",
-    "'; --",
-    "가".repeat(2000),
-    "2027-02-30",
-    "0000-01-01",
-    "1900-01",
-    "2099-12-31",
-    "2099-12",
-  ],
-  ...[iso("1900-01-02T00:00"), iso("2099-12-31T23:59"), "24:01"],
+/** The place of each value in a request's part, however deep. */
+const placesIn = (part) =>
+  Object.entries(part ?? {}).flatMap(([key, value]) => [
+    [key],
+    ...(typeof value === "object" ? placesIn(value).map((place) => [key, ...place]) : []),
+  ]);
+
+function replace(whole, [key, ...rest], value) {
+  const copy = structuredClone(whole);
+  copy[key] = rest.length > 0 ? replace(copy[key], rest, value) : value;
+  return copy;
+}
+
+/** Sends the good request with some parts changed, and checks what holds for every answer. */
+function senderOf(endpoint, { person, request }) {
+  let before;
+  return async (changes) => {
+    before ??= await fingerprint();
+    const { status } = await person.ask(endpoint, { ...request, ...changes });
+    const sent = JSON.stringify(changes).slice(0, 400);
+    expect(status, sent).toBeLessThan(500);
+    if (status === 200) before = undefined;
+    else expect(await fingerprint(), sent).toEqual(before);
+    return status;
+  };
+}
+
+const endpoints = ROUTES.map(({ endpoint }) => endpoint);
+const shared = await goodRequests(server);
+/** A write that gets through may change what the routes after it see, so each has its own shop. */
+const goodFor = async (endpoint) =>
+  (endpoint.mode === "read" ? shared : await goodRequests(server)).goodRequest(endpoint);
+
+test.each(endpoints)(
+  "$method $path never fails, or half writes, on bad input",
+  async (endpoint) => {
+    const good = await goodFor(endpoint);
+    const send = senderOf(endpoint, good);
+
+    expect(await send({ headers: { "x-padding": "a".repeat(17_000) } })).toBe(431);
+    expect(await send({ query: { padding: "a".repeat(17_000) } })).toBe(431);
+    if (endpoint.method !== "GET") {
+      expect(await send({ body: "a".repeat(2 ** 20) })).toBe(413);
+      expect(await send({ rawBody: '{"cut":' })).toBe(400);
+    }
+    if (endpoint.params) {
+      for (const id of ["\0", "a".repeat(8000)])
+        expect(await send({ params: { id } })).not.toBe(200);
+    }
+    if (endpoint.body) {
+      await send({ rawBody: "[".repeat(20_000) + "]".repeat(20_000) });
+      for (const field of Object.keys(good.request.body)) {
+        for (const value of OVERSIZED_VALUES) {
+          const body = { ...good.request.body, [field]: value };
+          expect(await send({ body }), field).toBeGreaterThanOrEqual(400);
+        }
+      }
+    }
+    for (const field of Object.keys(endpoint.query?.shape ?? {})) {
+      const query = new URLSearchParams({ ...good.request.query, [field]: "9".repeat(8000) });
+      expect(await send({ query }), field).toBe(400);
+      query.append(field, "twice");
+      expect(await send({ query }), field).toBe(400);
+    }
+
+    const part = endpoint.body ? "body" : "query";
+    const places = placesIn(good.request[part]);
+    if (places.length > 0) {
+      const pairs = fc.tuple(fc.constantFrom(...places), fc.constantFrom(...BAD_VALUES));
+      for (const [place, value] of fc.sample(pairs, { seed: 1, numRuns: 30 }))
+        await send({ [part]: replace(good.request[part], place, value) });
+    }
+
+    for (const name of HEADERS) await send({ headers: { [name]: "ÿ, ".repeat(2000) } });
+    await send({ headers: { "x-forwarded-for": "not an address" }, query: "%=%ff&__proto__=1" });
+  },
 );
-
-const takingInput = ROUTES.map(({ endpoint }) => endpoint).filter(
-  ({ body, query }) => body ?? query,
-);
-
-test.each(takingInput)("$method $path never fails on a bad value", async (endpoint) => {
-  const part = endpoint.body ? "body" : "query";
-  const fields = Object.keys(endpoint[part].shape);
-  const good = Object.fromEntries(
-    fields.filter((field) => field in GOOD).map((field) => [field, GOOD[field]]),
-  );
-  const person = endpoint.access === "worker" ? worker : shop.owner;
-  const params = { id: ids[endpoint.path.split("/")[1]] };
-  await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...fields), badValue, async (field, value) => {
-      const { status } = await person.ask(endpoint, {
-        params,
-        [part]: { ...good, [field]: value },
-      });
-      expect(status).toBeLessThan(500);
-    }),
-    { seed: 1, numRuns: 40 },
-  );
-});
-
-test("a body past the limit is refused", async () => {
-  const { status } = await shop.owner.ask(
-    { method: "POST", path: "/employees" },
-    { body: { name: "a".repeat(2 ** 20) } },
-  );
-  expect(status).toBe(413);
-});

@@ -2,12 +2,12 @@ import { pathOf } from "@staff-payroll/api/endpoint";
 
 /** One person's HTTP client. `ask` gives the status and body; `call` gives the body of a success. */
 export function clientOf(url, token?) {
-  async function ask(endpoint, { params, query, body, headers } = {}) {
+  async function ask(endpoint, { params, query, body, rawBody, headers } = {}) {
     const response = await fetch(
       `${url}/api${pathOf(endpoint, params)}?${new URLSearchParams(query)}`,
       {
         method: endpoint.method,
-        body: body === undefined ? undefined : JSON.stringify(body),
+        body: rawBody ?? JSON.stringify(body),
         headers: {
           "content-type": "application/json",
           "accept-language": "en",
