@@ -5,9 +5,10 @@ import {
   monthOf,
   plusMonths,
 } from "@staff-payroll/labour-law/calendar";
-import { and, eq, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, ne, or, type SQL, sql } from "drizzle-orm";
 
 import { PRICES_DAYS } from "../contracts/terms-in-force";
+import type { Db } from "../database/database";
 import { contracts } from "../database/tables/contracts";
 import { payslips } from "../database/tables/payslips";
 import { employees } from "../database/tables/staff";
@@ -23,40 +24,44 @@ export function isPremature(head: PayslipHead, today: IsoDate): boolean {
 }
 
 /** The first day of the month that a draft would be for. */
-const FIRST = sql`due.first::date`;
+const FIRST = sql`(due.month || '-01')::date`;
 
 const lastMonthOf = (today: IsoDate): SQL =>
   sql`${firstDayOf(plusMonths(monthOf(today), -1))}::date`;
 
+/** Null until it has come. */
+const lastDayBy = (today: IsoDate): SQL =>
+  sql`case when ${employees.endDate} <= ${today} then ${employees.endDate} end`;
+
 /**
- * Makes the drafts that are due and missing, from a month on, in one statement. The table's unique
- * key picks one of two racing requests; one order keeps them from deadlock.
+ * Makes the missing drafts of the months from one date to another, in one statement. The table's
+ * unique key picks one of two racing requests; one order keeps them from deadlock.
  */
-async function makeDrafts({ db, today }: Moment, from: SQL, wanted: SQL): Promise<void> {
-  const month = sql`to_char(due.first, 'YYYY-MM')`;
-  const lastDay = sql`case when ${employees.endDate} <= ${today} then ${employees.endDate} end`;
+async function makeDrafts(db: Db, from: SQL, until: SQL, wanted?: SQL): Promise<void> {
   await db.execute(sql`
     insert into ${payslips} (store_id, employee_id, month, revision, status)
-    select ${employees.storeId}, ${employees.id}, ${month}, 1, 'draft'
+    select ${employees.storeId}, ${employees.id}, due.month, 1, 'draft'
     from ${employees}
-    cross join generate_series(
-      date_trunc('month', ${from}::timestamp),
-      greatest(${lastMonthOf(today)}, ${lastDay})::timestamp,
-      '1 month') as due (first)
-    where ${wanted} and not exists (
-      select from ${payslips}
-      where ${payslips.employeeId} = ${employees.id} and ${payslips.month} = ${month})
-    order by ${employees.id}, due.first
+    cross join lateral (
+      select to_char(first, 'YYYY-MM')
+      from generate_series(date_trunc('month', ${from}::timestamp), ${until}, '1 month') as first
+      except select ${payslips.month} from ${payslips} where ${payslips.employeeId} = ${employees.id}
+    ) as due (month)
+    where ${wanted}
+    order by ${employees.id}, due.month
     on conflict do nothing`);
 }
 
 /** Back to the month in which each store began to use the app, for one scope or for every store. */
-export function makeDueDrafts(moment: Moment, scope?: StaffScope): Promise<void> {
+export function makeDueDrafts({ db, today }: Moment, scope?: StaffScope): Promise<void> {
   const hiredOn = sql`(select min(${contracts.startDate}) from ${contracts}
     where ${contracts.employeeId} = ${employees.id} and ${PRICES_DAYS})`;
-  const from = sql`least(greatest(${hiredOn}, ${STORE_OPENED}), ${lastMonthOf(moment.today)})`;
-  const wanted = wasKeptInApp(FIRST);
-  return makeDrafts(moment, from, scope ? sql`${employeesWithin(scope)} and ${wanted}` : wanted);
+  return makeDrafts(
+    db,
+    sql`least(greatest(${hiredOn}, ${STORE_OPENED}), ${lastMonthOf(today)})`,
+    sql`coalesce(${lastDayBy(today)}, ${lastMonthOf(today)})`,
+    and(scope && employeesWithin(scope), wasKeptInApp(FIRST)),
+  );
 }
 
 /** Makes a month's drafts that are due and missing, and gives each person's latest payslip by their id. */
@@ -66,11 +71,11 @@ export async function openDrafts(
   month: Month,
 ): Promise<Map<string, PayslipHead>> {
   const first = sql`${firstDayOf(month)}::date`;
-  const onPayroll = sql`(${hadTermsIn(first)} or ${hadRecordsIn(first)})`;
   await makeDrafts(
-    moment,
+    moment.db,
     first,
-    sql`${employeesWithin(scope)} and ${FIRST} = ${first} and ${onPayroll}`,
+    sql`least(${first}, greatest(${lastMonthOf(moment.today)}, ${lastDayBy(moment.today)}))`,
+    and(employeesWithin(scope), or(hadTermsIn(FIRST), hadRecordsIn(FIRST))),
   );
   const heads = await findLatestPayslips(moment.db, scope, month);
   return new Map(
