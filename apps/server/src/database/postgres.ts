@@ -15,6 +15,11 @@ const PROBE_AFTER_MS = 10_000;
 /** A lost connection also fails the query that was using it, which is where it gets reported. */
 function survive(): void {}
 
+/** Compiling a query takes some 50 ms, far longer than any of ours takes to run. */
+function withoutJit(client: pg.ClientBase): unknown {
+  return client.query("set jit = off");
+}
+
 /** Kept for as long as its connection, since prepared queries are kept by it. */
 const dbOfClient = new WeakMap<pg.PoolClient, Db>();
 
@@ -63,7 +68,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
   };
-  const pool = new pg.Pool(config)
+  const pool = new pg.Pool({ ...config, onConnect: withoutJit })
     .on("error", survive)
     .on("connect", (client) => client.on("error", survive));
   await pool.query("select 1");

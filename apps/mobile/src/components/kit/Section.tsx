@@ -12,7 +12,7 @@ interface Props {
   title: string;
   hint?: string;
   action?: Action;
-  children: ReactNode;
+  children?: ReactNode;
   testID?: string;
 }
 

@@ -1,16 +1,19 @@
 import { getPayroll } from "@staff-payroll/api/payroll";
-import type { Month } from "@staff-payroll/labour-law/calendar";
-import type { ReactNode } from "react";
+import { lastDayOf, type Month, plusDays } from "@staff-payroll/labour-law/calendar";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Loaded, MonthSelector, Page } from "@/components/kit";
+import { ListPage, MessageCard, MonthSelector, Section } from "@/components/kit";
+import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
 
 import { CostHeadline } from "./CostHeadline";
 import { CostTrend } from "./CostTrend";
+import { EmployeePayCard } from "./EmployeePayCard";
 import { BandWarnings, HeadcountBand } from "./HeadcountBand";
 import { LooseEnds } from "./LooseEnds";
-import { PayByEmployee } from "./PayByEmployee";
+import { type Marking, MarkingSheet } from "./MarkingSheet";
 import { PayrollTools } from "./PayrollTools";
 import { UnsentBanner } from "./UnsentBanner";
 
@@ -22,25 +25,65 @@ interface Props {
 
 export function PayrollPage({ month, thisMonth, onMonth }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const read = useRead(getPayroll, { query: { month } });
+  const [marking, setMarking] = useState<Marking>();
+  const payroll = read.data;
   const isOver = month < thisMonth;
+  const draftsDue = format.date(plusDays(lastDayOf(month), 1), "short");
+
   return (
-    <Page title={t("common.tabs.payroll")} read={read}>
-      <MonthSelector value={month} latest={thisMonth} onChange={onMonth} />
-      <UnsentBanner shownMonth={month} onMonth={onMonth} />
-      <Loaded read={read}>
-        {(payroll) => (
+    <>
+      <ListPage
+        title={t("common.tabs.payroll")}
+        read={read}
+        above={
           <>
-            <CostHeadline payroll={payroll} isOver={isOver} />
-            <BandWarnings payroll={payroll} />
-            <LooseEnds looseEnds={payroll.looseEnds} />
-            <PayByEmployee payroll={payroll} isOver={isOver} />
-            <HeadcountBand payroll={payroll} />
-            <CostTrend month={month} />
-            <PayrollTools month={month} />
+            <MonthSelector value={month} latest={thisMonth} onChange={onMonth} />
+            <UnsentBanner shownMonth={month} onMonth={onMonth} />
+            {payroll && (
+              <>
+                <CostHeadline payroll={payroll} isOver={isOver} />
+                <BandWarnings payroll={payroll} />
+                <LooseEnds looseEnds={payroll.looseEnds} />
+                {payroll.employees.length > 0 && (
+                  <Section
+                    title={t("payroll.byEmployee")}
+                    hint={isOver ? undefined : t("payroll.draftsDue", { date: draftsDue })}
+                  />
+                )}
+              </>
+            )}
           </>
+        }
+        items={payroll?.employees}
+        keyOf={({ employeeId }) => employeeId}
+        renderItem={(row) => (
+          <EmployeePayCard
+            row={row}
+            month={month}
+            onMarkDay={(date) => setMarking({ row, date })}
+          />
         )}
-      </Loaded>
-    </Page>
+        empty={
+          <MessageCard
+            icon="wallet-outline"
+            title={t("payroll.empty.title")}
+            body={t("payroll.empty.body")}
+            action={{ label: t("payroll.empty.action"), onPress: () => router.navigate("/staff") }}
+          />
+        }
+        below={
+          payroll && (
+            <>
+              <HeadcountBand payroll={payroll} />
+              <CostTrend month={month} />
+              <PayrollTools month={month} />
+            </>
+          )
+        }
+      />
+      {marking && <MarkingSheet {...marking} month={month} onClose={() => setMarking(undefined)} />}
+    </>
   );
 }

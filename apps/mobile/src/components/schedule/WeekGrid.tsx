@@ -1,6 +1,6 @@
 import type { ScheduleWeek } from "@staff-payroll/api/shifts";
 import type { IsoDate } from "@staff-payroll/labour-law/calendar";
-import { memo, type ReactNode, useRef } from "react";
+import { memo, type ReactNode, useDeferredValue, useRef } from "react";
 import { StyleSheet, type View } from "react-native";
 
 import { Card } from "@/components/kit";
@@ -8,6 +8,8 @@ import { space } from "@/theme";
 
 import { PersonRow } from "./PersonRow";
 import type { Cell, ShownShift } from "./useWeekPlan";
+
+const SCREENFUL_OF_ROWS = 8;
 
 interface Props {
   week: ScheduleWeek;
@@ -29,6 +31,8 @@ export const WeekGrid = memo(function WeekGrid({
   onMove,
 }: Props): ReactNode {
   const rows = useRef(new Map<string, View | null>());
+  // The rows below the fold are drawn once the screen is up.
+  const drawn = useDeferredValue(Infinity, SCREENFUL_OF_ROWS);
 
   function cellAt(x: number, y: number): Cell | undefined {
     for (const [employeeId, row] of rows.current) {
@@ -48,7 +52,7 @@ export const WeekGrid = memo(function WeekGrid({
 
   return (
     <Card style={styles.grid}>
-      {week.people.map((person) => (
+      {week.people.slice(0, drawn).map((person) => (
         <PersonRow
           key={person.id}
           ref={(row) => void rows.current.set(person.id, row)}
