@@ -3,21 +3,23 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 
 import { INSTANT_TYPE } from "./columns";
 
-type RowOf<Columns extends Record<string, PgColumn>> = {
-  [Name in keyof Columns]: GetColumnData<Columns[Name]>;
+type Field = PgColumn | SQL<boolean>;
+
+type RowOf<Columns extends Record<string, Field>> = {
+  [Name in keyof Columns]: Columns[Name] extends PgColumn ? GetColumnData<Columns[Name]> : boolean;
 };
 
-function valuesOf(column: PgColumn): SQL {
-  return column.getSQLType() === INSTANT_TYPE
-    ? sql`array_agg((date_part('epoch', ${column}) * 1000)::bigint)`
-    : sql`array_agg(${column})`;
+function valuesOf(field: Field): SQL {
+  return "getSQLType" in field && field.getSQLType() === INSTANT_TYPE
+    ? sql`array_agg((date_part('epoch', ${field}) * 1000)::bigint)`
+    : sql`array_agg(${field})`;
 }
 
 /**
  * Selects every matching row as one value, in no set order. For hundreds of rows it is several
  * times as quick, because the drivers spend more on each cell than the database does.
  */
-export function packed<Columns extends Record<string, PgColumn>>(
+export function packed<Columns extends Record<string, Field>>(
   columns: Columns,
 ): { rows: SQL<RowOf<Columns>[]> } {
   const names = Object.keys(columns);

@@ -58,11 +58,11 @@ async function withTimes(
   const { pricing, history } = day;
   try {
     const settled = await settleTimes(pricing, { employeeId: history.employee.id, record, stated });
-    const others = history.records.filter(({ inAt }) => inAt !== record?.inAt);
-    const stillAtWork = isAtWork(settled, pricing.now);
+    const others = history.records.filter(({ id }) => id !== record?.id);
+    const supposed = { ...settled, id: "supposed", stillAtWork: isAtWork(settled, pricing.now) };
     const { inAt, outAt, breakMin, breakAt } = settled;
     return {
-      ...outcomeOf(day, { ...history, records: [...others, { ...settled, stillAtWork }] }),
+      ...outcomeOf(day, { ...history, records: [...others, supposed] }),
       times: { inAt: isoOf(inAt), outAt: isoOf(outAt), breakMin, breakAt: isoOf(breakAt) },
     };
   } catch (error) {

@@ -38,14 +38,12 @@ export function storeTotal(
 
 /** Null in a year whose minimum wage is not on file. */
 export async function findLabourCost(
-  context: PayrollContext,
+  pricing: Pricing,
+  histories: readonly WorkHistory[],
   month: Month,
 ): Promise<LabourCost | null> {
-  const pricing = await withFigures(context);
   if (!pricing.figures.minimumWages.has(yearOf(month))) return null;
-  const scope = { storeId: context.store.id };
-  const histories = await findWorkHistories(context, scope, month);
-  const payslips = await findLatestPayslips(context.db, scope, month);
+  const payslips = await findLatestPayslips(pricing.db, { storeId: pricing.store.id }, month);
   return {
     toDate: storeTotal(payToDate, pricing, histories, payslips, month),
     expected: storeTotal(expectedPay, pricing, histories, payslips, month),

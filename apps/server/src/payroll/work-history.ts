@@ -15,7 +15,7 @@ import type { TermsInForce } from "../contracts/terms-in-force";
 import { groupByEmployee, only } from "../database/database";
 import { packed } from "../database/packed";
 import { prepared, type Slots } from "../database/prepared";
-import { attendance, dayMarks } from "../database/tables/attendance";
+import { attendance, type AttendanceRow, dayMarks } from "../database/tables/attendance";
 import { type PublishedShiftRow, publishedShifts } from "../database/tables/schedule";
 import type { Moment } from "../http/route";
 import { findPeople, type Person } from "../staff/people";
@@ -26,11 +26,13 @@ export interface DatedRecord extends WorkRecord {
   shiftId?: string | null;
 }
 
+export type KeptRecord = DatedRecord & Pick<AttendanceRow, "id" | "outAt">;
+
 type PlannedShift = Omit<PublishedShiftRow, "storeId"> & PlannedSpan;
 
 /** All that is known of one employee's work over some months. */
 export interface WorkHistory extends Person {
-  records: DatedRecord[];
+  records: KeptRecord[];
   marks: DayMark[];
   shifts: PlannedShift[];
 }
@@ -46,9 +48,12 @@ export function daysBehind(first: Month, last = first): [from: IsoDate, to: IsoD
 type Wanted = StaffScope & DateRange;
 
 const selectRecords = prepared((db, wanted: Slots<Wanted>) => {
-  const { employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt } = attendance;
+  const { id, employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt } =
+    attendance;
   return db
-    .select(packed({ employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt }))
+    .select(
+      packed({ id, employeeId, shiftId, workDate, inAt, outAt, overdueAt, breakMin, breakAt }),
+    )
     .from(attendance)
     .where(
       and(

@@ -103,11 +103,12 @@ function noticeOf({ id, storeId, employeeId, month, revision }: PayslipHead): Ne
 export const payslipLifecycleRoutes = [
   route(updatePayslip, async (context) => {
     const { db, body } = context;
-    const { head, statement } = await openToChange(context, "draft");
+    const opened = await openToChange(context, "draft");
+    const { head, statement } = opened;
     if (body.payDate && body.payDate < firstDayOf(head.month))
       throw badInput("payDate", PAY_DATE_TOO_EARLY);
     await changePayslip(db, head.id, body);
-    const changed = await payslipReply(context, head.id);
+    const changed = await payslipReply(context, head.id, opened);
     // Live pay may have fallen below what was entered: any step back towards 0 must be allowed.
     if (changed.net < Math.min(0, statement.ko.net)) {
       const field = body.deductions && changed.total >= 0 ? "deductions" : "adjustments";
@@ -117,7 +118,8 @@ export const payslipLifecycleRoutes = [
   }),
 
   route(finalizePayslip, async (context) => {
-    const { head, history, pay, statement, waitingFor } = await openToChange(context, "draft");
+    const opened = await openToChange(context, "draft");
+    const { head, history, pay, statement, waitingFor } = opened;
     if (!isPayslipDue(history.employee, head.month, context.today)) throw refusal("monthNotOver");
     if (waitingFor.length > 0) throw refusal("looseEnds");
     if (statement.ko.net < 0) throw refusal("negativeNet");
@@ -130,12 +132,13 @@ export const payslipLifecycleRoutes = [
         payslipHtml({ ...head, status }, statement[language], language),
       ),
     });
-    return payslipReply(context, head.id);
+    return payslipReply(context, head.id, opened);
   }),
 
   route(sendPayslip, async (context) => {
     const { db, now } = context;
-    const { head, pay, waitingFor } = await openToChange(context, "final");
+    const opened = await openToChange(context, "final");
+    const { head, pay, waitingFor } = opened;
     if (isOutdated(head, pay)) throw refusal("payslipOutdated");
     // The payslip is owed on pay day even if a request cannot be judged by then. The request stays
     // open, and approving it calls for a revision.
@@ -147,16 +150,17 @@ export const payslipLifecycleRoutes = [
       between(attendance.workDate, firstDayOf(head.month), lastDayOf(head.month)),
     );
     context.notify(noticeOf(head));
-    return payslipReply(context, head.id);
+    return payslipReply(context, head.id, opened);
   }),
 
   route(recalculatePayslip, async (context) => {
     const { db } = context;
-    const { head } = await openToChange(context, "final", "sent");
+    const opened = await openToChange(context, "final", "sent");
+    const { head } = opened;
     const draft = { status: "draft", frozenPay: null, statement: null, document: null } as const;
     if (head.status === "final") {
       await changePayslip(db, head.id, draft);
-      return payslipReply(context, head.id);
+      return payslipReply(context, head.id, opened);
     }
     const { storeId, employeeId, month, revision } = head;
     const [next] = await db
@@ -165,6 +169,6 @@ export const payslipLifecycleRoutes = [
       .onConflictDoNothing()
       .returning({ id: payslips.id });
     if (!next) throw refusal("alreadyRevised");
-    return payslipReply(context, next.id);
+    return payslipReply(context, next.id, opened);
   }),
 ];

@@ -6,20 +6,21 @@ import { only } from "../database/database";
 import { notFound, Refusal } from "../http/refusal";
 import type { StoreContext } from "../http/route";
 import { findPendingCorrections, looseEndsOf } from "../payroll/loose-ends";
-import { type Attempt, attempt, payToDate, withFigures } from "../payroll/pricing";
+import { type Attempt, attempt, payToDate, type Pricing, withFigures } from "../payroll/pricing";
 import { findWorkHistories, type WorkHistory } from "../payroll/work-history";
 import { digestOf, frozenPayOf } from "./frozen-pay";
 import { findFrozen, findPayslip, type PayslipHead } from "./queries";
 import { statementOf } from "./statement";
 
+/** What lies behind a payslip. No change to the payslip itself alters it. */
+export type Grounds = Attempt & { pricing: Pricing; history: WorkHistory; waitingFor: LooseEnd[] };
+
 /** A payslip beside the pay that is behind it now. */
-export type OpenPayslip = Attempt & {
+export type OpenPayslip = Grounds & {
   head: PayslipHead;
-  history: WorkHistory;
   /** Frozen, or on a draft, live. */
   statement: Localized<Statement>;
   document: Localized | null;
-  waitingFor: LooseEnd[];
   version: string;
 };
 
@@ -27,35 +28,39 @@ export function cannotPrice(problem: Localized): Refusal {
   return new Refusal(409, "notCalculated", problem);
 }
 
-/** A frozen payslip stays readable even when its month can no longer be priced. */
-export async function openPayslip(context: StoreContext, id: string): Promise<OpenPayslip> {
-  const { db, store, role } = context;
-  const head = await findPayslip(db, id);
-  if (role !== "owner" && head.status !== "sent") throw notFound();
-
+async function findGrounds(context: StoreContext, head: PayslipHead): Promise<Grounds> {
   const { month, employeeId } = head;
-  const scope = { storeId: store.id, employeeId };
-  const history = only(await findWorkHistories(context, scope, month));
+  const history = only(await findWorkHistories(context, head, month));
   const pricing = await withFigures(context);
   const priced = attempt(payToDate, pricing, history, month);
-  const pending = await findPendingCorrections(db, scope, month);
-  const frozen = await findFrozen(db, id);
+  const pending = await findPendingCorrections(context.db, head, month);
+  const waitingFor = priced.pay ? looseEndsOf(history, priced.pay, pending.get(employeeId)) : [];
+  return { ...priced, pricing, history, waitingFor };
+}
 
-  const { pay, problem } = priced;
+/** A frozen payslip stays readable even when its month can no longer be priced. */
+export async function openPayslip(
+  context: StoreContext,
+  id: string,
+  known?: Grounds,
+): Promise<OpenPayslip> {
+  const head = await findPayslip(context.db, id);
+  if (context.role !== "owner" && head.status !== "sent") throw notFound();
+  const grounds = known ?? (await findGrounds(context, head));
+  const frozen = await findFrozen(context.db, id);
+
+  const { pricing, history, pay, problem, waitingFor } = grounds;
   const statement =
     frozen.statement ??
     inBothLanguages((language) => {
       if (problem) throw cannotPrice(problem);
       return statementOf(pricing, history, pay, head, language);
     });
-  const waitingFor = pay ? looseEndsOf(history, pay, pending.get(employeeId)) : [];
   return {
-    ...priced,
+    ...grounds,
     head,
-    history,
     statement,
     document: frozen.document,
-    waitingFor,
     version: `${head.version}-${digestOf([statement.ko, pay && frozenPayOf(pay), waitingFor])}`,
   };
 }

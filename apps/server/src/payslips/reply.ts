@@ -8,7 +8,7 @@ import { findingReply, isoOf } from "../http/replies";
 import type { StoreContext } from "../http/route";
 import { unsignedContractIn } from "../payroll/reply";
 import { isOutdated } from "./frozen-pay";
-import { type OpenPayslip, openPayslip } from "./open-payslip";
+import { type Grounds, type OpenPayslip, openPayslip } from "./open-payslip";
 import { findLatestPayslips, findPayslips, frozenTotalOf, type PayslipHead } from "./queries";
 
 /** Staff see a payslip only once it is sent. */
@@ -49,8 +49,12 @@ async function reviewOf(
   };
 }
 
-export async function payslipReply(context: StoreContext, id: string): Promise<Payslip> {
-  const opened = await openPayslip(context, id);
+export async function payslipReply(
+  context: StoreContext,
+  id: string,
+  known?: Grounds,
+): Promise<Payslip> {
+  const opened = await openPayslip(context, id, known);
   const { head, statement, version } = opened;
   const revisions = await findPayslips(
     context.db,

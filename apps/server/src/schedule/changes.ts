@@ -1,5 +1,5 @@
 import type { DateRange } from "@staff-payroll/api/shifts";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and } from "drizzle-orm";
 
 import type { Db } from "../database/database";
 import {
@@ -8,7 +8,7 @@ import {
   type ShiftRow,
   shifts,
 } from "../database/tables/schedule";
-import { datesAround, overlap, type ShiftTable, shiftsWithin } from "./shifts";
+import { datesAround, DIFFERS, overlap, SAME_SHIFT, shiftsWithin } from "./shifts";
 
 /** The two sides of the shifts that differ between the working copy and what staff see. */
 export interface Changes {
@@ -16,13 +16,7 @@ export interface Changes {
   outgoing: PublishedShiftRow[];
 }
 
-function contentIn({ employeeId, date, start, end, breakMin, breakStart }: ShiftTable): SQL {
-  return sql`(${employeeId}, ${date}, ${start}, ${end}, ${breakMin}, ${breakStart})`;
-}
-
 const SIDES = { working: shifts, published: publishedShifts };
-const SAME_SHIFT = eq(shifts.id, publishedShifts.id);
-const DIFFERS = sql`${contentIn(shifts)} is distinct from ${contentIn(publishedShifts)}`;
 
 function findLeaving(
   db: Db,

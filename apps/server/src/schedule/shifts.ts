@@ -1,18 +1,14 @@
-import { contentOf, type DateRange, type Shift, type ShiftInput } from "@staff-payroll/api/shifts";
+import type { DateRange, Shift, ShiftInput } from "@staff-payroll/api/shifts";
 import { plusDays } from "@staff-payroll/labour-law/calendar";
 import { spanOn } from "@staff-payroll/labour-law/terms";
-import { and, between, type Column, eq, type SQL, sql } from "drizzle-orm";
+import { and, between, type Column, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
-import {
-  type PublishedShiftRow,
-  publishedShifts,
-  type ShiftRow,
-  shifts,
-} from "../database/tables/schedule";
+import { packed } from "../database/packed";
+import { publishedShifts, shifts } from "../database/tables/schedule";
 import { isoOf } from "../http/replies";
 
-export type ShiftTable = typeof shifts | typeof publishedShifts;
+type ShiftTable = typeof shifts | typeof publishedShifts;
 
 /** The ids go as one parameter, so there can be any number of them. */
 export function isAmong(column: Column, ids: readonly string[]): SQL {
@@ -32,7 +28,7 @@ export function datesAround(planned: readonly ShiftInput[]): DateRange {
 }
 
 export function inTimeOrder(a: ShiftInput, b: ShiftInput): number {
-  return (a.date + a.start).localeCompare(b.date + b.start);
+  return a.date + a.start + a.id < b.date + b.start + b.id ? -1 : 1;
 }
 
 export function shiftsWithin(
@@ -43,27 +39,44 @@ export function shiftsWithin(
   return and(eq(table.storeId, storeId), between(table.date, from, to));
 }
 
-function workingReply(working: ShiftRow, published: PublishedShiftRow | null): Shift {
-  if (published && contentOf(published) === contentOf(working))
-    return { ...working, state: "published", publishedAt: isoOf(published.publishedAt) };
-  return { ...working, state: published ? "changed" : "draft", publishedAt: null };
+function contentIn({ employeeId, date, start, end, breakMin, breakStart }: ShiftTable): SQL {
+  return sql`(${employeeId}, ${date}, ${start}, ${end}, ${breakMin}, ${breakStart})`;
 }
 
+export const SAME_SHIFT = eq(shifts.id, publishedShifts.id);
+export const DIFFERS = sql<boolean>`${contentIn(shifts)} is distinct from ${contentIn(publishedShifts)}`;
+
+const WORKING_COLUMNS = {
+  ...getTableColumns(shifts),
+  publishedAt: publishedShifts.publishedAt,
+  differs: DIFFERS,
+};
+
 export async function findWorkingShifts(db: Db, which: SQL | undefined): Promise<Shift[]> {
-  const rows = await db
-    .select({ working: shifts, published: publishedShifts })
-    .from(shifts)
-    .leftJoin(publishedShifts, eq(publishedShifts.id, shifts.id))
-    .where(which)
-    .orderBy(shifts.date, shifts.start, shifts.id);
-  return rows.map(({ working, published }) => workingReply(working, published));
+  const { rows } = only(
+    await db
+      .select(packed(WORKING_COLUMNS))
+      .from(shifts)
+      .leftJoin(publishedShifts, SAME_SHIFT)
+      .where(which),
+  );
+  return rows.sort(inTimeOrder).map(({ differs, publishedAt, ...shift }) => ({
+    state: !differs ? "published" : publishedAt ? "changed" : "draft",
+    publishedAt: differs ? null : isoOf(publishedAt),
+    ...shift,
+  }));
 }
 
 export async function findPublishedShifts(db: Db, which: SQL | undefined): Promise<Shift[]> {
-  const rows = await db
-    .select()
-    .from(publishedShifts)
-    .where(which)
-    .orderBy(publishedShifts.date, publishedShifts.start);
-  return rows.map((row) => ({ ...row, state: "published", publishedAt: isoOf(row.publishedAt) }));
+  const { rows } = only(
+    await db
+      .select(packed(getTableColumns(publishedShifts)))
+      .from(publishedShifts)
+      .where(which),
+  );
+  return rows.sort(inTimeOrder).map(({ publishedAt, ...shift }) => ({
+    state: "published",
+    publishedAt: isoOf(publishedAt),
+    ...shift,
+  }));
 }

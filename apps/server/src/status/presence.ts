@@ -9,14 +9,14 @@ import {
 } from "@staff-payroll/labour-law/calendar";
 
 import { type Plan, plannedSpansOn, spanOfClockIn, type WorkSpan } from "../attendance/plan";
-import type { AttendanceRow } from "../database/tables/attendance";
 import { isoOf } from "../http/replies";
+import type { KeptRecord } from "../payroll/work-history";
 
 interface RecentDays {
   /** With the shifts of whole weeks. */
   plan: Plan;
   /** Earliest first. */
-  records: readonly AttendanceRow[];
+  records: readonly KeptRecord[];
   /** Days of leave, absence or closure, on which nobody waits for this person. */
   markedDates: readonly IsoDate[];
   isHoliday: (date: IsoDate) => boolean;
@@ -36,7 +36,7 @@ function isExpected({ plan, markedDates, isHoliday }: RecentDays, span: WorkSpan
   return !isHoliday(span.date) && !plan.shifts.some(({ date }) => mondayOf(date) === monday);
 }
 
-function covers({ inAt, outAt, workDate }: AttendanceRow, span: WorkSpan): boolean {
+function covers({ inAt, outAt, workDate }: KeptRecord, span: WorkSpan): boolean {
   return inAt < span.endAt && (outAt === null ? workDate === span.date : outAt > span.startAt);
 }
 
@@ -54,7 +54,7 @@ export function presenceOf(days: RecentDays, now: Instant): Presence {
   const { plan, records } = days;
   const today = seoulDateOf(now);
 
-  function came(group: Presence["group"], { id, inAt, outAt }: AttendanceRow): Presence {
+  function came(group: Presence["group"], { id, inAt, outAt }: KeptRecord): Presence {
     const record = { id, inAt: isoOf(inAt), outAt: isoOf(outAt) };
     const span = spanOfClockIn(plan, inAt);
     if (!span || !isExpected(days, span)) return { ...OFF, group, record };
@@ -69,7 +69,7 @@ export function presenceOf(days: RecentDays, now: Instant): Presence {
     };
   }
 
-  const open = records.find(({ outAt, overdueAt }) => outAt === null && now < overdueAt);
+  const open = records.find(({ stillAtWork }) => stillAtWork);
   if (open) return came("clockedIn", open);
 
   const unattended = [plusDays(today, -1), today]

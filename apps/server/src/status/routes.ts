@@ -1,68 +1,40 @@
 import { getStatus, type StoreStatus, type TodayGroup } from "@staff-payroll/api/status";
-import { type IsoDate, mondayOf, monthOf, plusDays } from "@staff-payroll/labour-law/calendar";
+import { type IsoDate, monthOf, plusDays } from "@staff-payroll/labour-law/calendar";
 import { isPaidHoliday } from "@staff-payroll/labour-law/pay";
-import { and, between, eq, isNull } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
-import { findTermsInForce } from "../contracts/terms-in-force";
-import { groupByEmployee } from "../database/database";
-import { attendance, corrections, dayMarks } from "../database/tables/attendance";
-import { publishedShifts } from "../database/tables/schedule";
+import { corrections } from "../database/tables/attendance";
 import { route } from "../http/route";
+import { planOf } from "../payroll/as-planned";
 import { findLabourCost } from "../payroll/labour-cost";
 import { type Pricing, withFigures } from "../payroll/pricing";
-import { findStaff, hasLeft } from "../staff/employee";
+import { daysBehind, findWorkBetween, type WorkHistory } from "../payroll/work-history";
+import { hasLeft } from "../staff/employee";
 import { presenceOf } from "./presence";
 
-async function findWhoIsIn({ db, now, today, store, figures }: Pricing): Promise<StoreStatus> {
-  const storeId = store.id;
-  const around = [plusDays(today, -2), plusDays(today, 1)] as const;
-  const weeks = [mondayOf(around[0]), plusDays(mondayOf(around[1]), 6)] as const;
-  const staff = await findStaff(db, { storeId });
-  const terms = await findTermsInForce(db, { storeId });
-  const shifts = groupByEmployee(
-    await db
-      .select()
-      .from(publishedShifts)
-      .where(and(eq(publishedShifts.storeId, storeId), between(publishedShifts.date, ...weeks))),
-  );
-  const marks = groupByEmployee(
-    await db
-      .select()
-      .from(dayMarks)
-      .where(and(eq(dayMarks.storeId, storeId), between(dayMarks.date, ...around))),
-  );
-  const records = groupByEmployee(
-    await db
-      .select()
-      .from(attendance)
-      .where(
-        and(
-          eq(attendance.storeId, storeId),
-          between(attendance.workDate, ...around),
-          isNull(attendance.voidedAt),
-        ),
-      )
-      .orderBy(attendance.inAt),
-  );
-
-  const people = staff.flatMap(({ id, name, userId, endDate }) => {
-    const plan = { shifts: shifts.get(id) ?? [], contracts: terms.get(id) ?? [], endDate };
-    const markedDates = (marks.get(id) ?? []).map(({ date }) => date);
+function whoIsIn(
+  { now, today, store, figures }: Pricing,
+  histories: readonly WorkHistory[],
+): StoreStatus {
+  const people = histories.flatMap((history) => {
+    const { employee, terms, marks } = history;
+    const records = history.records
+      .filter(({ workDate }) => workDate >= plusDays(today, -2))
+      .sort((a, b) => a.inAt - b.inAt);
+    const markedDates = marks.map(({ date }) => date);
     const isHoliday = (date: IsoDate): boolean =>
-      isPaidHoliday({ figures, bands: store.bands, contracts: plan.contracts }, date);
-    const presence = presenceOf(
-      { plan, markedDates, isHoliday, records: records.get(id) ?? [] },
-      now,
-    );
+      isPaidHoliday({ figures, bands: store.bands, contracts: terms }, date);
+    const presence = presenceOf({ plan: planOf(history), markedDates, isHoliday, records }, now);
     // Leavers and the invited appear only when they have work today.
-    const isOnStaff = userId !== null && !hasLeft({ endDate }, today);
-    return isOnStaff || presence.group !== "off" ? [{ employeeId: id, name, ...presence }] : [];
+    const isOnStaff = employee.userId !== null && !hasLeft(employee, today);
+    if (!isOnStaff && presence.group === "off") return [];
+    return { employeeId: employee.id, name: employee.name, ...presence };
   });
   const inGroup = (wanted: TodayGroup): typeof people =>
     people.filter(({ group }) => group === wanted);
   return {
     date: today,
-    staffCount: staff.filter((employee) => !hasLeft(employee, today)).length,
+    staffCount: histories.filter(({ employee }) => !hasLeft(employee, today)).length,
     clockedIn: inGroup("clockedIn"),
     late: people.filter(({ lateMin }) => lateMin > 0),
     notYetIn: inGroup("notYetIn"),
@@ -74,13 +46,19 @@ async function findWhoIsIn({ db, now, today, store, figures }: Pricing): Promise
 export const statusRoutes = [
   route(getStatus, async (context) => {
     const { db, store, role, today } = context;
-    const whoIsIn = await findWhoIsIn(await withFigures(context));
-    if (role !== "owner") return whoIsIn;
+    const month = monthOf(today);
+    const pricing = await withFigures(context);
+    // A day more on each side than pay needs, to hold the whole weeks of yesterday and tomorrow.
+    const [from, to] = daysBehind(month);
+    const days = [plusDays(from, -1), plusDays(to, 1)] as const;
+    const histories = await findWorkBetween(context, { storeId: store.id }, days);
+    const status = whoIsIn(pricing, histories);
+    if (role !== "owner") return status;
     const pending = and(eq(corrections.storeId, store.id), eq(corrections.status, "pending"));
     return {
-      ...whoIsIn,
+      ...status,
       pendingCorrections: await db.$count(corrections, pending),
-      labourCost: await findLabourCost(context, monthOf(today)),
+      labourCost: await findLabourCost(pricing, histories, month),
     };
   }),
 ];
