@@ -3,7 +3,7 @@ import { listShifts, saveShifts } from "@staff-payroll/api/shifts";
 import { putOnSchedule, shiftFor } from "../apps/server/src/__tests__/support/shifts";
 import { openShop } from "../apps/server/src/__tests__/support/shop";
 import { expect, test } from "./support/fixtures";
-import { centreOf, changeStart, shopWithSchedule, WEEK } from "./support/schedule";
+import { centreOf, changeStart, dragByMouse, shopWithSchedule, WEEK } from "./support/schedule";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
@@ -130,4 +130,27 @@ test("a queued Publish sends one's own queued edits, but never someone else's", 
 
   await button(page, "Publish").click();
   await expect.poll(shownToWorker).toMatchObject([{ start: "12:00" }, { date: "2027-01-08" }]);
+});
+
+test("on a slow network, a second move does not conflict with one's own first", async ({
+  server,
+  phoneOf,
+}) => {
+  const { owner } = await shopWithSchedule(server);
+  const page = await phoneOf(owner, { path: "/schedule" });
+  const block = page.getByRole("button", { name: /^이알바, / });
+  await expect(block).toBeVisible();
+  await page.route("**/api/schedule?*", () => undefined);
+
+  for (const [weekday, date] of [
+    ["Fri", "2027-01-08"],
+    ["Sat", "2027-01-09"],
+  ]) {
+    await dragByMouse(
+      page,
+      block,
+      page.getByRole("button", { name: `Add shift: 이알바, ${weekday}` }),
+    );
+    await expect.poll(() => owner.call(listShifts, { query: WEEK })).toMatchObject([{ date }]);
+  }
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures";
-import { centreOf, changeStart, shopWithSchedule } from "../support/schedule";
+import { changeStart, dragByMouse, shopWithSchedule } from "../support/schedule";
 
 test("acceptance check 10: a moved shift, once published, is told and shown to the employee", async ({
   server,
@@ -12,13 +12,8 @@ test("acceptance check 10: a moved shift, once published, is told and shown to t
   await expect(managersPhone.getByText("Not yet seen")).toBeHidden();
   const block = managersPhone.getByRole("button", { name: /^이알바, / });
 
-  const friday = await centreOf(
-    managersPhone.getByRole("button", { name: /Add shift: 이알바, Fri/ }),
-  );
-  await block.hover();
-  await managersPhone.mouse.down();
-  await managersPhone.mouse.move(friday.x, friday.y, { steps: 5 });
-  await managersPhone.mouse.up();
+  const friday = managersPhone.getByRole("button", { name: /Add shift: 이알바, Fri/ });
+  await dragByMouse(managersPhone, block, friday);
   await expect(block).toHaveAccessibleName(/Fri.*Not published/);
   await changeStart(managersPhone, block, "11:00");
   await expect(workersPhone.getByTestId("own-shift")).toContainText(/Thu.*09:00–18:00/);

@@ -25,6 +25,14 @@ export async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export async function dragByMouse(phone, block, cell) {
+  await block.hover();
+  const { x, y } = await centreOf(cell);
+  await phone.mouse.down();
+  await phone.mouse.move(x, y, { steps: 5 });
+  await phone.mouse.up();
+}
+
 export async function changeStart(phone, block, start) {
   await block.click();
   await phone.getByRole("textbox", { name: "Start" }).fill(start);

@@ -50,6 +50,8 @@ export class WriteQueue {
   readonly state = createStore<QueueState>(() => EMPTY_QUEUE);
   /** The forms still waiting for an answer, by their write's key. */
   private readonly senders = new Map<string, Sender>();
+  /** The replies to the writes that are settling, oldest first. */
+  private readonly replies = new Map<QueuedWrite, unknown>();
   private readonly prefix: string;
   private saving: Promise<unknown> = Promise.resolve();
   private sending = Promise.resolve();
@@ -77,7 +79,10 @@ export class WriteQueue {
     );
     await this.inTurn(async () => {
       const position = (this.writes.at(-1)?.position ?? 0) + 1;
-      const write: QueuedWrite = { ...draft, format: 1, position };
+      let write: QueuedWrite = { ...draft, format: 1, position };
+      // Its screen may still show the version from before its author's last write.
+      for (const [saved, reply] of this.replies)
+        write = followersOf(saved, reply, [write])[0] ?? write;
       await this.save(write);
       this.state.setState({ writes: [...this.writes, write] });
     });
@@ -147,6 +152,7 @@ export class WriteQueue {
       for (const { key, basedOn } of followersOf(write, answer.reply, this.writes))
         if (key !== write.key) await this.amend(key, { basedOn });
       await this.remove(write.key, [write]);
+      this.replies.set(write, answer.reply);
     } else if (sender?.isPresent()) await this.remove(write.key);
     else await this.amend(write.key, { refusal: answer.error });
 
@@ -155,6 +161,7 @@ export class WriteQueue {
     this.senders.delete(write.key);
     sender?.resolve(answer);
     void this.needs.refresh().then(() => {
+      this.replies.delete(write);
       this.state.setState(({ settling }) => ({ settling: settling.filter((s) => s !== write) }));
     });
   }
