@@ -38,10 +38,10 @@ async function freePort(): Promise<number> {
 }
 
 /**
- * A throwaway PostgreSQL on loopback. It never syncs, which a power cut would show but a crash of
- * PostgreSQL alone does not.
+ * A throwaway PostgreSQL on loopback. Tests leave `fsync` off, which a power cut would show but a
+ * crash of PostgreSQL alone does not.
  */
-export async function startCluster(programs: string): Promise<Cluster> {
+export async function startCluster(programs: string, { fsync = false } = {}): Promise<Cluster> {
   const folder = mkdtempSync(path.join(tmpdir(), "postgres-"));
   // PostgreSQL will not run as root.
   const isRoot = process.getuid?.() === 0;
@@ -55,7 +55,7 @@ export async function startCluster(programs: string): Promise<Cluster> {
   }
 
   const port = await freePort();
-  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c fsync=off`;
+  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c fsync=${fsync}`;
   const start = (): Promise<unknown> => run("pg_ctl", "start", "-l", "log", "-o", settings);
   const stop: Cluster["stop"] = (mode) => run("pg_ctl", "stop", "-m", mode);
 
