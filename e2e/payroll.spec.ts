@@ -97,7 +97,7 @@ test("each loose end is settled from Payroll, and changes pay by what its choice
   await expect(phone.getByText("Awaiting signature")).toBeVisible();
   await phone.goBack();
   await expect(helpersCard).toContainText(/₩88,000.*Unsigned/);
-  await expect(phone.getByText("Needs you")).toBeHidden();
+  await expect(phone.getByText("Needs attention")).toBeHidden();
   await helpersCard.getByText(helper.name).click();
   await expect(phone.getByText("a contract that is not signed yet")).toBeVisible();
 });
@@ -163,7 +163,7 @@ test("a leaver's last payslip takes last month's deductions and an earlier pay d
   await choose(phone, "Same as last month");
   await choose(phone, "Save");
   await expect(headlineOf(phone)).toContainText("₩181,500");
-  await button(phone, "Change the pay date").click();
+  await button(phone, "Change pay date").click();
   await phone.getByRole("textbox", { name: "Pay date" }).fill("2027-01-07");
   await choose(phone, "Save");
   await button(phone, "Finalize").click();

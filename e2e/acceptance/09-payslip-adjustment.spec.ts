@@ -41,7 +41,7 @@ test("acceptance check 9: an added line raises a payslip, which is sent and then
   await expect(headline).toContainText("not yet seen");
   await expect(
     ownersPhone.getByRole("button", {
-      name: /Add a line|Edit the line|Enter deductions|Change the pay date/,
+      name: /Add a line|Edit the line|Enter deductions|Change pay date/,
     }),
   ).toHaveCount(0);
 

@@ -15,7 +15,7 @@ function finalPayDue(endDate: IsoDate): Finding {
   return finding("finalPayDue", (language) => {
     const deadline = dateText(finalPayDeadline(endDate), language, "full");
     return {
-      ko: `남은 급여는 퇴사 후 ${days}일 안인 ${deadline}까지 모두 줘야 해요.`,
+      ko: `남은 급여는 ${deadline}까지(퇴사 후 ${days}일 이내) 모두 줘야 해요.`,
       en: `Everything owed must be paid by ${deadline}, within ${days} days of leaving.`,
     };
   });

@@ -77,7 +77,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.sm,
     borderRadius: corner.large,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.inputLine,
     backgroundColor: palette.card,
   },
   row: { flexDirection: "row", marginHorizontal: -HALF_GAP },

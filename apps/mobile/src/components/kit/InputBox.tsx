@@ -17,6 +17,7 @@ export function InputBox({
   trailing,
   onFocus,
   onBlur,
+  textAlign,
   ...input
 }: InputBoxProps): ReactNode {
   const styles = useStyles();
@@ -44,6 +45,7 @@ export function InputBox({
         }}
         style={[
           styles.input,
+          { textAlign },
           input.multiline && styles.multiline,
           !!trailing && styles.beforeTrailing,
         ]}

@@ -41,7 +41,9 @@ export function RecordCard({
       <Row>
         {icon && <IconSquare icon={icon} size={36} />}
         <Caption title={title} subtitle={subtitle} />
-        {badge ? <View style={[styles.badges, !!foot && styles.atTop]}>{badge}</View> : null}
+        {badge ? (
+          <View style={[styles.badges, !!(foot && subtitle) && styles.atTop]}>{badge}</View>
+        ) : null}
         {!foot && chevron}
       </Row>
       {figures?.length ? (

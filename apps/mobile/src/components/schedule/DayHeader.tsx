@@ -13,7 +13,7 @@ interface Props {
   holidays: ScheduleWeek["holidays"];
 }
 
-/** The top of the grid's card. It is apart from the rest so that it can stay in view. */
+/** The top of the grid. It is apart from the rest so that it can stay in view. */
 export function DayHeader({ dates, holidays }: Props): ReactNode {
   const format = useFormat();
   const today = useToday();
@@ -43,11 +43,12 @@ const useStyles = themedStyles((palette) => ({
   days: {
     flexDirection: "row",
     gap: 1,
-    padding: space.xxs,
-    borderWidth: 1,
+    marginHorizontal: -space.margin,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: palette.line,
-    borderTopLeftRadius: corner.card,
-    borderTopRightRadius: corner.card,
     backgroundColor: palette.card,
   },
   day: {

@@ -21,7 +21,7 @@ interface Props {
   onMove: (shift: ShownShift, to: Cell) => void;
 }
 
-/** Goes straight under a `DayHeader`, with which it makes one card. Its many cells are slow to draw again. */
+/** Goes straight under a `DayHeader`, with which it makes one band. Its many cells are slow to draw again. */
 export const WeekGrid = memo(function WeekGrid({
   week,
   dates,
@@ -72,9 +72,11 @@ const styles = StyleSheet.create({
   grid: {
     gap: 0,
     marginTop: -space.gap,
-    padding: space.xxs,
-    borderTopWidth: 0,
-    borderTopLeftRadius: 0,
-    borderTopRightRadius: 0,
+    // From edge to edge, or seven full touch areas would not fit a small phone.
+    marginHorizontal: -space.margin,
+    padding: space.xs,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
   },
 });

@@ -63,8 +63,8 @@ export const common = {
     laterYears: { ko: "다음 연도", en: "Later years" },
     hour: { ko: "시", en: "Hour" },
     minute: { ko: "분", en: "Minute" },
-    minuteEarlier: { ko: "1분 앞으로", en: "A minute earlier" },
-    minuteLater: { ko: "1분 뒤로", en: "A minute later" },
+    minuteEarlier: { ko: "1분 일찍", en: "A minute earlier" },
+    minuteLater: { ko: "1분 늦게", en: "A minute later" },
   },
   tabs: {
     home: { ko: "홈", en: "Home" },

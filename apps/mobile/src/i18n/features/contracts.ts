@@ -137,7 +137,7 @@ export const contracts = {
     },
     weekNote: {
       ko: "주 {{days}}일, 휴게시간 제외",
-      en: "Days a week: {{days}}. Breaks are not counted.",
+      en: "A {{days}}-day week, not counting breaks",
     },
     waiver: { ko: "직원이 휴게 없이 일하겠다고 요청했어요", en: "They asked to skip the break" },
     waiverHint: {

@@ -12,7 +12,7 @@ export const payroll = {
     ko: "임금이 정해지지 않았거나 계산하지 못한 근무는 빠져 있어요.",
     en: "This leaves out work that has no wage set or could not be calculated.",
   },
-  hours: { ko: "근무 시간", en: "Hours" },
+  hours: { ko: "근무시간", en: "Hours" },
   people: { ko: "직원", en: "Staff" },
   peopleCount: { ko: "{{count}}명", en: "{{count}}" },
   days_one: { ko: "{{count}}일", en: "{{count}} day" },
@@ -97,7 +97,7 @@ export const payroll = {
   markDay: { ko: "휴가·결근 표시", en: "Mark a day" },
   records: { ko: "근무 기록", en: "Records" },
   looseEnds: {
-    title: { ko: "확인이 필요해요", en: "Needs you" },
+    title: { ko: "확인이 필요해요", en: "Needs attention" },
     hint: {
       ko: "모두 정리해야 명세서를 확정할 수 있어요.",
       en: "A payslip can be finalized once its days are settled.",
@@ -145,7 +145,7 @@ export const payroll = {
       ko: "주휴수당은 기록 없는 날을 모두 정리하면 정해져요",
       en: "Weekly holiday pay waits until the week is settled",
     },
-    otherTimes: { ko: "근무 시간 직접 입력", en: "Enter other times" },
+    otherTimes: { ko: "근무시간 직접 입력", en: "Enter other times" },
     editRecord: { ko: "{{time}} 출근 기록 고치기", en: "Edit the {{time}} record" },
     review: { ko: "요청 자세히 보기", en: "Open the request" },
   },

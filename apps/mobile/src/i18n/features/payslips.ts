@@ -33,7 +33,7 @@ export const payslips = {
   beforeTax: { ko: "세금·보험료 공제 전", en: "Before tax and insurance" },
   total: { ko: "임금 총액", en: "Total pay" },
   payDate: { ko: "지급일", en: "Pay date" },
-  changePayDate: { ko: "지급일 바꾸기", en: "Change the pay date" },
+  changePayDate: { ko: "지급일 바꾸기", en: "Change pay date" },
   calculated: { ko: "계산된 급여", en: "Calculated pay" },
   subtotal: { ko: "소계", en: "Subtotal" },
   calculatedHint: {
@@ -79,7 +79,7 @@ export const payslips = {
       en: "The difference is {{amount}}.",
     },
     hours: {
-      ko: "금액은 같지만 근무 시간이나 내역이 달라졌어요.",
+      ko: "금액은 같지만 근무시간이나 내역이 달라졌어요.",
       en: "The total is the same, but the hours or lines differ.",
     },
   },
@@ -96,9 +96,9 @@ export const payslips = {
   recalculate: { ko: "다시 계산", en: "Recalculate" },
   payment: { ko: "지급 내역", en: "Payment" },
   daysWorked: { ko: "근무 일수", en: "Days worked" },
-  hoursWorked: { ko: "근무 시간", en: "Hours worked" },
+  hoursWorked: { ko: "근무시간", en: "Hours worked" },
   soFar: { ko: "{{month}} 지금까지 번 급여", en: "Pay so far in {{month}}" },
-  records: { ko: "내 근무 기록", en: "My attendance" },
+  records: { ko: "내 근무 기록", en: "My records" },
   lateLooseEnds: {
     ko: "확정한 뒤에 생긴 일이에요. 정리하면 급여가 달라질 수 있어요.",
     en: "This came up after the payslip was finalized, and may change the pay.",

@@ -42,7 +42,7 @@ export const staff = {
     ko: "가게 현황을 보고 근무표를 고칠 수 있어요. 다른 사람의 급여는 볼 수 없어요.",
     en: "Sees who is in and edits the schedule, but not other people's pay.",
   },
-  attendance: { ko: "출퇴근 기록", en: "Attendance" },
+  attendance: { ko: "근무 기록", en: "Attendance" },
   payslips: { ko: "급여명세서", en: "Payslips" },
   invite: {
     action: { ko: "직원 초대하기", en: "Invite an employee" },

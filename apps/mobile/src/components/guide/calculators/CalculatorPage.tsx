@@ -35,16 +35,16 @@ export function CalculatorPage<Reply>({
       {isValid && data !== undefined ? (
         answer(data).map(({ label, value }) => (
           <View key={label} style={styles.figure}>
-            <Text variant="caption" colour="onHeadlineMuted" align="center">
+            <Text variant="caption" align="center">
               {label}
             </Text>
-            <Text variant="figure" colour="onHeadline" align="center">
+            <Text variant="figure" colour="brand" align="center">
               {value}
             </Text>
           </View>
         ))
       ) : (
-        <Text variant="note" colour="onHeadline" align="center" style={styles.figure}>
+        <Text variant="note" align="center" style={styles.figure}>
           {problem ?? t("guide.calculators.waiting")}
         </Text>
       )}
@@ -72,8 +72,9 @@ const useStyles = themedStyles((palette) => ({
     alignContent: "center",
     gap: space.xs,
     padding: space.gap,
-    borderRadius: corner.card,
-    backgroundColor: palette.headline,
+    borderRadius: corner.input,
+    // A solid fill in this place would pass for the main button.
+    backgroundColor: palette.wash.brand,
   },
   figure: { flexGrow: 1, maxWidth: "100%", gap: 2 },
 }));

@@ -58,6 +58,7 @@ function PeopleRow({
             aria-label={day}
             keyboardType="number-pad"
             selectTextOnFocus
+            textAlign="center"
             invalid={error !== undefined}
             value={String(value)}
             onChangeText={onChange}

@@ -105,32 +105,34 @@ export function Calendar({ value, yearFirst, onChoose }: Props): ReactNode {
     return (
       <>
         <MonthSelector value={month} onChange={setMonth} onPressTitle={() => setStep("year")} />
-        <View aria-hidden style={styles.weekdays}>
-          {WEEKDAYS.map((weekday) => (
-            <Text
-              key={weekday}
-              variant="caption"
-              colour="muted"
-              align="center"
-              style={styles.weekday}
-            >
-              {format.weekday(weekday)}
-            </Text>
-          ))}
+        <View style={styles.month}>
+          <View aria-hidden style={styles.weekdays}>
+            {WEEKDAYS.map((weekday) => (
+              <Text
+                key={weekday}
+                variant="caption"
+                colour="muted"
+                align="center"
+                style={styles.weekday}
+              >
+                {format.weekday(weekday)}
+              </Text>
+            ))}
+          </View>
+          <ChoiceGrid
+            label={format.month(month)}
+            columns={7}
+            indent={weekdayIndexOf(dayNumberOf(firstDayOf(month)))}
+            choices={datesFromTo(firstDayOf(month), lastDayOf(month)).map((date, place) => ({
+              value: date,
+              label: String(place + 1),
+              spoken: format.date(date, "full"),
+            }))}
+            chosen={value}
+            marked={today}
+            onChoose={onChoose}
+          />
         </View>
-        <ChoiceGrid
-          label={format.month(month)}
-          columns={7}
-          indent={weekdayIndexOf(dayNumberOf(firstDayOf(month)))}
-          choices={datesFromTo(firstDayOf(month), lastDayOf(month)).map((date, place) => ({
-            value: date,
-            label: String(place + 1),
-            spoken: format.date(date, "full"),
-          }))}
-          chosen={value}
-          marked={today}
-          onChoose={onChoose}
-        />
       </>
     );
   }
@@ -141,6 +143,8 @@ export function Calendar({ value, yearFirst, onChoose }: Props): ReactNode {
 const styles = StyleSheet.create({
   // One height for every step and month, so that the arrows stay under the finger.
   calendar: { minHeight: size.touch * 8 + space.md, gap: space.sm },
+  // Seven full touch areas are a little wider than a small phone's margins allow.
+  month: { marginHorizontal: -space.xxs, gap: space.sm },
   weekdays: { flexDirection: "row", marginTop: space.xs },
   weekday: { flex: 1 },
 });

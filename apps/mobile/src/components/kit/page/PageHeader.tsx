@@ -56,7 +56,7 @@ export function PageHeader({ title, subtitle, actions, isFirst }: HeaderProps): 
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: 60,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: space.margin,
