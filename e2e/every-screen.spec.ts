@@ -1,98 +1,134 @@
-import AxeBuilder from "@axe-core/playwright";
-import { listRecords } from "@staff-payroll/api/attendance";
-import { listContracts } from "@staff-payroll/api/contracts";
-import { listPayslips } from "@staff-payroll/api/payslips";
+import { readdirSync } from "node:fs";
 
-import { at, DEFAULT_NOW, startServer } from "../apps/server/src/__tests__/support/server";
-import { OWNER, STAFF } from "../apps/server/src/demo/people";
-import { openSampleShop } from "../apps/server/src/demo/sample-shop";
-import { expect, test as base, WEB_ROOT } from "./support/fixtures";
+import AxeBuilder from "@axe-core/playwright";
+
+import { startServer } from "../apps/server/src/__tests__/support/server";
+import { openBusyShop } from "./support/busy-shop";
+import { expect, openPhone, test as base, WEB_ROOT } from "./support/fixtures";
+import { layoutFaults } from "./support/layout-faults";
+import { SCREENS, titleOf } from "./support/screens";
+import { tour, unroll, wordsOf } from "./support/tour";
+
+const { EVERY_LOOK, SCREENSHOTS } = process.env;
+const SCREENS_A_TEST = 20;
+
+const LOOKS = EVERY_LOOK
+  ? [360, 390].flatMap((width) =>
+      ["ko", "en"].flatMap((locale) => ["light", "dark"].map((scheme) => [width, locale, scheme])),
+    )
+  : [
+      [360, "ko", "light"],
+      [360, "en", "dark"],
+    ];
 
 const test = base.extend({
-  workerServer: [
+  shop: [
     async ({}, use) => {
       const server = await startServer({ webRoot: WEB_ROOT });
-      await openSampleShop(server.database, at(DEFAULT_NOW));
-      await use(server);
+      await use({ server, ...(await openBusyShop(server)) });
       await server.stop();
     },
-    { scope: "worker", timeout: 300_000 },
+    { scope: "worker" },
   ],
 });
 
-async function screensOf(server) {
-  const worker = await server.signIn(STAFF[2].phone);
-  const [record] = await worker.call(listRecords);
-  const [contract] = await worker.call(listContracts);
-  const [payslip] = await worker.call(listPayslips);
-  const employee = record.employeeId;
-  return {
-    [OWNER.phone]: [
-      "/",
-      "/staff",
-      "/schedule",
-      "/payroll",
-      "/guide",
-      "/guide/weekly-holiday-pay",
-      "/guide/findings",
-      "/settings",
-      "/notices",
-      "/corrections",
-      `/employees/${employee}`,
-      `/contract-editor/new?employeeId=${employee}`,
-      `/records/${record.id}`,
-      `/payslips/${payslip.id}`,
-    ],
-    [worker.phone]: [
-      "/clock",
-      "/schedule",
-      "/pay",
-      "/attendance",
-      `/attendance/${record.id}`,
-      `/contracts/${contract.id}`,
-      "/corrections/new",
-    ],
-  };
+test.describe.configure({ mode: "parallel" });
+
+test("every route file is on the list of screens", () => {
+  const routes = readdirSync(new URL("../apps/mobile/app", import.meta.url), { recursive: true })
+    .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
+    .map((file) => file.replace(".tsx", ""));
+  const listed = Object.values(SCREENS).flatMap((screens) => screens.map(({ route }) => route));
+  expect(new Set(listed)).toEqual(new Set(routes));
+});
+
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
 }
 
-for (const [locale, colorScheme] of [
-  ["ko-KR", "light"],
-  ["en-GB", "dark"],
-]) {
-  test(`the sample shop's screens are accessible and fit 360 wide: ${locale}, ${colorScheme}`, async ({
-    server,
-    phoneOf,
-  }) => {
-    test.setTimeout(600_000);
-    const faults = [];
-    for (const [phone, paths] of Object.entries(await screensOf(server))) {
-      const page = await phoneOf(
-        { phone },
-        { locale, colorScheme, viewport: { width: 360, height: 780 } },
-      );
+test("the layout check notices each kind of fault", async ({ page }) => {
+  await page.setContent(`<div id="root" style="width: 200px">
+    <p style="white-space: nowrap; margin-left: 180px">overhanging</p>
+    <p style="height: 8px; overflow: hidden">cropped</p>
+    <p style="width: 30px; word-break: break-all">1,234,567</p>
+    <p>under</p><p style="margin-top: -34px">over</p>
+    <input inputmode="numeric" value="1,234,567" style="width: 30px">
+    <div role="button" style="height: 47px">small</div>
+  </div>`);
+  expect(await page.evaluate(layoutFaults)).toEqual([
+    '"overhanging" is cut off',
+    '"cropped" is cut off',
+    '"1,234,567" is split across lines',
+    '"over" overlaps "under"',
+    '"1,234,567" does not fit its field',
+    '"small" is only 200 by 47',
+  ]);
+});
+
+for (const [width, locale, colorScheme] of LOOKS) {
+  const look = `${width}-${locale}-${colorScheme}`;
+  const viewport = { width, height: 720 };
+
+  /** A test on one person's phone, in which `inspect` checks whatever is on the screen. */
+  const scan = (title, who, walk) =>
+    test(`${title} are accessible and unclipped: ${look}`, async ({ browser, shop }) => {
+      const options = { locale, colorScheme, viewport };
+      const page = await openPhone(browser, shop.server, shop.people[who], options);
+      const faults = [];
       page.on("pageerror", (error) => faults.push(`${page.url()}: ${error.message}`));
-      for (const [index, path] of paths.entries()) {
-        await page.goto(path);
-        await page.getByRole("heading").first().waitFor();
-        await expect(page.getByRole("progressbar")).toHaveCount(0);
-        await page.screenshot({
-          path: `screenshots/${locale}-${phone.at(-1)}-${String(index).padStart(2, "0")}.png`,
-        });
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        for (const { id, impact, nodes } of violations) {
-          if (impact === "serious" || impact === "critical")
-            faults.push(`${path}: ${id} at ${nodes[0].html.slice(0, 200)}`);
-        }
-        const cutOff = await page
-          .locator("[dir=auto]")
-          .evaluateAll((texts) =>
-            texts
-              .filter((text) => text.getBoundingClientRect().right > 361)
-              .map((text) => text.textContent),
-          );
-        faults.push(...cutOff.map((text) => `${path}: "${text}" runs off the screen`));
+      async function inspect(name) {
+        await unroll(page);
+        const found = [...(await page.evaluate(layoutFaults)), ...(await seriousViolations(page))];
+        faults.push(...found.map((fault) => `${name}: ${fault}`));
+        const file = `${who} ${name}`.replace(/\W+/g, "-");
+        if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${look}/${file}.png` });
+        await page.setViewportSize(viewport);
       }
+      const button = (key) => page.getByRole("button", { name: wordsOf(key, locale) });
+      await walk({ page, shop, inspect, button });
+      await page.context().close();
+      expect(faults).toEqual([]);
+    });
+
+  for (const [who, all] of Object.entries(SCREENS))
+    for (let first = 0; first < all.length; first += SCREENS_A_TEST) {
+      const screens = all.slice(first, first + SCREENS_A_TEST);
+      const title = `${who}'s screens ${first + 1} to ${first + screens.length}`;
+      scan(title, who, async ({ page, shop, inspect }) => {
+        for await (const screen of tour(page, screens, shop.ids)) await inspect(titleOf(screen));
+      });
     }
-    expect(faults).toEqual([]);
+
+  scan("the sign-in code and its error", "signedOut", async ({ page, inspect, button }) => {
+    await page.getByRole("textbox").fill("010-0000-9999");
+    await button("account.signIn.sendCode").click();
+    await button("account.signIn.resend").waitFor();
+    await button("account.signIn.title").click();
+    await page.locator("[aria-invalid=true]").waitFor();
+    await inspect("code");
+  });
+
+  scan("a form's errors and the offline states", "owner", async ({ page, inspect, button }) => {
+    await page.getByRole("tab", { name: wordsOf("common.tabs.staff", locale) }).click();
+    await button("staff.add").click();
+    await button("staff.invite.create").click();
+    await page.locator("[aria-invalid=true]").first().waitFor();
+    await inspect("form errors");
+
+    await page.context().setOffline(true);
+    await page.getByLabel(wordsOf("staff.name", locale), { exact: true }).fill("오대기");
+    await page.getByLabel(wordsOf("staff.phone", locale)).fill("010-0000-9998");
+    await button("staff.invite.create").click();
+    await button("staff.add").waitFor();
+    await inspect("offline");
+    await button("sync.offline").click();
+    await page.getByRole("dialog").waitFor();
+    await inspect("waiting changes");
   });
 }

@@ -17,12 +17,15 @@ export function layoutFaults() {
   }
 
   function isCut(element, line) {
+    let isInFlow = true;
     for (let box = element; box; box = box.parentElement) {
-      const { overflowY, display } = getComputedStyle(box);
+      const { overflowY, display, position } = getComputedStyle(box);
+      const clips = overflowY !== "visible";
       if (display === "inline" || display === "contents") continue;
       const edges = box.getBoundingClientRect();
-      if (edges.width > 0 && sticksOut(line, edges, ["left", "right"])) return true;
-      if (overflowY !== "visible" && sticksOut(line, edges, ["top", "bottom"])) return true;
+      if ((clips || isInFlow) && sticksOut(line, edges, ["left", "right"])) return true;
+      if (clips && sticksOut(line, edges, ["top", "bottom"])) return true;
+      if (position === "absolute") isInFlow = false;
     }
     return false;
   }
@@ -49,7 +52,8 @@ export function layoutFaults() {
     drawn.push(...lines.map((line) => ({ line, text })));
   }
 
-  for (const input of top.querySelectorAll("input"))
+  // Free text may scroll in its field, but an amount, a date or a time must show whole.
+  for (const input of top.querySelectorAll("input[inputmode]"))
     if (isSeen(input) && input.scrollWidth > input.clientWidth + SLACK)
       faults.push(`"${input.value}" does not fit its field`);
 

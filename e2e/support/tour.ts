@@ -5,7 +5,7 @@ import { pathIn } from "./screens";
 
 const require = createRequire(import.meta.url);
 
-function wordsOf(key, language) {
+export function wordsOf(key, language) {
   const names = key.split(".");
   const wording = require(`../../apps/mobile/src/i18n/features/${names[0]}.ts`);
   return names.reduce((branch, name) => branch[name], wording)[language];
@@ -14,7 +14,8 @@ function wordsOf(key, language) {
 /** Resolves once no request is out, nothing is loading, and the page has stopped changing. */
 function settlerOf(page) {
   const out = new Set();
-  page.on("request", (request) => out.add(request));
+  // The reachability check never reads its reply, so it never finishes.
+  page.on("request", (request) => request.url().endsWith("/health") || out.add(request));
   page.on("requestfinished", (request) => out.delete(request));
   page.on("requestfailed", (request) => out.delete(request));
   const glance = () =>
@@ -62,12 +63,15 @@ export async function* tour(page, screens, ids) {
   }
 }
 
-/** Makes the window as tall as its content, so that lists draw every row and nothing is scrolled away. */
+/** Opens every folded row and makes the window as tall as its content, so that nothing is out of sight. */
 export async function unroll(page) {
   const hiddenHeight = () =>
     page.evaluate(async () => {
+      const top = document.querySelector("[role=dialog]") ?? document;
+      for (const row of top.querySelectorAll("[aria-expanded=false]"))
+        if (row.checkVisibility()) row.click();
       await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-      const scrollers = [...document.querySelectorAll("div")].filter(
+      const scrollers = [...top.querySelectorAll("div")].filter(
         (box) => box.scrollHeight > box.clientHeight && getComputedStyle(box).overflowY === "auto",
       );
       return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
