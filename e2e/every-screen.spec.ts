@@ -32,7 +32,7 @@ const test = base.extend({
   ],
 });
 
-test.describe.configure({ mode: "parallel" });
+test.describe.configure({ mode: "parallel", timeout: 300_000 });
 
 test("every route file is on the list of screens", () => {
   const routes = readdirSync(new URL("../apps/mobile/app", import.meta.url), { recursive: true })

@@ -23,9 +23,7 @@ const ADMITTED: Readonly<Record<string, readonly Standing[]>> = {
   "guide/findings": ["owner"],
   records: ["owner"],
   "corrections/new": ["manager", "employee", "leaver"],
-  payroll: ["owner"],
   today: ["owner", "manager"],
-  shifts: ["owner", "manager"],
 };
 
 export function mayOpen(route: string, standing: Standing): boolean {
