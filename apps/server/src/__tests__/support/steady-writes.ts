@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { addRecord, listRecords } from "@staff-payroll/api/attendance";
+import { onTestFinished } from "vitest";
 
 import { at } from "./server";
 
@@ -23,18 +24,19 @@ export async function slotRecordIds(owner, worker) {
 export function keepWriting(owner, worker) {
   const acknowledged = [];
   const statuses = new Set();
-  let [nextSlot, isStopping] = [0, false];
+  let [nextSlot, isStopping, isOver] = [0, false, false];
 
   async function write(slot) {
     const { status, body } = await enterSlot(owner, worker, slot);
     statuses.add(status);
     if (status === 200) acknowledged.push(body.id);
-    if (status >= 500) await sleep(20).then(() => write(slot));
+    if (status >= 500 && !isOver) await sleep(20).then(() => write(slot));
   }
   const writers = Promise.all(
     Array.from({ length: 4 }, async () => {
       while (!isStopping) await write(nextSlot++);
     }),
   );
+  onTestFinished(() => ((isStopping = isOver = true), writers));
   return { acknowledged, statuses, stop: () => ((isStopping = true), writers) };
 }

@@ -18,7 +18,6 @@ test("the server rides out fast and immediate restarts of PostgreSQL", async ({ 
   const worker = await invite();
   const app = await openApp(server.url, owner);
   const writes = keepWriting(owner, worker);
-  onTestFinished(writes.stop);
 
   async function writesGoOn() {
     const soFar = writes.acknowledged.length;
