@@ -11,7 +11,7 @@ import { HOLIDAY_ON_WORKDAY, hours, weekday } from "./terms";
 
 export const MOST_PEOPLE_A_DAY = 99;
 /** Six whole days: the seventh is the weekly holiday. */
-export const MOST_WEEKLY_HOURS = 6 * 24;
+const MOST_WEEKLY_HOURS = 6 * 24;
 
 const wageTerms = { payType: z.enum(PAY_TYPES), wage: won(1) };
 

@@ -1,7 +1,7 @@
 // What makes a position good enough to clock with. The phone shows the verdict; the server decides.
 import { type Localized, numberText } from "@staff-payroll/labour-law/language";
 
-export const WORST_ACCURACY_M = 100;
+const WORST_ACCURACY_M = 100;
 export const OLDEST_FIX_MS = 60_000;
 
 const EARTH_RADIUS_M = 6_371_008.8;
@@ -33,7 +33,7 @@ export interface FixVerdict {
 }
 
 /** The haversine formula. */
-export function metresBetween(from: Position, to: Position): number {
+function metresBetween(from: Position, to: Position): number {
   const radians = (degrees: number): number => (degrees * Math.PI) / 180;
   const haversine = (degrees: number): number => Math.sin(radians(degrees) / 2) ** 2;
   const angle =

@@ -7,8 +7,8 @@ import { finding } from "./findings";
 import { saying } from "./problems";
 import { contractTerms, weekday } from "./terms";
 
-export const MOST_DUTIES_LENGTH = 500;
-export const MOST_SIGNATURE_LENGTH = 300_000;
+const MOST_DUTIES_LENGTH = 500;
+const MOST_SIGNATURE_LENGTH = 300_000;
 export const PNG_URL_PREFIX = "data:image/png;base64,";
 
 export const PAYMENT_METHODS = ["transfer", "cash"] as const;
@@ -46,7 +46,7 @@ const weeklyTotals = {
   dailyHours: z.number().describe("The average of the workdays, without breaks."),
 };
 
-export const contract = z.object({
+const contract = z.object({
   id: z.string(),
   employeeId: z.string(),
   status: z.enum(CONTRACT_STATUSES).describe("Void: replaced if it was signed, else withdrawn."),

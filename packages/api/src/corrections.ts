@@ -8,7 +8,7 @@ export const CORRECTION_STATUSES = ["pending", "approved", "rejected"] as const;
 
 export const CORRECTIONS_LISTED = 500;
 
-export const correction = z.object({
+const correction = z.object({
   id: z.string(),
   employeeId: z.string(),
   employeeName: z.string(),

@@ -117,7 +117,7 @@ const topic = z.object({
 });
 export type GuideTopic = z.infer<typeof topic>;
 
-export const guide = z.object({
+const guide = z.object({
   year: z.number().describe("The year whose figures are shown."),
   yearNotice: words.nullable().describe("Says so when that is not this year."),
   glance: z.object({ title: words, headline, changes: z.array(note) }),

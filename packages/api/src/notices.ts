@@ -7,7 +7,7 @@ export const NOTICE_GROUPS = ["schedule", "attendance", "pay", "contracts"] as c
 export type NoticeGroup = (typeof NOTICE_GROUPS)[number];
 
 /** The record or screen that a notice opens. */
-export const NOTICE_SUBJECTS = [
+const NOTICE_SUBJECTS = [
   "contract",
   "attendance",
   "correction",

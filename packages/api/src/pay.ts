@@ -27,7 +27,6 @@ export const payLine = z.object({
   topic: z.enum(TOPIC_IDS),
   days: z.array(z.object({ date: z.string(), minutes: z.number() })),
 });
-export type PayLineReply = z.infer<typeof payLine>;
 
 export const payWeek = z.object({
   from: z.string(),
@@ -35,7 +34,6 @@ export const payWeek = z.object({
   verdict: z.enum(WEEK_VERDICTS),
   explanation: z.string().describe("Why the week did or did not earn holiday pay."),
 });
-export type PayWeekReply = z.infer<typeof payWeek>;
 
 /** One employee's month, priced and explained. */
 export const monthPay = z.object({

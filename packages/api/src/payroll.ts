@@ -40,7 +40,7 @@ export const employeePay = monthPay.extend({
 });
 export type EmployeePay = z.infer<typeof employeePay>;
 
-export const payrollRow = employeePay.extend({
+const payrollRow = employeePay.extend({
   added: z.number().describe("The sum of the payslip's added lines."),
   payslipId: z.string().nullable().describe("The latest revision; null until a draft is due."),
   payslipStatus: z.enum(PAYSLIP_STATUSES).nullable(),
@@ -49,7 +49,7 @@ export const payrollRow = employeePay.extend({
 });
 export type PayrollRow = z.infer<typeof payrollRow>;
 
-export const payroll = z.object({
+const payroll = z.object({
   month: z.string(),
   total: z.number().describe("Everyone's pay to date, with added lines."),
   expected: z.number().describe("The same, if the rest of the month goes as published."),
@@ -140,7 +140,7 @@ const markedDay = z.object({
 });
 export type MarkedDay = z.infer<typeof markedDay>;
 
-export const dayChoices = markedDay.extend({
+const dayChoices = markedDay.extend({
   isShopClosed: z.boolean().describe("The day is marked as closed for everyone."),
   isPaidHoliday: z.boolean().describe("It is paid whether worked or not, so it takes no mark."),
   records: z.array(z.object({ id: z.string(), inAt: z.string(), outAt: z.string().nullable() })),

@@ -26,7 +26,7 @@ export type DeductionAmounts = z.output<typeof deductionAmounts>;
  * All that a payslip says, in one language. Finalizing stores it as it stands, so it holds finished
  * words and numbers and no list of the engine's. Add only optional fields, and take none away.
  */
-export const statement = z.object({
+const statement = z.object({
   storeName: z.string(),
   ownerName: z.string(),
   bizNumber: z.string(),
@@ -61,7 +61,7 @@ export function isUnpriced({ lines, unpricedMinutes }: Statement): boolean {
   return lines.length === 0 && unpricedMinutes > 0;
 }
 
-export const payslipSummary = z.object({
+const payslipSummary = z.object({
   id: z.string(),
   employeeId: z.string(),
   employeeName: z.string(),
@@ -75,7 +75,7 @@ export const payslipSummary = z.object({
 });
 export type PayslipSummary = z.infer<typeof payslipSummary>;
 
-export const payslip = payslipSummary.extend({
+const payslip = payslipSummary.extend({
   ...statement.shape,
   version: z.string().describe("Changes with the calculated pay and with what it waits for."),
   noticeId: z.string().nullable(),

@@ -8,7 +8,7 @@ import { saying } from "./problems";
 import { hours } from "./terms";
 
 export const MOST_SHIFTS_AT_ONCE = 4000;
-export const MOST_SCHEDULE_DAYS = 366;
+const MOST_SCHEDULE_DAYS = 366;
 
 export const shiftInput = hours.safeExtend({
   id: id.describe("Made by the client."),
@@ -45,7 +45,7 @@ const placedShift = plannedHours.extend({
   date: z.string(),
 });
 
-export const shift = placedShift.extend({
+const shift = placedShift.extend({
   state: z
     .enum(["draft", "changed", "published"])
     .describe("Staff see nothing of a draft, and the earlier version of a changed shift."),
@@ -131,7 +131,7 @@ export const publishShifts = endpoint({
   reply: z.array(shift),
 });
 
-export const scheduledPerson = z.object({
+const scheduledPerson = z.object({
   id: z.string(),
   name: z.string(),
   endDate: z.string().nullable(),
@@ -140,13 +140,13 @@ export const scheduledPerson = z.object({
 });
 export type ScheduledPerson = z.infer<typeof scheduledPerson>;
 
-export const shiftWarning = finding.extend({
+const shiftWarning = finding.extend({
   employeeId: z.string(),
   date: z.string().nullable().describe("Null when it is about the whole week."),
 });
 export type ShiftWarning = z.infer<typeof shiftWarning>;
 
-export const scheduleWeek = z.object({
+const scheduleWeek = z.object({
   monday: z.string(),
   people: z.array(scheduledPerson),
   shifts: z.array(shift),

@@ -6,7 +6,7 @@ import { done, idParams, inviteCode, isoDate, phone, text } from "./fields";
 
 export const MOST_STAFF = 500;
 
-export const employee = z.object({
+const employee = z.object({
   id: z.string(),
   name: z.string(),
   phone: z.string(),

@@ -19,7 +19,7 @@ const storeDetails = z.object({
   payDay: wholeNumber(1, 31),
 });
 
-export const store = z.object({
+const store = z.object({
   id: z.string(),
   name: z.string(),
   ownerName: z.string(),

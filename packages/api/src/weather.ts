@@ -3,7 +3,7 @@ import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { idParams } from "./fields";
 
-export const weather = z.object({
+const weather = z.object({
   tempC: z.number(),
   code: z.number().describe("The WMO weather code."),
   fetchedAt: z.string(),

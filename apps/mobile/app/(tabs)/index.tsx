@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { StoreToday } from "@/components/home/StoreToday";
-
-export default function HomeRoute(): ReactNode {
-  return <StoreToday />;
-}
+export { StoreToday as default } from "@/components/home/StoreToday";

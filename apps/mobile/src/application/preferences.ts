@@ -5,7 +5,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { StoragePort } from "@/domain/storage";
 
-export type Scheme = "light" | "dark";
+type Scheme = "light" | "dark";
 
 /** These belong to the phone, and outlast a sign-out. Null follows the device. */
 export interface Preferences {

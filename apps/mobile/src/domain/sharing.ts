@@ -9,7 +9,6 @@ export interface DocumentsPort {
 export interface SharingPort {
   /** A browser has no share sheet, so there the text is copied and the screen should say so. */
   shareText(text: string): Promise<"shared" | "copied">;
-  openUrl(url: string): Promise<void>;
 }
 
 // At three bytes a Hangul letter, this stays under a file system's 255.

@@ -1,4 +1,3 @@
-import { openURL } from "expo-linking";
 import { Share } from "react-native";
 
 import type { SharingPort } from "@/domain/sharing";
@@ -7,9 +6,5 @@ export const sharing: SharingPort = {
   async shareText(message) {
     await Share.share({ message });
     return "shared";
-  },
-
-  async openUrl(url) {
-    await openURL(url);
   },
 };

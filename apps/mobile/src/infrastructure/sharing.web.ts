@@ -5,9 +5,4 @@ export const sharing: SharingPort = {
     await navigator.clipboard.writeText(text);
     return "copied";
   },
-
-  openUrl(url) {
-    window.open(url, "_blank", "noopener");
-    return Promise.resolve();
-  },
 };

@@ -1,5 +1,5 @@
 export { corner, FLOATING_SHADOW, size, space, textStyles, type TextVariant } from "./measures";
 export { NATIVE_DRIVER, useReducedMotion } from "./motion";
-export { type ColourName, type Palette, PALETTES, type Scheme, type Tone } from "./palette";
+export { type ColourName, PALETTES, type Tone } from "./palette";
 export { SchemeContext, themedStyles, usePalette } from "./scheme";
 export { typeface, useTypeface } from "./typeface";

@@ -9,7 +9,6 @@ export const space = {
   md: 14,
   lg: 18,
   xl: 24,
-  xxl: 32,
   /** A page's margin and a card's padding. */
   margin: 16,
   /** Between cards. */

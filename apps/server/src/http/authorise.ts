@@ -82,7 +82,7 @@ function chooseSeat({ seats }: Caller, storeId: string | undefined): Seat {
   return seat;
 }
 
-export function maySee(seat: Seat, { storeId, employeeId }: Holder): boolean {
+function maySee(seat: Seat, { storeId, employeeId }: Holder): boolean {
   if (storeId !== seat.store.id) return false;
   return seat.role === "owner" || !employeeId || seat.employeeIds.includes(employeeId);
 }

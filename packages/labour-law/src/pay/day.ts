@@ -13,7 +13,7 @@ import type { Contract } from "./contract";
 import type { Period } from "./period";
 import type { Entry } from "./timesheet";
 
-export interface LegalLimits {
+interface LegalLimits {
   day: number;
   week: number;
 }

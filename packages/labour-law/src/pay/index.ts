@@ -6,7 +6,6 @@ export * from "./input";
 export * from "./line-kinds";
 export { isPaidHoliday } from "./paid-holiday";
 export * from "./paid-hours";
-export { eighteenthBirthday } from "./period";
 export type * from "./result";
 export { SWAP_NOTICE_HOURS } from "./timesheet";
 export { workedTimeOf } from "./worked-time";

@@ -21,14 +21,14 @@ export interface DayMark {
 }
 
 /** Without its times, a shift is taken to have been published in good time. */
-export interface PublishedShift {
+interface PublishedShift {
   date: IsoDate;
   startAt?: Instant;
   endAt?: Instant;
   publishedAt?: Instant;
 }
 
-export interface Progress {
+interface Progress {
   now: Instant;
   /** The records run on past `now`, as planned: price the month to its end. */
   projected?: boolean;

@@ -2,7 +2,6 @@ import type { Wording } from "../wording";
 
 export const common = {
   appName: { ko: "우리가게 급여", en: "Staff Payroll" },
-  add: { ko: "추가", en: "Add" },
   all: { ko: "전체", en: "All" },
   back: { ko: "뒤로", en: "Back" },
   cancel: { ko: "취소", en: "Cancel" },
@@ -16,7 +15,6 @@ export const common = {
   retry: { ko: "다시 시도", en: "Try again" },
   save: { ko: "저장", en: "Save" },
   settings: { ko: "설정", en: "Settings" },
-  today: { ko: "오늘", en: "Today" },
   readGuide: { ko: "노동법 가이드 보기", en: "Read the guide" },
   loading: { ko: "불러오는 중", en: "Loading" },
   slow: { ko: "평소보다 오래 걸리고 있어요.", en: "This is taking longer than usual." },
