@@ -24,10 +24,14 @@ type DateStyle = Parameters<typeof dateText>[2];
 /** Milliseconds, or a timestamp as replies carry it. */
 type Moment = Instant | string;
 
+export const NO_VALUE = "–";
+
 export interface Format {
   language: Language;
   number: (value: number) => string;
   won: (amount: number) => string;
+  /** A difference, with its plus sign too. */
+  signedWon: (amount: number) => string;
   duration: (minutes: number) => string;
   date: (date: IsoDate, style?: DateStyle) => string;
   month: (month: Month) => string;
@@ -47,6 +51,7 @@ const FORMATS = inBothLanguages((language): Format => {
     language,
     number: numberText,
     won: (amount) => wonText(amount, language),
+    signedWon: (amount) => (amount > 0 ? "+" : "") + wonText(amount, language),
     duration: (minutes) => durationText(minutes, language),
     date: (date, style) => dateText(date, language, style),
     month: (month) => monthText(month, language),

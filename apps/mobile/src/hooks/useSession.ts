@@ -28,3 +28,7 @@ export function useSession(): SessionView {
     chooseStore,
   };
 }
+
+export function useIsOwner(): boolean {
+  return useSession().membership?.role === "owner";
+}

@@ -10,7 +10,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useRead } from "@/hooks/useRead";
 import { useToday } from "@/hooks/useServerNow";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { RecordBadge } from "./RecordBadge";
 import { UnsentCard } from "./UnsentCard";
@@ -54,7 +54,7 @@ interface Props {
 export function MonthRecords({ employeeId, firstMonth }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const [month, setMonth] = useState(firstMonth ?? monthOf(today));
   const read = useRead(listRecords, { query: { month, employeeId, withVoided: "true" } });
   const employee = useRead(

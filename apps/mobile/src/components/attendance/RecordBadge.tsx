@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useWaitingWrites } from "@/hooks/useQueue";
 
 const TONES = {
@@ -32,7 +33,7 @@ export function useHasUnsentChange(id: string): boolean {
 /** The one thing most worth knowing about a record. */
 export function RecordBadge({ record }: { record: ListedRecord }): ReactNode {
   const { t } = useTranslation();
-  if (useHasUnsentChange(record.id)) return <Badge tone="amber" label={t("sync.badge")} />;
+  if (useHasUnsentChange(record.id)) return <WaitingBadge />;
   const label = labelOf(record);
   return <Badge tone={TONES[label]} label={t(`attendance.badge.${label}`)} />;
 }

@@ -16,7 +16,7 @@ import {
 } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { RecordBadge } from "./RecordBadge";
 import { RecordHistory } from "./RecordHistory";
@@ -51,7 +51,7 @@ function Verification({ record }: { record: ListedRecord }): ReactNode {
 
 function Actions({ record }: { record: ListedRecord }): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const correction = useCorrectionAction(record);
   const [isVoiding, setVoiding] = useState(false);
   return (

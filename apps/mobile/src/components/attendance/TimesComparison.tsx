@@ -5,10 +5,10 @@ import { View } from "react-native";
 
 import { type Figure, Row, Text } from "@/components/kit";
 import { workedMinutesOf } from "@/domain/record-times";
-import { useFormat } from "@/hooks/useFormat";
+import { NO_VALUE, useFormat } from "@/hooks/useFormat";
 import { corner, space, themedStyles } from "@/theme";
 
-import { NO_VALUE, useTimesText } from "./useTimesText";
+import { useTimesText } from "./useTimesText";
 
 interface Props {
   /** Null where there was no record, or is none any more. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Badge, RecordCard } from "@/components/kit";
+import { RecordCard } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useFormat } from "@/hooks/useFormat";
 
 import { useTimesText } from "./useTimesText";
@@ -14,12 +14,11 @@ export function UnsentCard({
   inAt: string;
   outAt?: string | null;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <RecordCard
       title={useFormat().day(inAt)}
       subtitle={useTimesText().range({ inAt, outAt })}
-      badge={<Badge tone="amber" label={t("sync.badge")} />}
+      badge={<WaitingBadge />}
     />
   );
 }

@@ -2,9 +2,7 @@ import type { RecordedTimes } from "@staff-payroll/api/attendance";
 import { useTranslation } from "react-i18next";
 
 import type { Figure } from "@/components/kit";
-import { useFormat } from "@/hooks/useFormat";
-
-export const NO_VALUE = "–";
+import { NO_VALUE, useFormat } from "@/hooks/useFormat";
 
 type Ends = Pick<RecordedTimes, "inAt" | "outAt">;
 

@@ -3,7 +3,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, Loaded, RecordCard } from "@/components/kit";
+import { Loaded, RecordCard } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useRead } from "@/hooks/useRead";
 
@@ -40,11 +41,7 @@ export function ContractCards({
   return (
     <>
       {unsent.map(({ key }) => (
-        <RecordCard
-          key={key}
-          title={t("contracts.editor.new")}
-          badge={<Badge label={t("sync.badge")} tone="amber" />}
-        />
+        <RecordCard key={key} title={t("contracts.editor.new")} badge={<WaitingBadge />} />
       ))}
       <Loaded read={read} cards={1}>
         {(contracts) => (

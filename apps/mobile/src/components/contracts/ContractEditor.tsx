@@ -10,6 +10,7 @@ import { router } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { blocksSending } from "@/components/guide/FindingBanners";
 import {
   Banner,
   Button,
@@ -30,7 +31,6 @@ import { useWrite } from "@/hooks/useWrite";
 import { contractForm, type ContractInput } from "@/schemas/contract-form";
 
 import { ContractClauses } from "./ContractClauses";
-import { blocksSending } from "./Findings";
 import { HoursFields } from "./HoursFields";
 import { SignatureSheet } from "./SignatureSheet";
 import { useLivePreview } from "./useLivePreview";

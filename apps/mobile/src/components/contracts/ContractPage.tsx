@@ -3,14 +3,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SharePdfButton } from "@/components/documents/SharePdfButton";
 import { Banner, Button, Card, HeadlineCard, Page, type Readable, Section } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { AwaitingBanner } from "./AwaitingBanner";
 import { ContractClauses } from "./ContractClauses";
 import { PartyCard } from "./PartyCard";
-import { SharePdfButton } from "./SharePdfButton";
 import { SignButton } from "./SignButton";
 import { pricesDays } from "./standing";
 import { useContractSummary } from "./useContractSummary";
@@ -25,7 +25,7 @@ export function ContractPage({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const { payType, wage, period, badge, figures } = useContractSummary(contract);
   const { id, employeeId, status, text, sentAt, signedAt, replacedFrom } = contract;
 

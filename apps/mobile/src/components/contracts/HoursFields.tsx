@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FindingBanners } from "@/components/guide/FindingBanners";
 import {
   CalculatedValue,
   Card,
@@ -18,7 +19,6 @@ import {
 import { useFormat } from "@/hooks/useFormat";
 import { everyDay } from "@/schemas/contract-form";
 
-import { Findings } from "./Findings";
 import type { FieldsProps } from "./WageFields";
 
 function Times({
@@ -109,7 +109,9 @@ export function HoursFields({ form, preview }: FieldsProps): ReactNode {
           note={t("contracts.editor.weekNote", { days: preview.weeklyDays })}
         />
       )}
-      <Findings findings={preview?.findings.filter(({ topic }) => topic !== "minimum-wage")} />
+      <FindingBanners
+        findings={preview?.findings.filter(({ topic }) => topic !== "minimum-wage")}
+      />
       {preview?.breakWaivable && (
         <ToggleEntry
           control={control}

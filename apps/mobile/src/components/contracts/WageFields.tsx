@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FindingBanners } from "@/components/guide/FindingBanners";
 import {
   CalculatedValue,
   ChipsEntry,
@@ -19,8 +20,6 @@ import {
 import { useFormat } from "@/hooks/useFormat";
 import { useRead } from "@/hooks/useRead";
 import type { ContractInput } from "@/schemas/contract-form";
-
-import { Findings } from "./Findings";
 
 export interface FieldsProps {
   form: SchemaForm<ContractInput, ContractDraft>;
@@ -59,7 +58,9 @@ export function WageFields({ form: { control, setValue }, preview }: FieldsProps
           value={format.won(preview.hourlyRate)}
         />
       )}
-      <Findings findings={preview?.findings.filter(({ topic }) => topic === "minimum-wage")} />
+      <FindingBanners
+        findings={preview?.findings.filter(({ topic }) => topic === "minimum-wage")}
+      />
       <ChipsEntry
         control={control}
         name="paymentMethod"

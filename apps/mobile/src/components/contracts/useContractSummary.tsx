@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, type Figure } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useFormat } from "@/hooks/useFormat";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useToday } from "@/hooks/useServerNow";
@@ -35,7 +36,7 @@ export function useContractSummary(contract: Contract): Summary {
       ? t("contracts.fromTo", { from, to: format.date(lastDay, "full") })
       : t("contracts.from", { from }),
     badge: isUnsent ? (
-      <Badge label={t("sync.badge")} tone="amber" />
+      <WaitingBadge />
     ) : (
       <Badge label={t(`contracts.standing.${standing}`)} tone={STANDING_TONES[standing]} />
     ),

@@ -7,9 +7,10 @@ import { useTranslation } from "react-i18next";
 import { Quoted } from "@/components/attendance/Quoted";
 import { TimesComparison } from "@/components/attendance/TimesComparison";
 import { Badge, RecordCard, TextLink } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useFormat } from "@/hooks/useFormat";
 import { useWaitingWrites } from "@/hooks/useQueue";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { Decision } from "./Decision";
 
@@ -25,7 +26,7 @@ export function RequestCard({ request }: { request: Correction }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, status, before, attendanceId, note } = request;
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const isUnsent = useWaitingWrites(decideCorrection).some(
     (write) => write.request.params.id === id,
   );
@@ -38,12 +39,11 @@ export function RequestCard({ request }: { request: Correction }): ReactNode {
       title={isOwner ? request.employeeName : format.date(request.workDate)}
       subtitle={`${kind} · ${asked}`}
       badge={
-        <Badge
-          tone={TONES[status]}
-          label={
-            isUnsent && status === "pending" ? t("sync.badge") : t(`corrections.status.${status}`)
-          }
-        />
+        isUnsent && status === "pending" ? (
+          <WaitingBadge />
+        ) : (
+          <Badge tone={TONES[status]} label={t(`corrections.status.${status}`)} />
+        )
       }
     >
       <TimesComparison

@@ -7,14 +7,14 @@ import { UnsentCard } from "@/components/attendance/UnsentCard";
 import { ListPage, MessageCard } from "@/components/kit";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useRead } from "@/hooks/useRead";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { RequestCard } from "./RequestCard";
 
 /** The owner's inbox, or an employee's own requests. */
 export function RequestList(): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const read = useRead(listCorrections, { query: {} });
   const unsent = useWaitingWrites(requestCorrection);
   const requestMissing = isOwner

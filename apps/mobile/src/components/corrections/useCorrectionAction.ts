@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { useHasUnsentChange } from "@/components/attendance/RecordBadge";
 import type { Action } from "@/components/kit";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 /** Opens the record's pending request, or lets its employee make one. */
 export function useCorrectionAction(record: ListedRecord): Action | undefined {
   const { t } = useTranslation();
   const { id, status, pendingCorrectionId } = record;
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const isUnsent = useHasUnsentChange(id);
   if (pendingCorrectionId) {
     return {

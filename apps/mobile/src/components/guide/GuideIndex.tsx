@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, Loaded, NoMatchCard, Page, SearchBox, Section } from "@/components/kit";
 import { questionsOf, searchGuide } from "@/domain/guide-search";
 import { useRead } from "@/hooks/useRead";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { FindingsSummary } from "./FindingsSummary";
 import { CalculatorRows, QuestionRows, TopicRows } from "./GuideRows";
@@ -16,7 +16,7 @@ import { YearChanges } from "./YearChanges";
 
 function Contents({ guide }: { guide: Guide }): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const { glance, groups, topics, yearNotice } = guide;
   return (
     <>

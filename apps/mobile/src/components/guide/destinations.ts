@@ -4,12 +4,7 @@ import type { GuideScreen } from "@staff-payroll/labour-law/vocabulary";
 import { router } from "expo-router";
 
 import { mayOpen, TABS, TABS_OF } from "@/components/shell/access";
-
-/** Goes back to the tabs rather than stack a second set of them. */
-function openTab(href: string): void {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
-}
+import { openTab } from "@/components/shell/open-tab";
 
 const STACK_ROUTES = { storeSettings: "stores/edit", settings: "settings" };
 

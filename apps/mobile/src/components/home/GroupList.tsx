@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, ListPage, MessageCard, RecordCard, Text } from "@/components/kit";
-import { useFormat } from "@/hooks/useFormat";
-import { useSession } from "@/hooks/useSession";
+import { NO_VALUE, useFormat } from "@/hooks/useFormat";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { useStoreStatus } from "./useStoreStatus";
 
@@ -19,7 +19,7 @@ function LateBadge({ person: { record, lateMin, missed } }: { person: PersonToda
 function PersonCard({ person }: { person: PersonToday }): ReactNode {
   const { t } = useTranslation();
   const { time } = useFormat();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const { employeeId, name, planned, record, lateMin } = person;
   const destination = record
     ? (`/attendance/${record.id}` as const)
@@ -38,7 +38,7 @@ function PersonCard({ person }: { person: PersonToday }): ReactNode {
         record
           ? [
               { label: t("home.inAt"), value: time(record.inAt) },
-              { label: t("home.outAt"), value: record.outAt ? time(record.outAt) : "–" },
+              { label: t("home.outAt"), value: record.outAt ? time(record.outAt) : NO_VALUE },
             ]
           : undefined
       }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HeadlineCard } from "@/components/kit";
-import { useFormat } from "@/hooks/useFormat";
+import { NO_VALUE, useFormat } from "@/hooks/useFormat";
 
 /** The month's labour cost or, for a manager, who may not see pay, who is in. */
 export function TodayHeadline({ status }: { status: StoreStatus }): ReactNode {
@@ -23,7 +23,7 @@ export function TodayHeadline({ status }: { status: StoreStatus }): ReactNode {
   return (
     <HeadlineCard
       label={t("home.cost")}
-      value={cost ? format.won(cost.toDate) : "–"}
+      value={cost ? format.won(cost.toDate) : NO_VALUE}
       note={cost ? t("home.costToDate", { date: format.date(date) }) : t("home.noCost")}
       figures={
         cost ? [{ label: t("home.costExpected"), value: format.won(cost.expected) }] : undefined

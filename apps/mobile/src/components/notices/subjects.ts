@@ -2,6 +2,7 @@ import type { NoticeSubject } from "@staff-payroll/api/notices";
 import { router } from "expo-router";
 
 import type { IconName } from "@/components/kit";
+import { openTab } from "@/components/shell/open-tab";
 import type { NoticeTarget } from "@/domain/push-gateway";
 
 /** Each `path` is completed by the subject's id. */
@@ -17,7 +18,6 @@ export const SUBJECTS: Record<NoticeSubject, { icon: IconName; path: string }> =
 
 export function openSubject({ subject, subjectId }: NoticeTarget): void {
   const href = SUBJECTS[subject].path + encodeURIComponent(subjectId);
-  // The schedule is a tab: go back to the tabs rather than stack a second set of them.
-  if (subject === "schedule" && router.canDismiss()) router.dismissTo(href);
+  if (subject === "schedule") openTab(href);
   else router.navigate(href);
 }

@@ -8,8 +8,6 @@ import { useTimesText } from "@/components/attendance/useTimesText";
 import { LinkRow, Text } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
 
-import { useSignedWon } from "./useSignedWon";
-
 const HOLIDAY_PAY: Partial<Record<WeekVerdict, "holidayKept" | "holidayLost" | "holidayHeld">> = {
   earned: "holidayKept",
   inSalary: "holidayKept",
@@ -29,7 +27,6 @@ export function DayChoiceRow({ choice, month, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const times = useTimesText();
-  const signed = useSignedWon();
   const difference = choice.changes.reduce((sum, change) => sum + change.difference, 0);
   const holidayPay = choice.verdict && HOLIDAY_PAY[choice.verdict];
 
@@ -47,7 +44,7 @@ export function DayChoiceRow({ choice, month, onPress }: Props): ReactNode {
       .map((change) =>
         t("payroll.day.otherMonth", {
           month: format.month(change.month),
-          amount: signed(change.difference),
+          amount: format.signedWon(change.difference),
         }),
       ),
   ];
@@ -63,7 +60,7 @@ export function DayChoiceRow({ choice, month, onPress }: Props): ReactNode {
             {t("payroll.day.noChange")}
           </Text>
         ) : (
-          <Text variant="amount">{signed(difference)}</Text>
+          <Text variant="amount">{format.signedWon(difference)}</Text>
         )
       }
     />

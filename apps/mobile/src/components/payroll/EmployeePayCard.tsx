@@ -5,19 +5,19 @@ import { View } from "react-native";
 
 import { Badge, Caption, Card, Icon, Rise, Row, Tappable, Text } from "@/components/kit";
 import { StandingBadge, standingOnPayroll } from "@/components/payslips/StandingBadge";
+import { useFormat } from "@/hooks/useFormat";
 import { corner, size, space, themedStyles } from "@/theme";
 
 import { EmployeePayPanel, type EmployeePayProps } from "./EmployeePayPanel";
 import { useAmountText } from "./PayBreakdown";
 import { PayFigures } from "./PayFigures";
-import { useSignedWon } from "./useSignedWon";
 
 /** Tapping the person opens their payslip or, until there is one, the breakdown under the figures. */
 export function EmployeePayCard(props: EmployeePayProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const amountText = useAmountText();
-  const signedWon = useSignedWon();
+  const format = useFormat();
   const [isOpen, setOpen] = useState(false);
   const { row } = props;
   const { payslipId, added } = row;
@@ -25,7 +25,7 @@ export function EmployeePayCard(props: EmployeePayProps): ReactNode {
   const opens = payslipId ? { onPress: () => router.push(`/payslips/${payslipId}`) } : toggle;
   const notes = [
     !row.problem && t("payroll.daysWorked", { count: row.daysWorked }),
-    added !== 0 && t("payroll.withAdded", { amount: signedWon(added) }),
+    added !== 0 && t("payroll.withAdded", { amount: format.signedWon(added) }),
   ];
 
   return (

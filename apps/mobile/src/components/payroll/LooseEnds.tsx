@@ -3,7 +3,8 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, type IconName, LinkRow, RowGroup, Section } from "@/components/kit";
+import { type IconName, LinkRow, RowGroup, Section } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useFormat } from "@/hooks/useFormat";
 import { useWaitingWrites } from "@/hooks/useQueue";
 
@@ -69,7 +70,7 @@ export function LooseEnds({ looseEnds, hint }: Props): ReactNode {
                   icon={ICONS[kind]}
                   title={t(`payroll.looseEnds.${name}`)}
                   subtitle={[employeeName, format.date(date), ...extent].join(" · ")}
-                  trailing={isWaiting(end) && <Badge tone="amber" label={t("sync.badge")} />}
+                  trailing={isWaiting(end) && <WaitingBadge />}
                   onPress={() => settle(end)}
                 />
               );

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Card, Columns, IconButton, Row, Section, Text, ValueLine } from "@/components/kit";
-import { useSignedWon } from "@/components/payroll/useSignedWon";
 import { useFormat } from "@/hooks/useFormat";
 
 import { AddedLineSheet } from "./AddedLineSheet";
@@ -21,7 +20,6 @@ export function OwnersEntries({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const signedWon = useSignedWon();
   const [editing, setEditing] = useState<number | "deductions" | "payDate">();
   const { adjustments, deductions } = payslip;
   const isDraft = payslip.status === "draft";
@@ -48,7 +46,7 @@ export function OwnersEntries({
               {adjustments.map(({ label, amount }, place) => (
                 <Row key={place}>
                   <View style={styles.fill}>
-                    <ValueLine label={label} value={signedWon(amount)} />
+                    <ValueLine label={label} value={format.signedWon(amount)} />
                   </View>
                   {isDraft && (
                     <IconButton

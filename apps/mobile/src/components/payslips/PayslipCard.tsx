@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { MessageCard, RecordCard } from "@/components/kit";
 import { useFormat } from "@/hooks/useFormat";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { StandingBadge, standingAmong } from "./StandingBadge";
 
@@ -48,7 +48,7 @@ export function PayslipCard({ payslip, among }: Props): ReactNode {
 
 export function NoPayslips(): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   return (
     <MessageCard
       icon="receipt-outline"

@@ -2,12 +2,12 @@ import { getPayslipDocument, isUnpriced, type Payslip } from "@staff-payroll/api
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SharePdfButton } from "@/components/contracts/SharePdfButton";
+import { SharePdfButton } from "@/components/documents/SharePdfButton";
 import { Banner, Card, Page, type Readable, Section, ValueLine } from "@/components/kit";
 import { useMarkSeen } from "@/components/notices/useInbox";
 import { PayLineRow } from "@/components/payroll/PayLineRow";
 import { useFormat } from "@/hooks/useFormat";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 import { OwnersEntries } from "./OwnersEntries";
 import { PayslipCard, useWhoseText } from "./PayslipCard";
@@ -21,7 +21,7 @@ import { WorkDone } from "./WorkDone";
 export function PayslipPage({ payslip, read }: { payslip: Payslip; read: Readable }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   const steps = usePayslipSteps(payslip);
   const { id, status, revisions, review } = payslip;
   const title = t("payslips.ofMonth", { month: format.month(payslip.month) });

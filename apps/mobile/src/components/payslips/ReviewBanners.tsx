@@ -2,11 +2,11 @@ import type { Payslip } from "@staff-payroll/api/payslips";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Findings } from "@/components/contracts/Findings";
+import { FindingBanners } from "@/components/guide/FindingBanners";
 import { Banner } from "@/components/kit";
 import { LooseEnds } from "@/components/payroll/LooseEnds";
 import { UnsignedBanner } from "@/components/payroll/PayCaveats";
-import { useSignedWon } from "@/components/payroll/useSignedWon";
+import { useFormat } from "@/hooks/useFormat";
 
 import type { PayslipSteps } from "./usePayslipSteps";
 
@@ -19,7 +19,7 @@ export function ReviewBanners({
   steps: PayslipSteps;
 }): ReactNode {
   const { t } = useTranslation();
-  const signedWon = useSignedWon();
+  const format = useFormat();
   if (!payslip.review) return null;
   const { difference, waitingFor, warnings, unsignedContractId } = payslip.review;
   const recalculate = {
@@ -36,7 +36,7 @@ export function ReviewBanners({
           message={
             difference === 0
               ? t("payslips.outdated.hours")
-              : t("payslips.outdated.amount", { amount: signedWon(difference) })
+              : t("payslips.outdated.amount", { amount: format.signedWon(difference) })
           }
           action={steps.isWaiting ? undefined : recalculate}
         />
@@ -44,7 +44,7 @@ export function ReviewBanners({
       {payslip.net < 0 && (
         <Banner tone="red" topic="payslips" message={t("payslips.negativeNet")} />
       )}
-      <Findings findings={warnings} />
+      <FindingBanners findings={warnings} />
       {unsignedContractId && <UnsignedBanner contractId={unsignedContractId} />}
       <LooseEnds
         looseEnds={waitingFor}

@@ -4,14 +4,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/kit";
-import { useSignedWon } from "@/components/payroll/useSignedWon";
 import { useFormat } from "@/hooks/useFormat";
 
 /** Leads from a replaced payslip to the latest, and on a revision says what is still to be paid. */
 export function RevisionBanner({ payslip }: { payslip: Payslip }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const signedWon = useSignedWon();
   const latest = payslip.revisions.find(({ revision }) => revision > payslip.revision);
   if (latest) {
     const open = (): void => router.replace(`/payslips/${latest.id}`);
@@ -24,7 +22,7 @@ export function RevisionBanner({ payslip }: { payslip: Payslip }): ReactNode {
   const message = t("payslips.sinceSent", {
     revision: before.revision,
     net: format.won(before.net),
-    difference: signedWon(payslip.net - before.net),
+    difference: format.signedWon(payslip.net - before.net),
   });
   return <Banner tone="blue" message={message} />;
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/kit";
-import { useSession } from "@/hooks/useSession";
+import { useIsOwner } from "@/hooks/useSession";
 
 const TONES = {
   draft: "neutral",
@@ -36,7 +36,7 @@ export function standingOnPayroll(row: PayrollRow): Standing | null {
 /** Staff see only sent payslips, so theirs say just whether one is new or replaced. */
 export function StandingBadge({ standing }: { standing: Standing | null }): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useSession().membership?.role === "owner";
+  const isOwner = useIsOwner();
   if (!standing || (!isOwner && standing === "sent")) return null;
   if (!isOwner && standing === "unseen")
     return <Badge tone="blue" label={t("payslips.status.fresh")} />;

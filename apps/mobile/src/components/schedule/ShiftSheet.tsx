@@ -19,7 +19,7 @@ import {
   useConfirm,
   useSchemaForm,
 } from "@/components/kit";
-import { useFormat } from "@/hooks/useFormat";
+import { NO_VALUE, useFormat } from "@/hooks/useFormat";
 
 import { useHoursText } from "./useHoursText";
 import { useShiftWrites } from "./useShiftWrites";
@@ -124,7 +124,7 @@ export function ShiftSheet({ subject, week, onOpen }: Props): ReactNode {
       </Columns>
       <CalculatedValue
         label={t("schedule.workTime")}
-        value={planned ? format.duration(workMinutes(planned)) : "–"}
+        value={planned ? format.duration(workMinutes(planned)) : NO_VALUE}
         note={planned && hoursText(planned)}
       />
       {!form.isDirty &&

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Findings } from "@/components/contracts/Findings";
+import { FindingBanners } from "@/components/guide/FindingBanners";
 import {
   Banner,
   Button,
@@ -27,7 +27,7 @@ function FinalPay({ id }: { id: string }): ReactNode {
     <Loaded read={useRead(getLeaving, { params: { id } })} cards={1}>
       {({ warnings, payslipId }) => (
         <>
-          <Findings findings={warnings} />
+          <FindingBanners findings={warnings} />
           {payslipId ? (
             <Button
               variant="outline"

@@ -13,6 +13,7 @@ import {
   RecordCard,
   SearchBox,
 } from "@/components/kit";
+import { WaitingBadge } from "@/components/sync/WaitingBadge";
 import { useFormat } from "@/hooks/useFormat";
 import { useWaitingWrites } from "@/hooks/useQueue";
 import { useRead } from "@/hooks/useRead";
@@ -104,7 +105,7 @@ export function StaffList(): ReactNode {
               key={key}
               title={body.name}
               subtitle={phoneText(body.phone)}
-              badge={<Badge label={t("sync.badge")} tone="amber" />}
+              badge={<WaitingBadge />}
             />
           ))}
         </>

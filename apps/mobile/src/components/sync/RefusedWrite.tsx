@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { type Action, Banner } from "@/components/kit";
 import { mayOpen } from "@/components/shell/access";
+import { openTab } from "@/components/shell/open-tab";
 import type { QueuedWrite } from "@/domain/queued-write";
 import { useQueue } from "@/hooks/useQueue";
 import { useSession } from "@/hooks/useSession";
@@ -26,8 +27,7 @@ function useWayBack({ key, storeId, typed }: QueuedWrite): Action | undefined {
     async onPress() {
       await chooseStore(store.storeId);
       const href = { pathname, params: typed.sheet ? params : { ...params, refill: key } };
-      // Go back to the tabs rather than stack a second set of them.
-      if (pathname.startsWith("/(tabs)") && router.canDismiss()) router.dismissTo(href);
+      if (pathname.startsWith("/(tabs)")) openTab(href);
       else router.navigate(href);
     },
   };

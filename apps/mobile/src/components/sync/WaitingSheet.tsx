@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, Banner, Button, RecordCard, Sheet, Text, useConfirm } from "@/components/kit";
+import { Banner, Button, RecordCard, Sheet, Text, useConfirm } from "@/components/kit";
 import { useOnline } from "@/hooks/useOnline";
 import { useQueue } from "@/hooks/useQueue";
 
 import { useWriteName } from "./useWriteName";
+import { WaitingBadge } from "./WaitingBadge";
 
 export function WaitingSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -34,11 +35,7 @@ export function WaitingSheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       <Text colour="muted">{t("sync.explanation")}</Text>
       {waiting.map((write, place) => (
-        <RecordCard
-          key={write.key}
-          title={nameOf(write)}
-          badge={<Badge tone="amber" label={t("sync.badge")} />}
-        >
+        <RecordCard key={write.key} title={nameOf(write)} badge={<WaitingBadge />}>
           {place === 0 && failure && (
             <Banner
               tone="amber"

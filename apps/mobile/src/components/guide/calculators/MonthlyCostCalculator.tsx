@@ -21,6 +21,7 @@ import { useToday } from "@/hooks/useServerNow";
 
 import { BandChoice } from "../BandChoice";
 import { PayWorking } from "../blocks/Working";
+import { FindingBanners } from "../FindingBanners";
 import { CalculatorPage } from "./CalculatorPage";
 import { currentRate, type LegalRates } from "./rates";
 import { useCalculator } from "./useCalculator";
@@ -38,14 +39,7 @@ function CostWorking({ bands, holidays }: ReplyOf<typeof calculateMonthlyCost>):
       <BandChoice>
         {(band) => (
           <>
-            {bands[band].findings.map(({ kind, message, topic }) => (
-              <Banner
-                key={message}
-                tone={kind === "belowMinimumWage" ? "red" : "amber"}
-                message={message}
-                topic={topic}
-              />
-            ))}
+            <FindingBanners findings={bands[band].findings} />
             <PayWorking title={format.band(band)} {...bands[band]} />
           </>
         )}

@@ -5,7 +5,11 @@ import { Banner } from "@/components/kit";
 
 export const blocksSending = ({ kind }: FindingReply): boolean => kind === "belowMinimumWage";
 
-export function Findings({ findings = [] }: { findings?: readonly FindingReply[] }): ReactNode {
+export function FindingBanners({
+  findings = [],
+}: {
+  findings?: readonly FindingReply[];
+}): ReactNode {
   return findings.map((found) => (
     <Banner
       key={found.message}
