@@ -1,8 +1,5 @@
-import { randomUUID } from "node:crypto";
-
 import { decideCorrection, requestCorrection } from "@staff-payroll/api/corrections";
 import { publishShifts, saveShifts } from "@staff-payroll/api/shifts";
-import { updateEmployee } from "@staff-payroll/api/staff";
 import { datesFromTo, weekdayOf } from "@staff-payroll/labour-law/calendar";
 
 import { clockBetween } from "../../apps/server/src/__tests__/support/attendance";
@@ -13,7 +10,8 @@ import {
 } from "../../apps/server/src/__tests__/support/contracts";
 import { issuePayslip, payrollRowOf } from "../../apps/server/src/__tests__/support/payroll";
 import { iso } from "../../apps/server/src/__tests__/support/server";
-import { openShop, termsFrom } from "../../apps/server/src/__tests__/support/shop";
+import { shiftFor } from "../../apps/server/src/__tests__/support/shifts";
+import { endEmployment, openShop, termsFrom } from "../../apps/server/src/__tests__/support/shop";
 
 const BUSY_NOW = "2027-01-06T10:30";
 
@@ -28,7 +26,7 @@ async function formerNightWorker(server, { owner, hire }) {
   const contract = await putUnderContract(owner, leaver, terms);
   await clockBetween(server, leaver, "2026-10-31T22:00", "2026-11-01T07:00");
   await clockBetween(server, leaver, "2026-11-01T16:00", "2026-11-01T19:30");
-  await owner.call(updateEmployee, { params: { id: leaver.id }, body: { endDate: "2026-11-01" } });
+  await endEmployment(owner, leaver, "2026-11-01");
   server.setNow("2026-12-01T00:10");
   const { payslipId } = await payrollRowOf(owner, leaver, "2026-11");
   await issuePayslip(owner, payslipId);
@@ -61,12 +59,7 @@ async function dayWorker(server, { owner, hire }) {
 
 async function planWeek(owner, people) {
   const shiftsOn = (from, to) =>
-    people.flatMap(({ id: employeeId }) =>
-      weekdaysIn(from, to).map((date) => ({
-        ...{ id: randomUUID(), employeeId, date },
-        ...{ start: "09:00", end: "18:00", breakMin: 60 },
-      })),
-    );
+    people.flatMap((person) => weekdaysIn(from, to).map((date) => shiftFor(person, date)));
   await owner.call(saveShifts, { body: { shifts: shiftsOn("2027-01-04", "2027-01-07") } });
   await owner.call(publishShifts, { body: { from: "2027-01-04", to: "2027-01-10" } });
   await owner.call(saveShifts, { body: { shifts: shiftsOn("2027-01-08", "2027-01-08") } });

@@ -1,8 +1,5 @@
-import { randomUUID } from "node:crypto";
-
-import { publishShifts, saveShifts } from "@staff-payroll/api/shifts";
-
 import { putUnderContract } from "../../apps/server/src/__tests__/support/contracts";
+import { putOnSchedule, shiftFor } from "../../apps/server/src/__tests__/support/shifts";
 import { openShop, termsFrom } from "../../apps/server/src/__tests__/support/shop";
 
 export const WEEK = { from: "2027-01-04", to: "2027-01-10" };
@@ -13,10 +10,7 @@ export async function shopWithSchedule(server) {
   const manager = await hire({ name: "박매니저", isManager: true });
   const worker = await hire();
   await putUnderContract(owner, worker, termsFrom(WEEK.from));
-  const hours = { start: "09:00", end: "18:00", breakMin: 60 };
-  const shift = { id: randomUUID(), employeeId: worker.id, date: "2027-01-07", ...hours };
-  await owner.call(saveShifts, { body: { shifts: [shift] } });
-  await owner.call(publishShifts, { body: WEEK });
+  await putOnSchedule(owner, shiftFor(worker, "2027-01-07"));
   return { owner, manager, worker };
 }
 

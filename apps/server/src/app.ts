@@ -11,6 +11,7 @@ import { contractRoutes } from "./contracts/routes";
 import { figureRoutes } from "./figures/routes";
 import { calculatorRoutes } from "./guide/calculators";
 import { guideRoutes } from "./guide/routes";
+import { healthRoutes } from "./health/routes";
 import { answerError } from "./http/answer-error";
 import { mountRoutes } from "./http/mount";
 import { describeApi } from "./http/openapi";
@@ -22,7 +23,6 @@ import { estimateRoutes } from "./pay/routes";
 import { scheduleRoutes } from "./schedule/routes";
 import { payrollRoutes } from "./payroll/routes";
 import { payslipRoutes } from "./payslips/routes";
-import { serviceRoutes } from "./service/routes";
 import type { Services } from "./services";
 import { inviteRoutes } from "./staff/invites";
 import { staffRoutes } from "./staff/routes";
@@ -31,7 +31,7 @@ import { storeRoutes } from "./stores/routes";
 import { weatherRoutes } from "./weather/routes";
 
 export const ROUTES: readonly Route[] = [
-  ...serviceRoutes,
+  ...healthRoutes,
   ...signInRoutes,
   ...accountRoutes,
   ...storeRoutes,

@@ -1,5 +1,5 @@
-import type { getHealth } from "@staff-payroll/api/service";
 import type { ReplyOf } from "@staff-payroll/api/endpoint";
+import type { getHealth } from "@staff-payroll/api/health";
 import type { Instant } from "@staff-payroll/labour-law/calendar";
 
 import type { Database } from "./database/database";

@@ -4,9 +4,9 @@ import type { FastifyBaseLogger } from "fastify";
 
 import { answeredWrites, attempts, signInCodes } from "./database/tables/accounts";
 import { prepareForNewYear } from "./guide/new-year";
-import { safeToLog } from "./http/answer-error";
 import type { Moment } from "./http/route";
 import { makeDueDrafts } from "./payslips/drafts";
+import { safeToLog } from "./safe-to-log";
 import type { Services } from "./services";
 
 async function forgetExpired({ db, now }: Moment): Promise<void> {

@@ -75,6 +75,13 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return dayNumberOf(to) - dayNumberOf(from);
 }
 
+/** Null is a day that never comes, as an open end is. */
+export function earlierOf(a: IsoDate, b: IsoDate | null): IsoDate;
+export function earlierOf(a: IsoDate | null, b: IsoDate | null): IsoDate | null;
+export function earlierOf(a: IsoDate | null, b: IsoDate | null): IsoDate | null {
+  return a === null || (b !== null && b < a) ? b : a;
+}
+
 /** Both ends included. */
 export function datesFromTo(from: IsoDate, to: IsoDate): IsoDate[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => plusDays(from, days));

@@ -1,5 +1,5 @@
 import type { ReplyOf } from "@staff-payroll/api/endpoint";
-import { getHealth } from "@staff-payroll/api/service";
+import { getHealth } from "@staff-payroll/api/health";
 import type { Instant } from "@staff-payroll/labour-law/calendar";
 import { createStore } from "zustand/vanilla";
 

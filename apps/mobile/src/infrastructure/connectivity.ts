@@ -1,5 +1,5 @@
 import { addEventListener, configure, refresh } from "@react-native-community/netinfo";
-import { getHealth } from "@staff-payroll/api/service";
+import { getHealth } from "@staff-payroll/api/health";
 import { Platform } from "react-native";
 
 import type { ConnectivityPort } from "@/domain/server";

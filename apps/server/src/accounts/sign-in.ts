@@ -11,9 +11,9 @@ import { and, eq, gt, lt, ne, sql } from "drizzle-orm";
 
 import { only } from "../database/database";
 import { sessions, signInCodes, users } from "../database/tables/accounts";
-import { safeToLog } from "../http/answer-error";
 import { Refusal } from "../http/refusal";
 import { type Moment, route } from "../http/route";
+import { safeToLog } from "../safe-to-log";
 import { countAttempt } from "./attempts";
 import { findCaller } from "./caller";
 import { accountReply } from "./reply";

@@ -19,7 +19,7 @@ import {
 } from "./plan";
 import { isAtWork, type Times } from "./record";
 
-interface StatedTimes {
+export interface StatedTimes {
   inAt: Instant;
   outAt?: Instant | null;
   breakMin?: number | null;

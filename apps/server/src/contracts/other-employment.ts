@@ -1,3 +1,4 @@
+import { earlierOf } from "@staff-payroll/labour-law/calendar";
 import { dateText, inBothLanguages } from "@staff-payroll/labour-law/language";
 
 import type { Db } from "../database/database";
@@ -5,12 +6,12 @@ import type { ContractRow } from "../database/tables/contracts";
 import type { EmployeeRow } from "../database/tables/staff";
 import { Refusal } from "../http/refusal";
 import { findSpells } from "../staff/employee";
-import { earlier, findPricingContracts, shareADay } from "./terms-in-force";
+import { findPricingContracts, shareADay } from "./terms-in-force";
 
 function cutShort(contracts: readonly ContractRow[], { endDate }: EmployeeRow): ContractRow[] {
   return contracts.map((contract) => ({
     ...contract,
-    endDate: earlier(contract.endDate, endDate),
+    endDate: earlierOf(contract.endDate, endDate),
   }));
 }
 

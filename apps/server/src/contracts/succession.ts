@@ -1,5 +1,5 @@
 // How a new contract takes its place among an employee's others.
-import { type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
+import { earlierOf, type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
 import { dateText } from "@staff-payroll/labour-law/language";
 
 import type { Db } from "../database/database";
@@ -9,7 +9,7 @@ import { Refusal } from "../http/refusal";
 import type { Moment } from "../http/route";
 import { changeContract } from "./contract";
 import { refuseDaysOfOtherEmployment } from "./other-employment";
-import { earlier, findPricingContracts, shareADay, stretchOf } from "./terms-in-force";
+import { findPricingContracts, shareADay, stretchOf } from "./terms-in-force";
 
 /** A contract that only fills a gap has no rivals, and so changes no other. */
 async function findRivals(db: Db, contract: ContractRow): Promise<ContractRow[]> {
@@ -54,7 +54,7 @@ export async function makeWayForOffer(
   if (employee.endDate && employee.endDate < startDate) throw startsAfterLeaving(employee.endDate);
   await refuseDaysOfOtherEmployment(db, employee, [offer], "startDate");
   for (const rival of await findRivals(db, offer)) {
-    const lastDay = earlier(stretchOf(rival).endDate, employee.endDate);
+    const lastDay = earlierOf(stretchOf(rival).endDate, employee.endDate);
     const outlastsOffer = endDate !== null && (lastDay === null || lastDay > endDate);
     if (outlastsOffer && (endDate < today || rival.startDate > startDate))
       throw uncoversDays(rival, endDate);

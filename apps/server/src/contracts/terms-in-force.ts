@@ -1,4 +1,4 @@
-import { type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
+import { earlierOf, type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
 import type { ContractTerms } from "@staff-payroll/labour-law/terms";
 import { and, desc, eq, isNotNull, or } from "drizzle-orm";
 
@@ -14,11 +14,6 @@ export interface TermsInForce extends ContractTerms {
   signed: boolean;
 }
 
-/** Of two last days, where null is never. */
-export function earlier(a: IsoDate | null, b: IsoDate | null): IsoDate | null {
-  return a === null || (b !== null && b < a) ? b : a;
-}
-
 function isEmpty({ startDate, endDate }: TermsInForce): boolean {
   return endDate !== null && endDate < startDate;
 }
@@ -26,7 +21,7 @@ function isEmpty({ startDate, endDate }: TermsInForce): boolean {
 /** From its start until it ends or is replaced. */
 export function stretchOf(contract: ContractRow): TermsInForce {
   const { startDate, replacedFrom, payType, wage, weeklyHoliday, days } = contract;
-  const endDate = earlier(contract.endDate, replacedFrom && plusDays(replacedFrom, -1));
+  const endDate = earlierOf(contract.endDate, replacedFrom && plusDays(replacedFrom, -1));
   return {
     startDate,
     endDate,
@@ -42,12 +37,12 @@ export function stretchOf(contract: ContractRow): TermsInForce {
 export function shareADay(one: ContractRow, another: ContractRow): boolean {
   const [a, b] = [stretchOf(one), stretchOf(another)];
   const startDate = a.startDate > b.startDate ? a.startDate : b.startDate;
-  return !isEmpty({ ...a, startDate, endDate: earlier(a.endDate, b.endDate) });
+  return !isEmpty({ ...a, startDate, endDate: earlierOf(a.endDate, b.endDate) });
 }
 
 /** What is left of a stretch on either side of another. */
 function without(stretch: TermsInForce, taken: TermsInForce): TermsInForce[] {
-  const before = { ...stretch, endDate: earlier(stretch.endDate, plusDays(taken.startDate, -1)) };
+  const before = { ...stretch, endDate: earlierOf(stretch.endDate, plusDays(taken.startDate, -1)) };
   if (taken.endDate === null) return [before];
   const resumes = plusDays(taken.endDate, 1);
   return [

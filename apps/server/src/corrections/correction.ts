@@ -2,6 +2,7 @@ import { type Correction, CORRECTIONS_LISTED } from "@staff-payroll/api/correcti
 import type { Instant } from "@staff-payroll/labour-law/calendar";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
+import type { StatedTimes } from "../attendance/proposal";
 import { timesReply } from "../attendance/record";
 import { type Db, only } from "../database/database";
 import {
@@ -42,6 +43,11 @@ export async function findCorrections(
 
 export async function correctionReply(db: Db, id: string): Promise<Correction> {
   return only(await findCorrections(db, eq(corrections.id, id)));
+}
+
+/** A request with no clock-out settles no break. */
+export function timesAskedIn({ reqIn, reqOut, breakMin, breakAt }: CorrectionRow): StatedTimes {
+  return { inAt: reqIn, outAt: reqOut, ...(breakMin !== null && { breakMin, breakAt }) };
 }
 
 /** Whose payslip, and which month's, waits for a request about these times. */

@@ -9,7 +9,7 @@ import { only } from "../database/database";
 import { type AttendanceRow, type CorrectionRow, corrections } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import type { RequestContext, StoreContext } from "../http/route";
-import { decisionOn, filedUnder } from "./correction";
+import { decisionOn, filedUnder, timesAskedIn } from "./correction";
 import { REQUEST_FIELD_NAMES } from "./request";
 
 const NOTICE_TITLES = {
@@ -20,13 +20,13 @@ const NOTICE_TITLES = {
 /** The times are checked afresh: other records and the schedule may have changed meanwhile. */
 function approve(
   context: StoreContext,
-  { employeeId, reqIn, reqOut, breakMin, breakAt, reason }: CorrectionRow,
+  request: CorrectionRow,
   record: AttendanceRow | undefined,
 ): Promise<AttendanceRow> {
-  const stated = { inAt: reqIn, outAt: reqOut, ...(breakMin !== null && { breakMin, breakAt }) };
+  const { employeeId, reason } = request;
   return applyProposal(
     context,
-    { employeeId, record, stated, fieldNames: REQUEST_FIELD_NAMES },
+    { employeeId, record, stated: timesAskedIn(request), fieldNames: REQUEST_FIELD_NAMES },
     { kind: "approved", reason },
   );
 }

@@ -5,8 +5,8 @@ import { and, eq, gte, notExists, type SQL } from "drizzle-orm";
 
 import { notices } from "../database/tables/notices";
 import { stores } from "../database/tables/stores";
+import { takeTurn } from "../database/take-turn";
 import { loadFigures } from "../figures/figures";
-import { takeTurn } from "../http/pipeline";
 import type { Context, Moment } from "../http/route";
 import { announce } from "../live/announce";
 import { type NewNotice, saveNotices } from "../notices/inbox";

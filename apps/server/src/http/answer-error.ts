@@ -1,8 +1,8 @@
 import { FigureMissingError } from "@staff-payroll/labour-law/figures";
-import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { isOutage } from "../database/outage";
+import { safeToLog } from "../safe-to-log";
 import { languageOf } from "./input";
 import { Refusal, tooManyRequests } from "./refusal";
 
@@ -21,19 +21,6 @@ function refusalFor(error: FastifyError | Error): Refusal | undefined {
     ko: "요청을 읽을 수 없어요. 주소와 JSON 본문을 확인해 주세요.",
     en: "The request could not be read. Check its address and its JSON body.",
   });
-}
-
-function codeOf(cause?: NodeJS.ErrnoException): string | undefined {
-  return cause?.code ?? cause?.message;
-}
-
-/** A failed query's own message lists its values, which may be a phone number or a position. */
-export function safeToLog(error: unknown): object {
-  if (error instanceof DrizzleQueryError) {
-    return { query: error.query, code: codeOf(error.cause) };
-  }
-  if (!(error instanceof Error)) return { stack: String(error) };
-  return { stack: error.stack, code: codeOf(error.cause as Error | undefined) };
 }
 
 const FAILED = new Refusal(500, "serverError", {

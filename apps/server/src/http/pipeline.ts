@@ -1,10 +1,9 @@
 import { steadyPartOf } from "@staff-payroll/api/endpoint";
 import { seoulDateOf } from "@staff-payroll/labour-law/calendar";
-import { sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 
 import { findCaller } from "../accounts/caller";
-import type { Db } from "../database/database";
+import { takeTurn } from "../database/take-turn";
 import { announce } from "../live/announce";
 import { type NewNotice, saveNotices } from "../notices/inbox";
 import type { Services } from "../services";
@@ -14,13 +13,6 @@ import { headerOf, languageOf, parseInput } from "./input";
 import { Refusal } from "./refusal";
 import type { Context, Route } from "./route";
 import { checkVersion } from "./version";
-
-/** Writes to one store take turns, which rules out every race between them at no cost to a small shop. */
-export async function takeTurn(transaction: Db, storeOrUserId: string): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${storeOrUserId}, 0))`,
-  );
-}
 
 /** What every request goes through: who is asking, whether they may, and for a write, exactly once. */
 export async function runRoute(

@@ -1,8 +1,8 @@
 import { sql } from "drizzle-orm";
 
 import type { NoticeRow } from "../database/tables/notices";
-import { safeToLog } from "../http/answer-error";
 import type { Context } from "../http/route";
+import { safeToLog } from "../safe-to-log";
 
 export const LIVE_CHANNEL = "live";
 

@@ -2,6 +2,7 @@ import type { Instant } from "@staff-payroll/labour-law/calendar";
 import type { PlannedSpan } from "@staff-payroll/labour-law/terms";
 
 import { type Plan, plannedBreakOf, plannedSpansOn, spanOfClockIn } from "../attendance/plan";
+import { hasLeft } from "../staff/employee";
 import type { DatedRecord, WorkHistory } from "./work-history";
 
 export function planOf({ employee, terms, shifts }: WorkHistory): Plan {
@@ -28,7 +29,7 @@ export function completeAsPlanned(history: WorkHistory, now: Instant): DatedReco
   const toCome = history.shifts.filter(
     (shift) =>
       now < shift.endAt &&
-      shift.date <= (plan.endDate ?? shift.date) &&
+      !hasLeft(history.employee, shift.date) &&
       !history.marks.some(({ date }) => date === shift.date) &&
       !records.some((record) => record.shiftId === shift.id || overlaps(record, shift)),
   );

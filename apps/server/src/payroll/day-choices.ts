@@ -7,7 +7,8 @@ import { and, eq, isNull } from "drizzle-orm";
 
 import { plannedSpansOn, spanOfClockIn } from "../attendance/plan";
 import { type Proposal, settleTimes } from "../attendance/proposal";
-import { isAtWork } from "../attendance/record";
+import { isAtWork, timesReply } from "../attendance/record";
+import { timesAskedIn } from "../corrections/correction";
 import { only } from "../database/database";
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
@@ -60,10 +61,9 @@ async function withTimes(
     const settled = await settleTimes(pricing, { employeeId: history.employee.id, record, stated });
     const others = history.records.filter(({ id }) => id !== record?.id);
     const supposed = { ...settled, id: "supposed", stillAtWork: isAtWork(settled, pricing.now) };
-    const { inAt, outAt, breakMin, breakAt } = settled;
     return {
       ...outcomeOf(day, { ...history, records: [...others, supposed] }),
-      times: { inAt: isoOf(inAt), outAt: isoOf(outAt), breakMin, breakAt: isoOf(breakAt) },
+      times: timesReply(settled),
     };
   } catch (error) {
     if (error instanceof Refusal) return undefined;
@@ -82,10 +82,10 @@ async function decisions(day: DayInQuestion): Promise<DayChoice[]> {
   const choices: DayChoice[] = [];
   for (const request of pending.get(employeeId) ?? []) {
     if (request.workDate !== day.date) continue;
-    const { id, version, reason, reqIn, reqOut, breakMin, breakAt } = request;
+    const { id, version, reason } = request;
     const priced = await withTimes(day, {
       record: day.records.find((record) => record.id === request.attendanceId),
-      stated: { inAt: reqIn, outAt: reqOut, ...(breakMin !== null && { breakMin, breakAt }) },
+      stated: timesAskedIn(request),
     });
     if (priced) choices.push({ ...priced, action: "approve", id, version, reason });
     choices.push({ action: "reject", id, version, changes: [], verdict: null });

@@ -8,10 +8,11 @@ import { type Db, only } from "../database/database";
 import { dayMarks } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
 import { route, type StoreContext } from "../http/route";
+import { hasLeft } from "../staff/employee";
 import { findWorkHistories, type WorkHistory } from "./work-history";
 
 export function isDueToWork({ employee, terms, shifts }: WorkHistory, date: IsoDate): boolean {
-  if (date > (employee.endDate ?? date)) return false;
+  if (hasLeft(employee, date)) return false;
   return contractDayOn(terms, date) !== undefined || shifts.some((shift) => shift.date === date);
 }
 

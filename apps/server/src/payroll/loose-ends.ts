@@ -7,10 +7,12 @@ import {
 } from "@staff-payroll/labour-law/calendar";
 import { WARNING_TOPICS } from "@staff-payroll/labour-law/checks";
 import type { MonthPay } from "@staff-payroll/labour-law/pay";
-import { and, between, eq } from "drizzle-orm";
+import { and, between } from "drizzle-orm";
 
+import { isPending } from "../corrections/correction";
 import { type Db, groupByEmployee } from "../database/database";
 import { type CorrectionRow, corrections } from "../database/tables/attendance";
+import { hasLeft } from "../staff/employee";
 import { type StaffScope, within } from "../staff/scope";
 import { daysBehind, type WorkHistory } from "./work-history";
 
@@ -27,7 +29,7 @@ export async function findPendingCorrections(
       .where(
         and(
           within(corrections, scope),
-          eq(corrections.status, "pending"),
+          isPending,
           between(corrections.workDate, ...daysBehind(month)),
         ),
       ),
@@ -57,7 +59,7 @@ export function looseEndsOf(
 
   const looseEnds: LooseEnd[] = [];
   for (const { kind, date } of found) {
-    const afterEndDate = date > (employee.endDate ?? date);
+    const afterEndDate = hasLeft(employee, date);
     // One contract settles every day that lacked one.
     const earlier =
       kind === "noContract" &&

@@ -5,8 +5,8 @@ import { calculatePay, type MonthPay, type PayInput } from "@staff-payroll/labou
 
 import type { EmployeeRow } from "../database/tables/staff";
 import { loadFigures } from "../figures/figures";
-import { safeToLog } from "../http/answer-error";
 import type { StoreContext } from "../http/route";
+import { safeToLog } from "../safe-to-log";
 import { completeAsPlanned } from "./as-planned";
 import type { WorkHistory } from "./work-history";
 

@@ -1,4 +1,5 @@
 import {
+  earlierOf,
   firstDayOf,
   type IsoDate,
   lastDayOf,
@@ -13,10 +14,6 @@ import type { YearlyFigures } from "@staff-payroll/labour-law/figures";
 export interface PayCalendar {
   store: { payDay: number };
   figures: YearlyFigures;
-}
-
-function earlierOf(a: IsoDate, b: IsoDate): IsoDate {
-  return a < b ? a : b;
 }
 
 /**

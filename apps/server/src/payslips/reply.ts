@@ -12,7 +12,7 @@ import { type Grounds, type OpenPayslip, openPayslip } from "./open-payslip";
 import { findLatestPayslips, findPayslips, frozenTotalOf, type PayslipHead } from "./queries";
 
 /** Staff see a payslip only once it is sent. */
-export function visibleTo({ role }: StoreContext): SQL | undefined {
+export function sentUnlessOwner({ role }: StoreContext): SQL | undefined {
   return role === "owner" ? undefined : eq(payslips.status, "sent");
 }
 
@@ -60,7 +60,7 @@ export async function payslipReply(
     context.db,
     eq(payslips.employeeId, head.employeeId),
     eq(payslips.month, head.month),
-    visibleTo(context),
+    sentUnlessOwner(context),
   );
   const reviewed = context.role === "owner" && revisions[0]?.id === id;
   return {

@@ -6,31 +6,31 @@ import {
 } from "@staff-payroll/api/payslips";
 import { monthOf } from "@staff-payroll/labour-law/calendar";
 import { checkLeaving } from "@staff-payroll/labour-law/checks";
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { findTermsInForce } from "../contracts/terms-in-force";
 import { payslips } from "../database/tables/payslips";
 import { findingReply } from "../http/replies";
 import { route } from "../http/route";
 import { findEmployee } from "../staff/employee";
+import { visibleTo } from "../staff/worker";
 import { isPremature, makeDueDrafts, openDrafts } from "./drafts";
 import { payslipLifecycleRoutes } from "./lifecycle";
 import { openPayslip } from "./open-payslip";
 import { payslipHtml } from "./PayslipSheet";
 import { findPayslips } from "./queries";
-import { payslipReply, summaryOf, visibleTo } from "./reply";
+import { payslipReply, sentUnlessOwner, summaryOf } from "./reply";
 
 export const payslipRoutes = [
   route(listPayslips, async (context) => {
-    const { db, today, store, role, employeeIds, query } = context;
+    const { db, today, store, role, query } = context;
     const { employeeId } = query;
     if (role === "owner") await makeDueDrafts(context, { storeId: store.id, employeeId });
     const heads = await findPayslips(
       db,
-      eq(payslips.storeId, store.id),
+      visibleTo(context, payslips),
       employeeId ? eq(payslips.employeeId, employeeId) : undefined,
-      role === "owner" ? undefined : inArray(payslips.employeeId, employeeIds),
-      visibleTo(context),
+      sentUnlessOwner(context),
     );
     return heads.filter((head) => !isPremature(head, today)).map(summaryOf);
   }),

@@ -17,16 +17,16 @@ export async function findStaffById({ db, store }: StoreContext): Promise<Staff>
   return new Map(staff.map((person) => [person.id, person]));
 }
 
-function workerOf(staff: Staff, { employeeId }: ShiftInput): EmployeeRow {
+function personOn(staff: Staff, { employeeId }: ShiftInput): EmployeeRow {
   const person = staff.get(employeeId);
   if (!person) throw notFound();
   return person;
 }
 
 export function checkStillEmployed(staff: Staff, planned: readonly ShiftInput[]): void {
-  const tooLate = planned.find((shift) => hasLeft(workerOf(staff, shift), shift.date));
+  const tooLate = planned.find((shift) => hasLeft(personOn(staff, shift), shift.date));
   if (!tooLate) return;
-  const { name } = workerOf(staff, tooLate);
+  const { name } = personOn(staff, tooLate);
   throw new Refusal(409, "afterEndDate", {
     ko: `${dateText(tooLate.date, "ko")} 근무는 ${name} 님의 퇴사일 뒤라서 넣을 수 없어요.`,
     en: `${name} cannot have a shift on ${dateText(tooLate.date, "en")}, which is after their end date.`,
@@ -53,7 +53,7 @@ async function checkNoOverlap(
       const next = own[place + 1];
       if (!next || !overlap(shift, next)) return;
       const { date, start, end } = ids.has(shift.id) ? next : shift;
-      const { name } = workerOf(staff, shift);
+      const { name } = personOn(staff, shift);
       throw new Refusal(409, "shiftOverlap", {
         ko: `${name} 님의 ${dateText(date, "ko")} ${start}–${end} 근무와 시간이 겹쳐요.`,
         en: `This overlaps ${name}'s shift on ${dateText(date, "en")}, ${start}–${end}.`,

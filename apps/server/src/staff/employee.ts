@@ -9,8 +9,8 @@ import { type EmployeeRow, employees } from "../database/tables/staff";
 import { isoOf } from "../http/replies";
 import { employeesWithin, type StaffScope } from "./scope";
 
-export function hasLeft({ endDate }: Pick<EmployeeRow, "endDate">, today: IsoDate): boolean {
-  return endDate !== null && endDate < today;
+export function hasLeft({ endDate }: Pick<EmployeeRow, "endDate">, on: IsoDate): boolean {
+  return endDate !== null && endDate < on;
 }
 
 export function roleOf(employee: EmployeeRow, today: IsoDate): Role {

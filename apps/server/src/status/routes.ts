@@ -3,6 +3,7 @@ import { type IsoDate, monthOf, plusDays } from "@staff-payroll/labour-law/calen
 import { isPaidHoliday } from "@staff-payroll/labour-law/pay";
 import { and, eq } from "drizzle-orm";
 
+import { isPending } from "../corrections/correction";
 import { corrections } from "../database/tables/attendance";
 import { route } from "../http/route";
 import { planOf } from "../payroll/as-planned";
@@ -54,7 +55,7 @@ export const statusRoutes = [
     const histories = await findWorkBetween(context, { storeId: store.id }, days);
     const status = whoIsIn(pricing, histories);
     if (role !== "owner") return status;
-    const pending = and(eq(corrections.storeId, store.id), eq(corrections.status, "pending"));
+    const pending = and(eq(corrections.storeId, store.id), isPending);
     return {
       ...status,
       pendingCorrections: await db.$count(corrections, pending),

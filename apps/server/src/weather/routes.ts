@@ -3,10 +3,10 @@ import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
 import { eq } from "drizzle-orm";
 
 import { weatherCache } from "../database/tables/stores";
-import { safeToLog } from "../http/answer-error";
 import { Refusal } from "../http/refusal";
 import { isoOf } from "../http/replies";
 import { route, type StoreContext } from "../http/route";
+import { safeToLog } from "../safe-to-log";
 
 const FRESH_FOR_MS = 30 * MINUTE_MS;
 

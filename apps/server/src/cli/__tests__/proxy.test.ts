@@ -1,5 +1,5 @@
 import { requestCode } from "@staff-payroll/api/accounts";
-import { getHealth } from "@staff-payroll/api/service";
+import { getHealth } from "@staff-payroll/api/health";
 import { expect, test } from "vitest";
 
 import { newStorage, serveCommand, startWebhook } from "../../__tests__/support/command";

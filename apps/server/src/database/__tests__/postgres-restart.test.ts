@@ -1,4 +1,4 @@
-import { getHealth } from "@staff-payroll/api/service";
+import { getHealth } from "@staff-payroll/api/health";
 import { expect, onTestFinished, test } from "vitest";
 
 import { findPostgres, NO_POSTGRES, startCluster } from "../../../../../scripts/postgres";

@@ -1,4 +1,10 @@
-import { type IsoDate, monthOf, plusDays, yearOf } from "@staff-payroll/labour-law/calendar";
+import {
+  earlierOf,
+  type IsoDate,
+  monthOf,
+  plusDays,
+  yearOf,
+} from "@staff-payroll/labour-law/calendar";
 import {
   AVERAGING_DAYS,
   checkContractHours,
@@ -29,8 +35,7 @@ export function termsAhead({ employee, terms }: Person, today: IsoDate): TermsIn
     .map((stretch) => ({
       ...stretch,
       startDate: judgedOn(stretch, today),
-      endDate:
-        [stretch.endDate, employee.endDate].filter((date) => date !== null).sort()[0] ?? null,
+      endDate: earlierOf(stretch.endDate, employee.endDate),
     }))
     .filter(({ startDate, endDate }) => endDate === null || startDate <= endDate);
 }

@@ -1,10 +1,10 @@
-import { getHealth } from "@staff-payroll/api/service";
+import { getHealth } from "@staff-payroll/api/health";
 import { sql } from "drizzle-orm";
 
 import { isoOf } from "../http/replies";
 import { route } from "../http/route";
 
-export const serviceRoutes = [
+export const healthRoutes = [
   route(getHealth, async ({ db, now, services }) => {
     await db.execute(sql`select 1`);
     return { status: "ok" as const, now: isoOf(now), demo: services.demo };

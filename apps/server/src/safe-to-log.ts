@@ -1,0 +1,14 @@
+import { DrizzleQueryError } from "drizzle-orm";
+
+function codeOf(cause?: NodeJS.ErrnoException): string | undefined {
+  return cause?.code ?? cause?.message;
+}
+
+/** A failed query's own message lists its values, which may be a phone number or a position. */
+export function safeToLog(error: unknown): object {
+  if (error instanceof DrizzleQueryError) {
+    return { query: error.query, code: codeOf(error.cause) };
+  }
+  if (!(error instanceof Error)) return { stack: String(error) };
+  return { stack: error.stack, code: codeOf(error.cause as Error | undefined) };
+}
