@@ -15,9 +15,12 @@ const PROBE_AFTER_MS = 10_000;
 /** A lost connection also fails the query that was using it, which is where it gets reported. */
 function survive(): void {}
 
-/** Compiling a query takes some 50 ms, far longer than any of ours takes to run. */
-function withoutJit(client: pg.ClientBase): unknown {
-  return client.query("set jit = off");
+/**
+ * Compiling a query takes some 50 ms, far longer than any of ours takes to run. Dates arrive as
+ * text, so another style than ISO would swap their days and months.
+ */
+function applySettings(client: pg.ClientBase): unknown {
+  return client.query("set jit = off; set datestyle = iso");
 }
 
 /** Kept for as long as its connection, since prepared queries are kept by it. */
@@ -68,7 +71,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
   };
-  const pool = new pg.Pool({ ...config, onConnect: withoutJit })
+  const pool = new pg.Pool({ ...config, onConnect: applySettings })
     .on("error", survive)
     .on("connect", (client) => client.on("error", survive));
   await pool.query("select 1");
