@@ -13,6 +13,7 @@ import { only } from "../database/database";
 import { sessions, signInCodes, users } from "../database/tables/accounts";
 import { Refusal } from "../http/refusal";
 import { type Moment, route } from "../http/route";
+import { announce } from "../live/announce";
 import { safeToLog } from "../safe-to-log";
 import { countAttempt } from "./attempts";
 import { findCaller } from "./caller";
@@ -111,9 +112,13 @@ export const signInRoutes = [
     return {};
   }),
 
-  route(revokeSession, async ({ db, body }) => {
-    const tokenHash = Buffer.from(body.tokenDigest, "hex").toString("base64url");
-    await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+  route(revokeSession, async (context) => {
+    const tokenHash = Buffer.from(context.body.tokenDigest, "hex").toString("base64url");
+    const [ended] = await context.db
+      .delete(sessions)
+      .where(eq(sessions.tokenHash, tokenHash))
+      .returning({ userId: sessions.userId });
+    if (ended) await announce(context, ended);
     return {};
   }),
 

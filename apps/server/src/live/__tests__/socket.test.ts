@@ -1,6 +1,7 @@
+import { hash } from "node:crypto";
 import { once } from "node:events";
 
-import { signOut, signOutOthers } from "@staff-payroll/api/accounts";
+import { revokeSession, signOut, signOutOthers } from "@staff-payroll/api/accounts";
 import { LIVE_PATH, SIGNED_OUT_CLOSE_CODE } from "@staff-payroll/api/live";
 import { updateEmployee } from "@staff-payroll/api/staff";
 import { getStatus } from "@staff-payroll/api/status";
@@ -61,6 +62,13 @@ test("a session's socket closes when it is revoked, from there or from another d
 
   await newer.call(signOut);
   expect(await newApp.closed).toBe(SIGNED_OUT_CLOSE_CODE);
+});
+
+test("revoking a session closes its socket", async () => {
+  const { owner } = await openShop(server);
+  const app = await listen(owner);
+  await server.guest.call(revokeSession, { body: { tokenDigest: hash("sha256", owner.token) } });
+  expect(await app.closed).toBe(SIGNED_OUT_CLOSE_CODE);
 });
 
 test("a manager hears only that the store changed, and their own notices", async () => {
