@@ -32,7 +32,10 @@ test.each(["0.1.0"])(
     expect(sent).toHaveLength(5 * 4);
     for (const { id, month, employeeId, total } of sent) {
       const { employees } = await owner.call(getPayroll, { query: { month } });
-      expect(employees.find((row) => row.employeeId === employeeId).total).toBe(total);
+      expect(employees.find((row) => row.employeeId === employeeId)).toMatchObject({
+        total,
+        payslipOutdated: false,
+      });
       expect(await owner.call(getPayslipDocument, { params: { id } })).toContain(
         total.toLocaleString("en-US"),
       );
