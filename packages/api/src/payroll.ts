@@ -35,7 +35,10 @@ export const employeePay = monthPay.extend({
   name: z.string(),
   total: z.number().nullable().describe("Calculated pay. Null with no wage set, or a `problem`."),
   problem: z.string().nullable().describe("Why this person's pay could not be calculated."),
-  unsignedContractId: z.string().nullable().describe("A contract that prices days unsigned."),
+  unsignedContractId: z
+    .string()
+    .nullable()
+    .describe("A contract for this month that awaits signing."),
   marks: z.array(z.object({ date: z.string(), kind: z.enum(MARK_KINDS) })),
 });
 export type EmployeePay = z.infer<typeof employeePay>;

@@ -72,6 +72,7 @@ export type WeekVerdict = (typeof WEEK_VERDICTS)[number];
 export const FINDING_KINDS = [
   "belowMinimumWage",
   "minimumWageOvertakes",
+  "backdatedCut",
   "shortBreak",
   "overWeeklyCap",
   "tooYoung",

@@ -10,8 +10,14 @@ import {
   withdrawContract,
 } from "@staff-payroll/api/contracts";
 import { monthOf } from "@staff-payroll/labour-law/calendar";
-import { checkContractTerms, judgedOn, mayWaiveBreak } from "@staff-payroll/labour-law/checks";
-import { bandIn, hourlyRateOfSalary } from "@staff-payroll/labour-law/pay";
+import {
+  agreedHourlyRate,
+  checkBackdatedCut,
+  checkContractTerms,
+  judgedOn,
+  mayWaiveBreak,
+} from "@staff-payroll/labour-law/checks";
+import { bandIn } from "@staff-payroll/labour-law/pay";
 import { eq } from "drizzle-orm";
 
 import { only } from "../database/database";
@@ -19,7 +25,7 @@ import { contracts } from "../database/tables/contracts";
 import { loadFigures } from "../figures/figures";
 import { findingReply } from "../http/replies";
 import { route } from "../http/route";
-import { findEmployee } from "../staff/employee";
+import { findPeople } from "../staff/people";
 import {
   changeContract,
   contractReply,
@@ -42,21 +48,18 @@ export const contractRoutes = [
 
   route(previewContract, async (context) => {
     const { db, today, language, store, body } = context;
-    const employee = await findEmployee(db, body.employeeId);
-    const totals = weeklyTotals(body);
+    const scope = { storeId: store.id, employeeId: body.employeeId };
+    const { employee, terms } = only(await findPeople(db, scope));
     const findings = checkContractTerms(body, {
       figures: await loadFigures(db),
       band: bandIn(store.bands, monthOf(judgedOn(body, today))),
       today,
       birthDate: employee.birthDate,
       breakWaived: body.breakWaived,
-    });
+    }).concat(checkBackdatedCut(body, terms, today));
     return {
-      ...totals,
-      hourlyRate:
-        body.payType === "monthly"
-          ? hourlyRateOfSalary(body.wage, totals.weeklyMinutes)
-          : body.wage,
+      ...weeklyTotals(body),
+      hourlyRate: agreedHourlyRate(body),
       breakWaivable: mayWaiveBreak(body, today),
       findings: findings.map((found) => findingReply(found, language)),
       text: contractText(context, employee, body)[language],

@@ -52,7 +52,7 @@ function without(stretch: TermsInForce, taken: TermsInForce): TermsInForce[] {
 }
 
 /** Signed contracts price their days; the days left over go to sent ones, in the order given. */
-function termsInForce(sentContracts: readonly ContractRow[]): TermsInForce[] {
+export function termsInForce(sentContracts: readonly ContractRow[]): TermsInForce[] {
   const bySignature = sentContracts
     .map(stretchOf)
     .sort((a, b) => Number(b.signed) - Number(a.signed));

@@ -12,8 +12,9 @@ function nothingIn(month: Month): MonthPay {
   return { month, total: 0, ...time, lines: [], weeks: [], issues: [] };
 }
 
+/** Also one that a signed contract keeps from pricing any day, or a raise would go unpaid unnoticed. */
 export function unsignedContractIn(history: WorkHistory, month: Month): string | null {
-  return termsDuring(history, month).find(({ signed }) => !signed)?.contract.id ?? null;
+  return termsDuring({ ...history, terms: history.offers }, month)[0]?.contract.id ?? null;
 }
 
 export function employeePayReply(

@@ -93,9 +93,10 @@ export async function findWorkBetween(
   const shifts = groupByEmployee(only(await selectShifts(db, wanted)).rows);
 
   // Spreading would give each row a hidden class of its own, and slow the pay engine tenfold.
-  return people.map(({ employee, terms }) => ({
+  return people.map(({ employee, terms, offers }) => ({
     employee,
     terms,
+    offers,
     records: (records.get(employee.id) ?? []).map((record) =>
       Object.assign(record, { stillAtWork: isAtWork(record, now) }),
     ),

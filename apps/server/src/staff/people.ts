@@ -1,5 +1,10 @@
-import { findTermsInForce, type TermsInForce } from "../contracts/terms-in-force";
-import type { Db } from "../database/database";
+import {
+  findPricingContracts,
+  stretchOf,
+  type TermsInForce,
+  termsInForce,
+} from "../contracts/terms-in-force";
+import { type Db, groupByEmployee } from "../database/database";
 import type { EmployeeRow } from "../database/tables/staff";
 import { findStaff } from "./employee";
 import type { StaffScope } from "./scope";
@@ -8,10 +13,16 @@ import type { StaffScope } from "./scope";
 export interface Person {
   employee: EmployeeRow;
   terms: TermsInForce[];
+  /** Every contract that awaits signing, the last sent first, whether or not it prices a day. */
+  offers: TermsInForce[];
 }
 
 export async function findPeople(db: Db, scope: StaffScope): Promise<Person[]> {
   const staff = await findStaff(db, scope);
-  const terms = await findTermsInForce(db, scope);
-  return staff.map((employee) => ({ employee, terms: terms.get(employee.id) ?? [] }));
+  const contracts = groupByEmployee(await findPricingContracts(db, scope));
+  return staff.map((employee) => {
+    const own = contracts.get(employee.id) ?? [];
+    const offers = own.filter(({ signedAt }) => signedAt === null).map(stretchOf);
+    return { employee, terms: termsInForce(own), offers };
+  });
 }

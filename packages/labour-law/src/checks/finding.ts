@@ -12,6 +12,7 @@ export interface Finding {
 export const WARNING_TOPICS: Record<FindingKind | IssueKind, TopicId> = {
   belowMinimumWage: "minimum-wage",
   minimumWageOvertakes: "minimum-wage",
+  backdatedCut: "written-contract",
   shortBreak: "breaks",
   overWeeklyCap: "overtime-and-night",
   tooYoung: "minors",

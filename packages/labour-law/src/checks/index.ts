@@ -1,4 +1,5 @@
 export * from "./added-lines";
+export * from "./backdated-cut";
 export * from "./breaks";
 export * from "./contract-terms";
 export * from "./finding";

@@ -76,8 +76,8 @@ export const payroll = {
   unsigned: {
     badge: { ko: "서명 전", en: "Unsigned" },
     body: {
-      ko: "아직 서명하지 않은 계약서로 계산했어요.",
-      en: "This is calculated from a contract that is not signed yet.",
+      ko: "아직 서명하지 않은 계약서가 있어요. 먼저 서명한 계약서가 있는 날은 그 조건대로 계산해서, 올린 임금은 서명해야 반영돼요.",
+      en: "There is a contract that is not signed yet. Days under an earlier, signed one keep its terms, so a raise is paid only once it is signed.",
     },
     action: { ko: "계약서 보기", en: "Open the contract" },
   },

@@ -1,5 +1,7 @@
-import { withdrawContract } from "@staff-payroll/api/contracts";
+import { previewContract, withdrawContract } from "@staff-payroll/api/contracts";
 import { getPayroll } from "@staff-payroll/api/payroll";
+import { getPayslip } from "@staff-payroll/api/payslips";
+import { listStoreFindings } from "@staff-payroll/api/store-findings";
 import { expect, test } from "vitest";
 
 import { enterRecord } from "../../__tests__/support/attendance";
@@ -27,7 +29,9 @@ test("a backdated raise changes nothing until it is signed, and then outdates th
   const worker = await hireForAWeek(shop);
   const offer = await offerContract(owner, worker, { ...RAISE, endDate: "2026-12-20" });
   const unsigned = await payrollRowOf(owner, worker);
-  expect(unsigned).toMatchObject({ total: WEEK_PAY, unsignedContractId: null });
+  expect(unsigned).toMatchObject({ total: WEEK_PAY, unsignedContractId: offer.id });
+  const { review } = await owner.call(getPayslip, { params: { id: unsigned.payslipId } });
+  expect(review.unsignedContractId).toBe(offer.id);
   await issuePayslip(owner, unsigned.payslipId);
 
   await signAs(worker, offer);
@@ -86,4 +90,40 @@ test("a short contract signed after its end leaves later work waiting for terms,
   await signAs(worker, offer);
   const { looseEnds } = await owner.call(getPayroll);
   expect(looseEnds.at(-1)).toMatchObject({ kind: "noContract", date: "2026-12-21" });
+});
+
+test("an unsigned raise is among the shop's findings, and marks only the months that it reaches", async () => {
+  const { owner, hire } = await openShop(server);
+  const worker = await hire();
+  await putUnderContract(owner, worker, termsFrom("2026-12-14"));
+  const offer = await offerContract(owner, worker, termsFrom("2027-01-04", { wage: 13_000 }));
+  expect(await owner.call(listStoreFindings)).toMatchObject([
+    { kind: "noSignedContract", urgent: true, remedy: { screen: "contract", id: offer.id } },
+  ]);
+  expect((await payrollRowOf(owner, worker, "2026-12")).unsignedContractId).toBeNull();
+  expect((await payrollRowOf(owner, worker, "2027-01")).unsignedContractId).toBe(offer.id);
+
+  await signAs(worker, offer);
+  expect(await owner.call(listStoreFindings)).toEqual([]);
+  expect((await payrollRowOf(owner, worker, "2027-01")).unsignedContractId).toBeNull();
+});
+
+test("the editor warns of terms that would pay less for days up to today", async () => {
+  const { owner, hire } = await openShop(server);
+  const worker = await hire();
+  await putUnderContract(owner, worker, termsFrom("2026-12-14"));
+  async function warningsOn(startDate, terms) {
+    const body = { ...termsFrom(startDate, terms), employeeId: worker.id, duties: "" };
+    const { findings } = await owner.call(previewContract, { body });
+    return findings.map(({ kind, topic }) => `${kind} ${topic}`);
+  }
+
+  const cut = ["backdatedCut written-contract"];
+  expect(await warningsOn("2026-12-21", { wage: 11_999 })).toEqual(cut);
+  expect(await warningsOn("2027-01-06", { wage: 11_999 })).toEqual(cut);
+  expect(await warningsOn("2026-12-21", { payType: "monthly", wage: 11_999 * 209 })).toEqual(cut);
+  expect(await warningsOn("2026-12-21", { payType: "monthly", wage: 12_000 * 209 })).toEqual([]);
+  expect(await warningsOn("2026-12-21", { wage: 12_000 })).toEqual([]);
+  expect(await warningsOn("2027-01-07", { wage: 11_000 })).toEqual([]);
+  expect(await warningsOn("2026-12-01", { wage: 11_000, endDate: "2026-12-13" })).toEqual([]);
 });

@@ -70,11 +70,6 @@ function termsFindings(
       hasBegun,
     ),
     ...rewrite(checkNextYearsWage(terms, figures, today), false, `${year + 1}-01-01`),
-    ...placed(terms.signed ? [] : [unsignedContract], {
-      employeeName,
-      urgent: hasBegun,
-      remedy: { screen: "contract", id: contract.id },
-    }),
     ...checkContractHours(terms, { figures, band, today, birthDate, breakWaived }).flatMap(
       (found) => rewrite([found], hasBegun && isBreach(found, band)),
     ),
@@ -129,6 +124,13 @@ export async function findContractFindings(
     const wasLonger = since && earnsPaidHolidays(weeklyMinutes(since.days));
     const runsOver = current && !wasLonger ? checkRunsOver15Hours(current, worked ?? 0) : [];
     return [
+      ...termsAhead({ ...person, terms: person.offers }, today).flatMap(({ startDate, contract }) =>
+        placed([unsignedContract], {
+          employeeName,
+          urgent: startDate === today,
+          remedy: { screen: "contract", id: contract.id },
+        }),
+      ),
       ...ahead.flatMap((terms) => termsFindings(pricing, person, terms)),
       ...placed(runsOver, { employeeName, urgent: false, remedy }),
     ];

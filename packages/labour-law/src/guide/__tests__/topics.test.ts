@@ -75,6 +75,7 @@ test.each(LINE_KINDS)("the %s pay line is named in its topic", (kind) => {
 const WHAT_EXPLAINS = {
   belowMinimumWage: "Will not send a contract under the minimum",
   minimumWageOvertakes: "minimum overtakes a contract",
+  backdatedCut: "cannot lower the wage for days already worked",
   shortBreak: "too short a break",
   overWeeklyCap: "The 52 h cap",
   tooYoung: "needs a work permit",

@@ -138,8 +138,8 @@ export const writtenContractTopic: TopicWriter = (pen) => {
       ask(
         t("계약서 없이 이미 일을 시작했어요.", "They have already started with no contract."),
         t(
-          "오늘 바로 쓰세요. 시작일은 실제로 처음 일한 날로 적어요. 그동안 일한 임금도 모두 줘야 하는데, 앱은 그 날짜를 포함한 계약서가 있어야 금액을 계산할 수 있어요.",
-          "Write one today, starting on the day they really began. All their hours so far are owed, and the app can price them only once a contract covers those dates.",
+          "오늘 바로 쓰세요. 시작일은 실제로 처음 일한 날로 적어요. 그동안 일한 임금도 모두 줘야 하는데, 앱은 그 날짜를 포함한 계약서가 있어야 금액을 계산할 수 있어요. 이미 일한 날의 임금은 나중에 쓴 계약서로 낮출 수 없어요.",
+          "Write one today, starting on the day they really began. All their hours so far are owed, and the app can price them only once a contract covers those dates. A later contract cannot lower the wage for days already worked.",
         ),
       ),
       ask(
