@@ -3,15 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { space } from "@/theme";
 
-interface Props {
-  children: ReactNode;
-  count?: 2 | 3;
-}
-
-/** Equal columns for tiles, fields or buttons. They wrap, and large text stacks them. */
-export function Columns({ children, count = 2 }: Props): ReactNode {
+/** Two equal columns for tiles, fields or buttons. They wrap, and large text stacks them. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const width = { minWidth: (240 / count) * fontScale, flexBasis: `${80 / count}%` } as const;
+  const width = { minWidth: 120 * fontScale, flexBasis: "40%" } as const;
   return (
     <View style={styles.columns}>
       {Children.map(

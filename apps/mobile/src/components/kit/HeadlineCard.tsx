@@ -13,21 +13,11 @@ interface Props extends Figure {
   badge?: ReactNode;
   figures?: readonly Figure[];
   onPress?: () => unknown;
-  /** Text in here takes the colour `onHeadline` or `onHeadlineMuted`. */
-  children?: ReactNode;
   testID?: string;
 }
 
 /** A screen's key figure. */
-export function HeadlineCard({
-  label,
-  value,
-  note,
-  badge,
-  figures,
-  children,
-  ...rest
-}: Props): ReactNode {
+export function HeadlineCard({ label, value, note, badge, figures, ...rest }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Card {...rest} style={styles.card}>
@@ -52,7 +42,6 @@ export function HeadlineCard({
           <FigureStrip figures={figures} onHeadline />
         </View>
       ) : null}
-      {children}
     </Card>
   );
 }

@@ -9,18 +9,11 @@ import { Pager } from "./Pager";
 interface Props {
   value: Month;
   onChange: (month: Month) => void;
-  earliest?: Month;
   latest?: Month;
   onPressTitle?: () => void;
 }
 
-export function MonthSelector({
-  value,
-  onChange,
-  earliest,
-  latest,
-  onPressTitle,
-}: Props): ReactNode {
+export function MonthSelector({ value, onChange, latest, onPressTitle }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Pager
@@ -29,7 +22,6 @@ export function MonthSelector({
       previous={{
         label: t("common.chooser.previousMonth"),
         onPress: () => onChange(plusMonths(value, -1)),
-        disabled: earliest !== undefined && value <= earliest,
       }}
       next={{
         label: t("common.chooser.nextMonth"),

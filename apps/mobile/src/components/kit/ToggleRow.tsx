@@ -11,22 +11,20 @@ interface Props {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, so the touch area is far larger than the track. */
-export function ToggleRow({ label, hint, value, onChange, disabled }: Props): ReactNode {
+export function ToggleRow({ label, hint, value, onChange }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
       role="switch"
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
       <Caption title={label} subtitle={hint} />
-      <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
+      <View style={[styles.track, value && styles.on]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Tappable>
@@ -50,7 +48,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.sunken,
   },
   on: { alignItems: "flex-end", borderColor: palette.brand, backgroundColor: palette.brand },
-  disabled: { opacity: 0.5 },
   thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: palette.inputLine },
   thumbOn: { backgroundColor: palette.onBrand },
 }));
