@@ -141,3 +141,10 @@ export function seoulTimeOf(instant: Instant): ClockTime {
 export function seoulInstant(date: IsoDate, time: ClockTime): Instant {
   return dayNumberOf(date) * DAY_MS + minuteOfDay(time) * MINUTE_MS - SEOUL_OFFSET_MS;
 }
+
+/** As requests and replies carry it. */
+export function isoOf(instant: Instant): string;
+export function isoOf(instant: Instant | null): string | null;
+export function isoOf(instant: Instant | null): string | null {
+  return instant === null ? null : new Date(instant).toISOString();
+}

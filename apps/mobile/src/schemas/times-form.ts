@@ -6,6 +6,7 @@ import { breakMinutes } from "@staff-payroll/api/terms";
 import {
   type Instant,
   type IsoDate,
+  isoOf,
   seoulDateOf,
   seoulTimeOf,
 } from "@staff-payroll/labour-law/calendar";
@@ -40,8 +41,6 @@ export const FORM_FIELD_OF: Readonly<Record<string, keyof TimesInput>> = {
   breakMin: "breakMin",
   breakAt: "breakStart",
 };
-
-const isoOf = (instant: Instant): string => new Date(instant).toISOString();
 
 /** Whole minutes only, so a record is paid for exactly the times that the form showed. */
 function enteredTimes(typed: z.output<typeof typedTimes>): EnteredTimes {

@@ -1,7 +1,7 @@
 import type { Account } from "@staff-payroll/api/accounts";
+import { isoOf } from "@staff-payroll/labour-law/calendar";
 
 import type { User } from "../database/tables/accounts";
-import { isoOf } from "../http/replies";
 import type { Seat } from "./caller";
 
 export function accountReply(user: User, seats: readonly Seat[]): Account {

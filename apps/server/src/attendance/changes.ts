@@ -1,10 +1,10 @@
 // The only ways in which a record changes other than by clocking. Each leaves a line of history.
 import type { RecordChange } from "@staff-payroll/api/attendance";
+import { isoOf } from "@staff-payroll/labour-law/calendar";
 import { desc, eq } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
 import { attendance, type AttendanceRow, recordChanges } from "../database/tables/attendance";
-import { isoOf } from "../http/replies";
 import type { StoreContext } from "../http/route";
 import { tellOfOutdatedPayslips } from "../payslips/outdated-notice";
 import { type Proposal, refuseIfVoided, settleTimes } from "./proposal";

@@ -9,6 +9,7 @@ import { explainFixProblem, type FixVerdict, judgeFix } from "@staff-payroll/api
 import {
   type Instant,
   type IsoDate,
+  isoOf,
   plusDays,
   seoulDateOf,
 } from "@staff-payroll/labour-law/calendar";
@@ -18,7 +19,6 @@ import { only } from "../database/database";
 import { prepared, type Slots } from "../database/prepared";
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
-import { isoOf } from "../http/replies";
 import { type RequestContext, route, type StoreContext } from "../http/route";
 import { workerOf } from "../staff/worker";
 import { clockRefusals } from "./clock-refusals";

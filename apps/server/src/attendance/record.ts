@@ -1,5 +1,5 @@
 import type { AttendanceRecord, ListedRecord, RecordedTimes } from "@staff-payroll/api/attendance";
-import type { Instant } from "@staff-payroll/labour-law/calendar";
+import { type Instant, isoOf } from "@staff-payroll/labour-law/calendar";
 import { workedTimeOf } from "@staff-payroll/labour-law/pay";
 import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
 
@@ -7,7 +7,6 @@ import { type Db, only } from "../database/database";
 import { packed } from "../database/packed";
 import { attendance, type AttendanceRow, corrections } from "../database/tables/attendance";
 import { employees } from "../database/tables/staff";
-import { isoOf } from "../http/replies";
 import type { Moment } from "../http/route";
 
 export type Times = Pick<AttendanceRow, "inAt" | "outAt" | "breakMin" | "breakAt">;

@@ -1,11 +1,11 @@
 import type { Contract } from "@staff-payroll/api/contracts";
+import { isoOf } from "@staff-payroll/labour-law/calendar";
 import { type ContractTerms, weeklyMinutes } from "@staff-payroll/labour-law/terms";
 import { and, desc, eq, inArray, isNotNull, type SQL } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
 import { type ContractRow, contracts } from "../database/tables/contracts";
 import { notFound, Refusal } from "../http/refusal";
-import { isoOf } from "../http/replies";
 import type { StoreContext } from "../http/route";
 
 /** The owner sees the store's contracts. Anyone else sees their own, once sent. */

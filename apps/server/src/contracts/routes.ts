@@ -23,7 +23,7 @@ import { eq } from "drizzle-orm";
 import { only } from "../database/database";
 import { contracts } from "../database/tables/contracts";
 import { loadFigures } from "../figures/figures";
-import { findingReply } from "../http/replies";
+import { findingReply } from "../guide/finding-reply";
 import { route } from "../http/route";
 import { findPeople } from "../staff/people";
 import {

@@ -1,5 +1,5 @@
 import { type Correction, CORRECTIONS_LISTED } from "@staff-payroll/api/corrections";
-import type { Instant } from "@staff-payroll/labour-law/calendar";
+import { type Instant, isoOf } from "@staff-payroll/labour-law/calendar";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
 import type { StatedTimes } from "../attendance/proposal";
@@ -12,7 +12,6 @@ import {
   corrections,
 } from "../database/tables/attendance";
 import { employees } from "../database/tables/staff";
-import { isoOf } from "../http/replies";
 
 export const isPending = eq(corrections.status, "pending");
 

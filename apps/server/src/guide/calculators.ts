@@ -16,9 +16,9 @@ import type { Language } from "@staff-payroll/labour-law/language";
 
 import { loadFigures } from "../figures/figures";
 import { badInput } from "../http/refusal";
-import { findingReply } from "../http/replies";
 import { route } from "../http/route";
 import { monthPayReply } from "../pay/reply";
+import { findingReply } from "./finding-reply";
 
 function costReply(
   { pay, findings }: PricedPattern,

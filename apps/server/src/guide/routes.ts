@@ -2,9 +2,9 @@ import { getGuide } from "@staff-payroll/api/guide";
 import { listStoreFindings } from "@staff-payroll/api/store-findings";
 
 import { loadFigures } from "../figures/figures";
-import { findingReply } from "../http/replies";
 import { route } from "../http/route";
 import { withFigures } from "../payroll/pricing";
+import { findingReply } from "./finding-reply";
 import { findStoreFindings } from "./findings/find-all";
 import { guidesFor } from "./rendered-guide";
 

@@ -1,7 +1,7 @@
 import { getHealth } from "@staff-payroll/api/health";
+import { isoOf } from "@staff-payroll/labour-law/calendar";
 import { sql } from "drizzle-orm";
 
-import { isoOf } from "../http/replies";
 import { route } from "../http/route";
 
 export const healthRoutes = [

@@ -1,8 +1,8 @@
 import type { Notice } from "@staff-payroll/api/notices";
+import { isoOf } from "@staff-payroll/labour-law/calendar";
 import type { Language } from "@staff-payroll/labour-law/language";
 
 import { type NoticeRow, notices } from "../database/tables/notices";
-import { isoOf } from "../http/replies";
 import type { Moment } from "../http/route";
 
 /** A notice may show on a locked screen, so it never holds an amount. */

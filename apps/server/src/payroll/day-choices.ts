@@ -1,5 +1,11 @@
 import type { DayChoice, DayChoices } from "@staff-payroll/api/payroll";
-import { type IsoDate, type Month, monthOf, plusDays } from "@staff-payroll/labour-law/calendar";
+import {
+  type IsoDate,
+  isoOf,
+  type Month,
+  monthOf,
+  plusDays,
+} from "@staff-payroll/labour-law/calendar";
 import { isPaidHoliday, WEEK_OVERHANG_DAYS } from "@staff-payroll/labour-law/pay";
 import { contractDayOn } from "@staff-payroll/labour-law/terms";
 import { MARK_KINDS, type MarkKind } from "@staff-payroll/labour-law/vocabulary";
@@ -12,7 +18,6 @@ import { timesAskedIn } from "../corrections/correction";
 import { only } from "../database/database";
 import { attendance, type AttendanceRow } from "../database/tables/attendance";
 import { Refusal } from "../http/refusal";
-import { isoOf } from "../http/replies";
 import { planOf } from "./as-planned";
 import { isDueToWork, isShopClosedOn, markedDayOf, markOn } from "./day-marks";
 import { findPendingCorrections } from "./loose-ends";

@@ -11,7 +11,7 @@ import { minimumWageIn } from "@staff-payroll/labour-law/figures";
 import type { Language } from "@staff-payroll/labour-law/language";
 import { bandIn } from "@staff-payroll/labour-law/pay";
 
-import { findingReply } from "../http/replies";
+import { findingReply } from "../guide/finding-reply";
 import { openDrafts } from "../payslips/drafts";
 import { isOutdated } from "../payslips/frozen-pay";
 import { type PayslipHead, sumOf } from "../payslips/queries";

@@ -1,10 +1,10 @@
 import type { Payslip, PayslipSummary } from "@staff-payroll/api/payslips";
-import { monthOf, plusMonths } from "@staff-payroll/labour-law/calendar";
+import { isoOf, monthOf, plusMonths } from "@staff-payroll/labour-law/calendar";
 import { checkAddedLines, checkLeaving } from "@staff-payroll/labour-law/checks";
 import { eq, type SQL } from "drizzle-orm";
 
 import { payslips } from "../database/tables/payslips";
-import { findingReply, isoOf } from "../http/replies";
+import { findingReply } from "../guide/finding-reply";
 import type { StoreContext } from "../http/route";
 import { unsignedContractIn } from "../payroll/reply";
 import { isOutdated } from "./frozen-pay";

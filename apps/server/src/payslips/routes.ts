@@ -10,7 +10,7 @@ import { eq } from "drizzle-orm";
 
 import { findTermsInForce } from "../contracts/terms-in-force";
 import { payslips } from "../database/tables/payslips";
-import { findingReply } from "../http/replies";
+import { findingReply } from "../guide/finding-reply";
 import { route } from "../http/route";
 import { findEmployee } from "../staff/employee";
 import { visibleTo } from "../staff/worker";

@@ -1,12 +1,11 @@
 import type { DateRange, Shift, ShiftInput } from "@staff-payroll/api/shifts";
-import { plusDays } from "@staff-payroll/labour-law/calendar";
+import { isoOf, plusDays } from "@staff-payroll/labour-law/calendar";
 import { spanOn } from "@staff-payroll/labour-law/terms";
 import { and, between, type Column, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
 import { packed } from "../database/packed";
 import { publishedShifts, shifts } from "../database/tables/schedule";
-import { isoOf } from "../http/replies";
 
 type ShiftTable = typeof shifts | typeof publishedShifts;
 

@@ -6,7 +6,7 @@ import { and, eq, inArray, isNull } from "drizzle-orm";
 import { groupByEmployee } from "../database/database";
 import { notices } from "../database/tables/notices";
 import { shifts } from "../database/tables/schedule";
-import { findingReply } from "../http/replies";
+import { findingReply } from "../guide/finding-reply";
 import type { StoreContext } from "../http/route";
 import { withFigures } from "../payroll/pricing";
 import { hasLeft } from "../staff/employee";

@@ -1,12 +1,11 @@
 import type { Role } from "@staff-payroll/api/accounts";
 import type { Employee } from "@staff-payroll/api/staff";
-import type { IsoDate } from "@staff-payroll/labour-law/calendar";
+import { type IsoDate, isoOf } from "@staff-payroll/labour-law/calendar";
 import { and, eq } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
 import { prepared, type Query } from "../database/prepared";
 import { type EmployeeRow, employees } from "../database/tables/staff";
-import { isoOf } from "../http/replies";
 import { employeesWithin, type StaffScope } from "./scope";
 
 export function hasLeft({ endDate }: Pick<EmployeeRow, "endDate">, on: IsoDate): boolean {

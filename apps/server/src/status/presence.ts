@@ -2,6 +2,7 @@ import { LATE_AFTER_MIN, type PersonToday, type TodayGroup } from "@staff-payrol
 import {
   type Instant,
   type IsoDate,
+  isoOf,
   MINUTE_MS,
   mondayOf,
   plusDays,
@@ -9,7 +10,6 @@ import {
 } from "@staff-payroll/labour-law/calendar";
 
 import { type Plan, plannedSpansOn, spanOfClockIn, type WorkSpan } from "../attendance/plan";
-import { isoOf } from "../http/replies";
 import type { KeptRecord } from "../payroll/work-history";
 
 interface RecentDays {

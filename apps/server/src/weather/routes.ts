@@ -1,10 +1,9 @@
 import { getWeather } from "@staff-payroll/api/weather";
-import { MINUTE_MS } from "@staff-payroll/labour-law/calendar";
+import { isoOf, MINUTE_MS } from "@staff-payroll/labour-law/calendar";
 import { eq } from "drizzle-orm";
 
 import { weatherCache } from "../database/tables/stores";
 import { Refusal } from "../http/refusal";
-import { isoOf } from "../http/replies";
 import { route, type StoreContext } from "../http/route";
 import { safeToLog } from "../safe-to-log";
 

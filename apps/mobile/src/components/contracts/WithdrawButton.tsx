@@ -1,5 +1,5 @@
 import { type Contract, withdrawContract } from "@staff-payroll/api/contracts";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, Button, goBack, useConfirm } from "@/components/kit";
@@ -9,8 +9,7 @@ import { useWrite } from "@/hooks/useWrite";
 export function WithdrawButton({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { send, isSending } = useWrite(withdrawContract);
-  const [problem, setProblem] = useState<string>();
+  const { send, isSending, refusal } = useWrite(withdrawContract);
   const { id, status } = contract;
   const isWaiting = useWaitingWrites(withdrawContract).some(
     ({ request }) => request.params.id === id,
@@ -19,23 +18,20 @@ export function WithdrawButton({ contract }: { contract: Contract }): ReactNode 
 
   async function withdraw(): Promise<void> {
     const body = t(status === "sent" ? "contracts.withdraw.sent" : "contracts.withdraw.draft");
-    if (
-      !(await confirm({
-        title: t("contracts.withdraw.question"),
-        body,
-        action: label,
-        destructive: true,
-      }))
-    )
-      return;
+    const agreed = await confirm({
+      title: t("contracts.withdraw.question"),
+      body,
+      action: label,
+      destructive: true,
+    });
+    if (!agreed) return;
     const outcome = await send({ params: { id } }, { basedOn: contract, label });
-    if (outcome.status === "refused") setProblem(outcome.error.message);
-    else goBack();
+    if (outcome.status !== "refused") goBack();
   }
 
   return (
     <>
-      {problem ? <Banner tone="red" message={problem} /> : null}
+      {refusal && <Banner tone="red" message={refusal.message} />}
       <Button
         variant="danger"
         label={label}

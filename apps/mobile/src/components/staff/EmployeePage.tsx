@@ -1,7 +1,7 @@
 import { phoneText } from "@staff-payroll/api/fields";
 import { type Employee, updateEmployee } from "@staff-payroll/api/staff";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ContractCards } from "@/components/contracts/ContractCards";
@@ -33,16 +33,14 @@ export function EmployeePage({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { send } = useWrite(updateEmployee);
-  const [problem, setProblem] = useState<string>();
+  const { send, refusal } = useWrite(updateEmployee);
   const { id, name, phone, birthDate, isManager, status, inviteCode, inviteExpires } = employee;
 
   async function setManager(value: boolean): Promise<void> {
-    const outcome = await send(
+    await send(
       { params: { id }, body: { isManager: value } },
       { basedOn: employee, label: `${t("staff.edit")}: ${name}` },
     );
-    setProblem(outcome.status === "refused" ? outcome.error.message : undefined);
   }
 
   return (
@@ -90,7 +88,7 @@ export function EmployeePage({
           onPress={() => router.push(`/payslips?employeeId=${id}`)}
         />
       </RowGroup>
-      {problem ? <Banner tone="red" message={problem} /> : null}
+      {refusal && <Banner tone="red" message={refusal.message} />}
       <Section
         title={t("contracts.list")}
         action={{

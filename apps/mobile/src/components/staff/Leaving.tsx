@@ -45,28 +45,24 @@ export function Leaving({ employee }: { employee: Employee }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
-  const { send, isSending } = useWrite(archiveEmployee);
+  const { send, isSending, refusal } = useWrite(archiveEmployee);
   const [isChoosing, setChoosing] = useState(false);
-  const [problem, setProblem] = useState<string>();
   const { id, name, endDate, status, archived } = employee;
 
   async function archive(): Promise<void> {
     const action = t("staff.archive.action");
-    if (
-      !(await confirm({
-        title: t("staff.archive.question", { name }),
-        body: t("staff.archive.explanation"),
-        action,
-        destructive: true,
-      }))
-    )
-      return;
+    const agreed = await confirm({
+      title: t("staff.archive.question", { name }),
+      body: t("staff.archive.explanation"),
+      action,
+      destructive: true,
+    });
+    if (!agreed) return;
     const outcome = await send(
       { params: { id } },
       { basedOn: employee, label: `${action}: ${name}` },
     );
-    if (outcome.status === "refused") setProblem(outcome.error.message);
-    else goBack();
+    if (outcome.status !== "refused") goBack();
   }
 
   return (
@@ -87,7 +83,7 @@ export function Leaving({ employee }: { employee: Employee }): ReactNode {
         )}
       </RowGroup>
       {endDate ? <FinalPay id={id} /> : null}
-      {problem ? <Banner tone="red" message={problem} /> : null}
+      {refusal && <Banner tone="red" message={refusal.message} />}
       {!archived && (
         <Button
           variant="danger"
