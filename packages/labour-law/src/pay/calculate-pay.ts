@@ -41,7 +41,7 @@ export function calculatePay(input: PayInput): MonthPay {
       if (day !== week.last || judged.verdict !== "earned") addPublicHoliday(tally, day);
     }
     addPremiums(tally, week);
-    addWeeklyHoliday(tally, week, judged.verdict);
+    addWeeklyHoliday(tally, week, judged);
   }
 
   const daysInMonth = period.lastDay - period.firstDay + 1;

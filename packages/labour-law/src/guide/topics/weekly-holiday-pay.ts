@@ -219,8 +219,8 @@ export const weeklyHolidayPayTopic: TopicWriter = (pen) => {
         ),
         ourReading(
           t(
-            "계약이 바뀐 주는 주휴일의 계약대로 계산해요. 시간을 줄일 때는 새 계약을 주휴일 다음 날부터 시작해야 그 주 몫이 줄지 않아요.",
-            "A week with two contracts goes by the one in force on its weekly holiday. Start a shorter contract the day after, so that week's pay is not cut.",
+            "계약이 바뀐 주는 주휴일의 계약대로 계산해요. 시급제 계약의 시간을 주 중간에 줄였다면 그 주에 실제로 계약된 시간만큼 줘요.",
+            "A week with two contracts goes by the one in force on its weekly holiday. If hourly work is cut in mid-week, that week is paid on the contract hours that it really had.",
           ),
         ),
       ],

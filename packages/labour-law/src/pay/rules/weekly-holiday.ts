@@ -1,5 +1,6 @@
 import type { WeekVerdict } from "../../vocabulary";
 import type { Day } from "../day";
+import { earnsPaidHolidays, paidDayMinutes } from "../paid-hours";
 import type { PayWeek } from "../result";
 import type { Tally } from "../tally";
 import type { Week } from "../week";
@@ -29,9 +30,22 @@ function judgeHourlyWeek({ days }: Week, toDate: boolean): Judgement {
   return [days.some((day) => day.entry.attended || isPaidTimeOff(day)) ? "earned" : "noWork"];
 }
 
-function judge(week: Week, toDate: boolean): Judgement {
+/**
+ * The contract on the week's last day sets its hours, unless that contract cut them in mid-week:
+ * then the week keeps the hours that it really had, up to the longer contract's.
+ */
+function weeklyMinutesOf({ days, first, last }: Week): number {
+  const { weeklyMinutes, salary } = last.contract;
+  if (first.contract === last.contract || salary !== null) return weeklyMinutes;
+  const hourly = days.filter((day) => day.contract.salary === null);
+  const had = hourly.reduce((sum, day) => sum + day.contractMinutes, 0);
+  const longest = Math.max(...hourly.map((day) => day.contract.weeklyMinutes));
+  return Math.max(weeklyMinutes, Math.min(had, longest));
+}
+
+function judge(week: Week, weeklyMinutes: number, toDate: boolean): Judgement {
   const { last } = week;
-  if (!last.contract.fifteenHours) return ["under15Hours"];
+  if (!earnsPaidHolidays(weeklyMinutes)) return ["under15Hours"];
   if (!week.whole) return ["notWhole"];
   if (!last.inMonth) return ["nextMonth"];
   const absences = week.days.filter((day) => day.off === "absent");
@@ -39,25 +53,26 @@ function judge(week: Week, toDate: boolean): Judgement {
   return last.contract.salary === null ? judgeHourlyWeek(week, toDate) : judgeSalariedWeek(week);
 }
 
-/** 주휴수당: dated on the week's last day, and judged by the contract in force then. */
+/** 주휴수당: dated on the week's last day, and paid at that day's rate. */
 export function judgeWeeklyHoliday(week: Week, toDate: boolean): PayWeek {
-  const [verdict, because = []] = judge(week, toDate);
-  const { weeklyMinutes, paidDay, rate } = week.last.contract;
+  const weeklyMinutes = weeklyMinutesOf(week);
+  const [verdict, because = []] = judge(week, weeklyMinutes, toDate);
   return {
     from: week.first.date,
     to: week.last.date,
     verdict,
     because: because.map((day) => day.date),
     weeklyMinutes,
-    paidDayMinutes: paidDay,
-    rate,
+    paidDayMinutes: paidDayMinutes(weeklyMinutes),
+    rate: week.last.contract.rate,
   };
 }
 
 /** An hourly worker is paid for a week that earned it; a salary is cut for a week that lost it. */
-export function addWeeklyHoliday(tally: Tally, { last }: Week, verdict: WeekVerdict): void {
-  const { paidDay, rate, salary } = last.contract;
+export function addWeeklyHoliday(tally: Tally, { last }: Week, judged: PayWeek): void {
+  const { verdict, paidDayMinutes: paidDay, rate } = judged;
   if (verdict === "earned") tally.add("weeklyHoliday", last.date, paidDay, rate);
   const lost = verdict === "absent" || verdict === "noWork";
-  if (lost && salary !== null && last.counted) tally.add("unpaidTime", last.date, paidDay, rate);
+  if (lost && last.contract.salary !== null && last.counted)
+    tally.add("unpaidTime", last.date, paidDay, rate);
 }
