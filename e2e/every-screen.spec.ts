@@ -25,7 +25,7 @@ const test = base.extend({
   shop: [
     async ({}, use) => {
       const server = await startServer({ webRoot: WEB_ROOT });
-      await use({ server, ...(await openBusyShop(server)) });
+      await use({ server, storageOf: new Map(), ...(await openBusyShop(server)) });
       await server.stop();
     },
     { scope: "worker" },
@@ -78,8 +78,11 @@ for (const [width, locale, colorScheme] of LOOKS) {
   /** A test on one person's phone, in which `inspect` checks whatever is on the screen. */
   const scan = (title, who, walk) =>
     test(`${title} are accessible and unclipped: ${look}`, async ({ browser, shop }) => {
-      const options = { locale, colorScheme, viewport };
-      const page = await openPhone(browser, shop.server, shop.people[who], options);
+      // Each person signs in once, since codes to one phone are capped.
+      const storageState = shop.storageOf.get(who);
+      const options = { locale, colorScheme, viewport, storageState };
+      const page = await openPhone(browser, shop.server, !storageState && shop.people[who], options);
+      if (!storageState) shop.storageOf.set(who, await page.context().storageState());
       const faults = [];
       page.on("pageerror", (error) => faults.push(`${page.url()}: ${error.message}`));
       async function inspect(name) {
