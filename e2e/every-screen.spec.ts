@@ -81,7 +81,12 @@ for (const [width, locale, colorScheme] of LOOKS) {
       // Each person signs in once, since codes to one phone are capped.
       const storageState = shop.storageOf.get(who);
       const options = { locale, colorScheme, viewport, storageState };
-      const page = await openPhone(browser, shop.server, !storageState && shop.people[who], options);
+      const page = await openPhone(
+        browser,
+        shop.server,
+        !storageState && shop.people[who],
+        options,
+      );
       if (!storageState) shop.storageOf.set(who, await page.context().storageState());
       const faults = [];
       page.on("pageerror", (error) => faults.push(`${page.url()}: ${error.message}`));

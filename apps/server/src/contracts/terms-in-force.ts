@@ -1,9 +1,10 @@
 import { earlierOf, type IsoDate, plusDays } from "@staff-payroll/labour-law/calendar";
 import type { ContractTerms } from "@staff-payroll/labour-law/terms";
-import { and, desc, eq, isNotNull, or } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, or } from "drizzle-orm";
 
-import { type Db, groupByEmployee } from "../database/database";
-import { prepared, type Query } from "../database/prepared";
+import { type Db, groupByEmployee, only } from "../database/database";
+import { packed } from "../database/packed";
+import { prepared, type Slots } from "../database/prepared";
 import { type ContractRow, contracts } from "../database/tables/contracts";
 import { type StaffScope, within } from "../staff/scope";
 
@@ -79,11 +80,17 @@ export async function findTermsInForce(
 /** The contracts awaiting a signature and those ever signed. */
 export const PRICES_DAYS = or(eq(contracts.status, "sent"), isNotNull(contracts.signedAt));
 
-/** The last sent first. */
-export const findPricingContracts: Query<StaffScope, ContractRow[]> = prepared((db, scope) =>
+const selectPricing = prepared((db, scope: Slots<StaffScope>) =>
   db
-    .select()
+    .select(packed(getTableColumns(contracts)))
     .from(contracts)
-    .where(and(within(contracts, scope), PRICES_DAYS))
-    .orderBy(desc(contracts.sentAt), desc(contracts.startDate)),
+    .where(and(within(contracts, scope), PRICES_DAYS)),
 );
+
+/** The last sent first. */
+export async function findPricingContracts(db: Db, scope: StaffScope): Promise<ContractRow[]> {
+  const { rows } = only(await selectPricing(db, scope));
+  return rows.sort(
+    (a, b) => Number(b.sentAt) - Number(a.sentAt) || b.startDate.localeCompare(a.startDate),
+  );
+}

@@ -16,7 +16,7 @@ function valuesOf(field: Field): SQL {
 }
 
 /**
- * Selects every matching row as one value, in no set order. For hundreds of rows it is several
+ * Selects every matching row as one value, in no set order. For dozens of rows or more it is several
  * times as quick, because the drivers spend more on each cell than the database does.
  */
 export function packed<Columns extends Record<string, Field>>(

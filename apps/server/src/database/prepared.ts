@@ -4,7 +4,7 @@ import type { Db } from "./database";
 
 export type Slots<Values> = Record<keyof Values, Placeholder>;
 
-export type Query<Values, Result> = (db: Db, values: Values) => Promise<Result>;
+type Query<Values, Result> = (db: Db, values: Values) => Promise<Result>;
 
 interface Statement<Result> {
   execute: (values: Record<string, unknown>) => Promise<Result>;

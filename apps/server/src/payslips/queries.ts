@@ -1,12 +1,14 @@
 import { MOST_PAYSLIPS_LISTED, type Statement } from "@staff-payroll/api/payslips";
 import type { Instant, IsoDate, Month } from "@staff-payroll/labour-law/calendar";
 import type { Language } from "@staff-payroll/labour-law/language";
-import { and, between, desc, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
+import { packed } from "../database/packed";
 import { notices } from "../database/tables/notices";
 import { type PayslipRow, payslips } from "../database/tables/payslips";
 import { employees } from "../database/tables/staff";
+import { byName } from "../staff/employee";
 import { type StaffScope, within } from "../staff/scope";
 import { hadRecordsIn, hadTermsIn } from "./on-payroll";
 
@@ -29,32 +31,37 @@ export function frozenTotalOf({ frozenPay, adjustments }: PayslipHead): number |
   return frozenPay && frozenPay.total + sumOf(adjustments);
 }
 
-function selectHeads(
-  db: Db,
-  where: SQL | undefined,
-): Promise<PayslipHead[]> & {
-  limit: (most: number) => Promise<PayslipHead[]>;
-} {
-  return db
-    .select({
-      ...headColumns,
-      employeeName: employees.name,
-      endDate: employees.endDate,
-      noticeId: notices.id,
-      seenAt: notices.seenAt,
-    })
-    .from(payslips)
-    .innerJoin(employees, eq(employees.id, payslips.employeeId))
-    .leftJoin(
-      notices,
-      and(
-        eq(notices.storeId, payslips.storeId),
-        eq(notices.subjectId, sql`${payslips.id}::text`),
-        eq(notices.employeeId, payslips.employeeId),
-      ),
-    )
-    .where(where)
-    .orderBy(desc(payslips.month), employees.name, desc(payslips.revision));
+const HEAD_COLUMNS = {
+  ...headColumns,
+  employeeName: employees.name,
+  endDate: employees.endDate,
+  noticeId: notices.id,
+  seenAt: notices.seenAt,
+};
+
+/** Newest first. */
+async function selectHeads(db: Db, where: SQL | undefined): Promise<PayslipHead[]> {
+  const { rows } = only(
+    await db
+      .select(packed(HEAD_COLUMNS))
+      .from(payslips)
+      .innerJoin(employees, eq(employees.id, payslips.employeeId))
+      .leftJoin(
+        notices,
+        and(
+          eq(notices.storeId, payslips.storeId),
+          eq(notices.subjectId, sql`${payslips.id}::text`),
+          eq(notices.employeeId, payslips.employeeId),
+        ),
+      )
+      .where(where),
+  );
+  return rows.sort(
+    (a, b) =>
+      b.month.localeCompare(a.month) ||
+      byName(a.employeeName, b.employeeName) ||
+      b.revision - a.revision,
+  );
 }
 
 /** As its first day. */
@@ -65,8 +72,8 @@ const CALLED_FOR = sql`(${payslips.status} <> 'draft' or ${payslips.revision} > 
   or ${payslips.adjustments} <> '[]' or ${hadTermsIn(PAYSLIP_MONTH)} or ${hadRecordsIn(PAYSLIP_MONTH)})`;
 
 /** Newest first. */
-export function findPayslips(db: Db, ...where: (SQL | undefined)[]): Promise<PayslipHead[]> {
-  return selectHeads(db, and(CALLED_FOR, ...where)).limit(MOST_PAYSLIPS_LISTED);
+export async function findPayslips(db: Db, ...where: (SQL | undefined)[]): Promise<PayslipHead[]> {
+  return (await selectHeads(db, and(CALLED_FOR, ...where))).slice(0, MOST_PAYSLIPS_LISTED);
 }
 
 export async function findPayslip(db: Db, id: string): Promise<PayslipHead> {

@@ -1,10 +1,11 @@
 import type { Role } from "@staff-payroll/api/accounts";
 import type { Employee } from "@staff-payroll/api/staff";
 import { type IsoDate, isoOf } from "@staff-payroll/labour-law/calendar";
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 
 import { type Db, only } from "../database/database";
-import { prepared, type Query } from "../database/prepared";
+import { packed } from "../database/packed";
+import { prepared, type Slots } from "../database/prepared";
 import { type EmployeeRow, employees } from "../database/tables/staff";
 import { employeesWithin, type StaffScope } from "./scope";
 
@@ -33,14 +34,20 @@ export function findSpells(
     .orderBy(employees.endDate, employees.createdAt);
 }
 
-/** By name, leavers and the archived included: they are still owed for their work. */
-export const findStaff: Query<StaffScope, EmployeeRow[]> = prepared((db, scope) =>
+const selectStaff = prepared((db, scope: Slots<StaffScope>) =>
   db
-    .select()
+    .select(packed(getTableColumns(employees)))
     .from(employees)
-    .where(employeesWithin(scope))
-    .orderBy(employees.name, employees.createdAt),
+    .where(employeesWithin(scope)),
 );
+
+export const byName = new Intl.Collator("ko").compare;
+
+/** By name, leavers and the archived included: they are still owed for their work. */
+export async function findStaff(db: Db, scope: StaffScope): Promise<EmployeeRow[]> {
+  const { rows } = only(await selectStaff(db, scope));
+  return rows.sort((a, b) => byName(a.name, b.name) || a.createdAt - b.createdAt);
+}
 
 export async function changeEmployee(
   db: Db,

@@ -10,7 +10,7 @@ import { startServer } from "../../__tests__/support/server";
 import { restoreBackup } from "../restore";
 
 // The sample shop as each release stored it. These files are never made again.
-test.each(["0.1.0"])(
+test.each(["0.1.0", "0.2.0"])(
   "the data of release %s opens whole",
   async (release) => {
     const database = await openTestDatabase();
