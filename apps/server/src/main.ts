@@ -7,11 +7,12 @@ import { DrizzleQueryError } from "drizzle-orm";
 import manifest from "../package.json" with { type: "json" };
 import { demo } from "./cli/demo";
 import { figuresCommand } from "./cli/figures";
+import { printTask } from "./cli/print-task";
 import { serve } from "./cli/serve";
 import { readSettings, storageSettings } from "./cli/settings";
 import { OperatorError, reasonFor } from "./operator/operator-error";
 import { restoreBackup } from "./operator/restore";
-import { openStorage, runTask } from "./operator/storage";
+import { openStorage } from "./operator/storage";
 
 const SETTINGS_HELP = `
 Settings, from the environment:
@@ -37,11 +38,7 @@ program.addCommand(figuresCommand());
 program
   .command("backup <file>")
   .description("save everything to a file; works while the server runs")
-  .action(async (file: string) => {
-    console.log(
-      await runTask(readSettings(storageSettings), { name: "backup", file: path.resolve(file) }),
-    );
-  });
+  .action((file: string) => printTask({ name: "backup", file: path.resolve(file) }));
 program
   .command("restore <file>")
   .description("load a backup into a new, empty database")

@@ -7,10 +7,11 @@ import { Command } from "commander";
 import type { z } from "zod";
 
 import { OperatorError } from "../operator/operator-error";
-import { runTask } from "../operator/storage";
-import { readSettings, storageSettings } from "./settings";
+import { printTask } from "./print-task";
 
 const yearField = wholeNumber(2000, 2099);
+/** Eight fixed dates, Buddha's Birthday, and three days each for Seollal and Chuseok. */
+const FEWEST_HOLIDAYS = 15;
 
 function read<Value>(name: string, shape: z.ZodType<Value>, typed: unknown): Value {
   const parsed = shape.safeParse(typed, { error: problemsIn("en") });
@@ -18,8 +19,8 @@ function read<Value>(name: string, shape: z.ZodType<Value>, typed: unknown): Val
   throw new OperatorError(`${name}: ${parsed.error.issues[0]?.message}`);
 }
 
-async function addAndList(add?: AddedFigures): Promise<void> {
-  console.log(await runTask(readSettings(storageSettings), { name: "figures", add }));
+function addAndList(add?: AddedFigures): Promise<void> {
+  return printTask({ name: "figures", add });
 }
 
 /** A dropped or doubled digit would reprice every shop's pay, and the minimum has never fallen. */
@@ -39,13 +40,22 @@ function holidayOf(year: number, entry: string): { date: string; name: string } 
   return { date, name: read(entry, text(40), name) };
 }
 
+/** Once a year's calendar is on file, a holiday left out of it goes unpaid without a word. */
+function checkWhole(holidays: readonly { date: string }[]): void {
+  const count = new Set(holidays.map(({ date }) => date)).size;
+  if (count >= FEWEST_HOLIDAYS) return;
+  throw new OperatorError(
+    `holidays: A year has at least ${FEWEST_HOLIDAYS} public holidays, and this lists ${count}. Give the whole calendar, with each day of Seollal and Chuseok and the substitute days.`,
+  );
+}
+
 export function figuresCommand(): Command {
   const figures = new Command("figures").description(
     "list or add the yearly legal figures; works while the server runs",
   );
   figures
     .command("list", { isDefault: true })
-    .description("show each year's minimum wage and number of holidays")
+    .description("show each year's minimum wage and number of holidays, and the holidays added")
     .action(() => addAndList());
   figures
     .command("minimum-wage <year> <won>")
@@ -68,10 +78,15 @@ export function figuresCommand(): Command {
     .description("add a year's whole calendar of public holidays, each as YYYY-MM-DD=name")
     .action((typedYear: string, entries: string[]) => {
       const year = read("year", yearField, typedYear);
-      return addAndList({
-        holidays: entries.map((entry) => holidayOf(year, entry)),
-        holidayYears: [year],
-      });
+      const holidays = entries.map((entry) => holidayOf(year, entry));
+      checkWhole(holidays);
+      return addAndList({ holidays, holidayYears: [year] });
     });
+  figures
+    .command("remove-holiday <date>")
+    .description("take back a holiday that was added by mistake")
+    .action((date: string) =>
+      printTask({ name: "removeHoliday", date: read("date", isoDate, date) }),
+    );
   return figures;
 }

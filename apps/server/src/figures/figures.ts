@@ -1,8 +1,10 @@
+import type { IsoDate } from "@staff-payroll/labour-law/calendar";
 import {
   type AddedFigures,
   type YearlyFigures,
   yearlyFigures,
 } from "@staff-payroll/labour-law/figures";
+import { eq } from "drizzle-orm";
 
 import type { Db } from "../database/database";
 import { prepared } from "../database/prepared";
@@ -29,4 +31,20 @@ export async function loadFigures(db: Db): Promise<YearlyFigures> {
 
 export async function addFigures(db: Db, added: AddedFigures): Promise<void> {
   await db.insert(addedFigures).values({ added });
+}
+
+/** Takes back a holiday that the operator added, and says whether there was one. */
+export function removeAddedHoliday(db: Db, date: IsoDate): Promise<boolean> {
+  return db.transaction(async (tx) => {
+    const rows = await tx.select().from(addedFigures).for("update");
+    const naming = rows.filter(({ added }) => added.holidays?.some((day) => day.date === date));
+    for (const { id, added } of naming) {
+      const holidays = added.holidays?.filter((day) => day.date !== date);
+      await tx
+        .update(addedFigures)
+        .set({ added: { ...added, holidays } })
+        .where(eq(addedFigures.id, id));
+    }
+    return naming.length > 0;
+  });
 }
