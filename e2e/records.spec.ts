@@ -20,7 +20,7 @@ test("the owner adds a night's record, edits it and voids it, and the employee r
   await type("Clock-in", "22");
   await type("Clock-out", "600");
   await type("Break", "60");
-  await type("Break from", "2");
+  await type("Break starts", "2");
   await type("Reason", "Her phone was flat");
   await press("Save");
   await expect(phone.getByText("A time in the future cannot be recorded.")).toBeVisible();

@@ -69,7 +69,7 @@ export const account = {
     place: { ko: "출퇴근 위치", en: "Where staff clock in" },
     placeHint: {
       ko: "가게 안에서 아래 버튼을 누르거나 좌표를 입력해 주세요.",
-      en: "Tap the button while you are in the store, or type its coordinates.",
+      en: "Tap the button while you are at the shop, or type its coordinates.",
     },
     locate: { ko: "현재 위치 사용", en: "Use my current location" },
     located: {

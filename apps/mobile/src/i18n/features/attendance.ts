@@ -84,7 +84,7 @@ export const attendance = {
       ko: "못 쉬었으면 0, 비우면 예정대로예요.",
       en: "0 if none was taken; blank for as planned.",
     },
-    breakStart: { ko: "휴게 시작", en: "Break from" },
+    breakStart: { ko: "휴게 시작", en: "Break starts" },
     beforeBreak: { ko: "휴게시간을 빼기 전", en: "Before the planned break" },
     ownersReason: {
       ko: "직원에게 알림으로 가고 이력에 남아요.",

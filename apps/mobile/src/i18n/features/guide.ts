@@ -51,7 +51,7 @@ export const guide = {
   },
   findings: {
     title: { ko: "우리 가게 점검", en: "Your shop" },
-    wholeStore: { ko: "가게 전체", en: "The whole store" },
+    wholeStore: { ko: "가게 전체", en: "The whole shop" },
     toCheck: { ko: "확인할 일", en: "To check" },
     count: { ko: "{{total}}건", en: "{{total}}" },
     summary: { ko: "확인할 일이 {{total}}건 있어요", en: "{{total}} to check" },

@@ -21,7 +21,7 @@ export const schedule = {
   start: { ko: "시작", en: "Start" },
   end: { ko: "종료", en: "End" },
   break: { ko: "휴게시간", en: "Break" },
-  breakStart: { ko: "휴게 시작", en: "Break from" },
+  breakStart: { ko: "휴게 시작", en: "Break starts" },
   workTime: { ko: "근로시간", en: "Working time" },
   overnight: { ko: "{{start}}–다음 날 {{end}}", en: "{{start}}–{{end}} next day" },
   today: { ko: "오늘", en: "Today" },
