@@ -9,6 +9,7 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
+import type { PushGateway } from "@/domain/push-gateway";
 import type { Answer, Call } from "@/domain/server";
 import type { DocumentsPort } from "@/domain/sharing";
 import type { ReadCachePort } from "@/domain/storage";
@@ -38,6 +39,7 @@ export interface SessionState {
 export interface SessionNeeds extends RevocationNeeds {
   cache: ReadCachePort;
   documents: Pick<DocumentsPort, "erase">;
+  push: Pick<PushGateway, "clear">;
 }
 
 /** The chosen store while the account still has it; otherwise one that they have not left. */
@@ -160,8 +162,9 @@ export class Session {
   private async close(): Promise<void> {
     this.signedIn?.queue.close();
     this.state.setState({ signedIn: null });
-    await Promise.all([this.needs.storage.remove(STORAGE_KEY), this.needs.cache.erase()]);
-    this.needs.documents.erase();
+    const { storage, cache, push, documents } = this.needs;
+    await Promise.all([storage.remove(STORAGE_KEY), cache.erase(), push.clear()]);
+    documents.erase();
   }
 
   private async update(change: Partial<StoredSession>): Promise<void> {

@@ -26,4 +26,6 @@ export interface PushGateway {
   onReceive(handler: (message: PushMessage) => void): Unsubscribe;
   onOpen(handler: (target: NoticeTarget) => void): Unsubscribe;
   display(title: string, body: string, target?: NoticeTarget): Promise<void>;
+  /** Takes this app's notifications out of the system's tray. */
+  clear(): Promise<void>;
 }

@@ -67,5 +67,9 @@ export function devicePush(): PushGateway {
         })
         .catch(() => undefined);
     },
+
+    async clear() {
+      await library?.default.cancelAllNotifications().catch(() => undefined);
+    },
   };
 }

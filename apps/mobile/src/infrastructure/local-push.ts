@@ -21,5 +21,7 @@ export function localPush(): PushGateway {
       for (const handler of handlers) handler({ title, body, target });
       return Promise.resolve();
     },
+
+    clear: () => Promise.resolve(),
   };
 }

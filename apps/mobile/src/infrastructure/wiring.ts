@@ -43,6 +43,7 @@ export const services = {
     storage,
     cache,
     documents,
+    push: ports.push,
     language,
     isOnline: status.isOnline,
     sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),

@@ -22,22 +22,23 @@ const notice: Notice = {
 
 async function follow() {
   const cache = { open: jest.fn(), erase: jest.fn(), refresh: jest.fn() };
+  const push = localPush();
   const session = new Session({
     server: { call: () => new Promise(() => undefined) },
     storage: deviceStorage,
     cache,
     documents: { erase: jest.fn() },
+    push,
     sha256: jest.fn(),
     language: () => "en",
     isOnline: () => true,
   });
   await session.signIn("token", { ...sampleAccount("ana"), mutedNotices: ["pay"] });
-  const push = localPush();
   const shown = jest.fn();
   push.onReceive(shown);
   const connect = jest.fn((_hello: unknown, _listener: LiveListener) => jest.fn());
   followChanges({ live: { connect }, push, session }, "token", "en");
-  return { cache, session, shown, socket: connect.mock.calls[0]![1] };
+  return { cache, push, session, shown, socket: connect.mock.calls[0]![1] };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -59,9 +60,11 @@ test("a notice is shown unless its group is muted", async () => {
   expect(shown.mock.calls).toMatchObject([[{ title: notice.title, target: { id: "n1" } }]]);
 });
 
-test("a revoked token returns to sign-in", async () => {
-  const { session, socket } = await follow();
+test("a revoked token returns to sign-in, and leaves no notification behind", async () => {
+  const { push, session, socket } = await follow();
+  const clear = jest.spyOn(push, "clear");
   socket.onSignedOut();
 
   expect(session.signedIn).toBeNull();
+  expect(clear).toHaveBeenCalledTimes(1);
 });

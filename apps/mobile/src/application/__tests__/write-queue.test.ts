@@ -6,6 +6,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypt
 
 import { sampleAccount } from "@/__tests__/sample-accounts";
 import { deviceStorage } from "@/infrastructure/device-storage";
+import { localPush } from "@/infrastructure/local-push";
 import { ReadCache } from "@/infrastructure/read-cache";
 
 import { Session } from "../session";
@@ -28,6 +29,7 @@ async function startApp(): Promise<void> {
     storage: deviceStorage,
     cache,
     documents,
+    push: localPush(),
     sha256,
     language,
     isOnline: () => online,

@@ -25,6 +25,7 @@ test("without Notifee's native module, notices are left to the inbox", async () 
 
   expect(await push.register()).toBeNull();
   await expect(push.display("Payslip", "It has arrived.")).resolves.toBeUndefined();
+  await expect(push.clear()).resolves.toBeUndefined();
 });
 
 test("with permission refused, nothing is displayed", async () => {
@@ -51,4 +52,11 @@ test("a notification is displayed, and only a press opens its subject", async ()
   onEvent({ type: EventType.DISMISSED, detail: { notification } });
   onEvent({ type: EventType.PRESS, detail: { notification } });
   expect(open.mock.calls).toEqual([[target]]);
+});
+
+test("the tray is cleared, also of what an earlier start displayed", async () => {
+  const { default: notifee } = installNotifee("AUTHORIZED");
+
+  await devicePush().clear();
+  expect(notifee.cancelAllNotifications).toHaveBeenCalledTimes(1);
 });
