@@ -25,6 +25,7 @@ import { clockRefusals } from "./clock-refusals";
 import {
   findPlanAround,
   placeClockIn,
+  type Placement,
   type Plan,
   plannedBreakOf,
   plannedSpansOn,
@@ -83,6 +84,23 @@ function directionsOf({ now, role }: StoreContext, standing: Standing): ClockDir
   return Math.abs(nextStart - now) < now - plannedEnd ? ["in", "out"] : ["out", "in"];
 }
 
+type ClockIn = Placement &
+  Pick<
+    AttendanceRow,
+    "storeId" | "employeeId" | "inAt" | "inLat" | "inLng" | "inAccuracyM" | "inDistanceM"
+  >;
+
+const insertClockIn = prepared((db, slots: Slots<ClockIn>) => {
+  const { storeId, employeeId, workDate, shiftId, overdueAt } = slots;
+  const { inAt, inLat, inLng, inAccuracyM, inDistanceM } = slots;
+  const placed = { storeId, employeeId, workDate, shiftId, overdueAt };
+  const measured = { inAt, inLat, inLng, inAccuracyM, inDistanceM };
+  return db
+    .insert(attendance)
+    .values({ ...placed, ...measured, breakMin: 0, source: "gps" })
+    .returning();
+});
+
 type ClockContext = RequestContext<typeof clock>;
 
 async function clockIn(context: ClockContext, fix: FixVerdict): Promise<AttendanceRow> {
@@ -93,21 +111,16 @@ async function clockIn(context: ClockContext, fix: FixVerdict): Promise<Attendan
     if (!mayBeForgotten(plan, inProgress, now)) throw clockRefusals.alreadyClockedIn(inProgress);
     await changeRecord(db, inProgress.id, { overdueAt: now });
   }
-  const added = await db
-    .insert(attendance)
-    .values({
-      storeId: store.id,
-      employeeId: workerOf(context).id,
-      ...placeClockIn(plan, now),
-      inAt: now,
-      breakMin: 0,
-      source: "gps",
-      inLat: body.lat,
-      inLng: body.lng,
-      inAccuracyM: fix.accuracyM,
-      inDistanceM: fix.distanceM,
-    })
-    .returning();
+  const added = await insertClockIn(db, {
+    storeId: store.id,
+    employeeId: workerOf(context).id,
+    ...placeClockIn(plan, now),
+    inAt: now,
+    inLat: body.lat,
+    inLng: body.lng,
+    inAccuracyM: fix.accuracyM,
+    inDistanceM: fix.distanceM,
+  });
   return only(added);
 }
 
