@@ -29,7 +29,7 @@ export async function dragByMouse(phone, block, cell) {
 
 export async function changeStart(phone, block, start) {
   await block.click();
-  await phone.getByRole("textbox", { name: "Start" }).fill(start);
+  await phone.getByRole("textbox", { name: "Start", exact: true }).fill(start);
   await phone.getByRole("button", { name: "Save" }).click();
   await phone.getByRole("dialog").waitFor({ state: "detached" });
 }
