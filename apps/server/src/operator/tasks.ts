@@ -2,6 +2,7 @@ import type { IsoDate } from "@staff-payroll/labour-law/calendar";
 import {
   type AddedFigures,
   holidaysIn,
+  LABOUR_DAY,
   type YearlyFigures,
   yearlyFigures,
 } from "@staff-payroll/labour-law/figures";
@@ -18,10 +19,12 @@ export type Task =
   | { name: "figures"; add?: AddedFigures }
   | { name: "removeHoliday"; date: IsoDate };
 
-/** By date, so that a mistyped one can be seen. */
+/** By date, so that a mistyped one can be seen. Labour Day comes with each year by itself. */
 function describeAddedHolidays({ holidays }: YearlyFigures): string[] {
   const released = yearlyFigures().holidays;
-  const added = [...holidays.values()].filter(({ date }) => !released.has(date));
+  const added = [...holidays.values()].filter(
+    ({ date }) => !released.has(date) && !date.endsWith(LABOUR_DAY.value),
+  );
   const rows = added.map(({ date, name }) => `${date}  ${name.ko}`).sort();
   return rows.length > 0 ? ["", "Added holidays", ...rows] : [];
 }

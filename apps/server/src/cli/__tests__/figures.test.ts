@@ -44,7 +44,7 @@ test("a new year's calendar is taken only whole", async () => {
     "01-01 01-26 01-27 01-28 03-01 05-02 05-05 06-06 08-15 10-02 10-03 10-04 10-05 10-09 12-25"
       .split(" ")
       .map((day) => `2028-${day}`);
-  await figures("minimum-wage", "2028", "11,100");
+  expect(await figures("minimum-wage", "2028", "11,100")).not.toContain("Added holidays");
 
   await expect(figures("calendar", "2028", ...dates.slice(0, 4))).rejects.toThrow("lists 4");
   await expect(holidaysPaidIn("2028-03")).rejects.toThrow("not on file");
