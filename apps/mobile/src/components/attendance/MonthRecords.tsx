@@ -33,12 +33,12 @@ function MonthTotal({ records }: { records: readonly ListedRecord[] }): ReactNod
 function RecordLine({ record, isNamed }: { record: ListedRecord; isNamed: boolean }): ReactNode {
   const format = useFormat();
   const range = useTimesText().range(record);
-  const date = format.date(record.workDate);
   const worked = format.duration(record.workedMinutes).replaceAll(" ", "\u00a0");
+  const times = record.status === "complete" ? `${range} (${worked})` : range;
   return (
     <RecordCard
-      title={record.status === "complete" ? `${date} · ${worked}` : date}
-      subtitle={isNamed ? `${record.employeeName} · ${range}` : range}
+      title={format.date(record.workDate)}
+      subtitle={isNamed ? `${record.employeeName} · ${times}` : times}
       badge={<RecordBadge record={record} />}
       onPress={() => router.push(`/attendance/${record.id}`)}
     />
